@@ -1,0 +1,1 @@
+export { default } from '@msd/eslint-config';

@@ -1,0 +1,40 @@
+const ES_MODULES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  'expo[^/]*',
+  '@expo[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'immer',
+  'nanoid',
+];
+const transformIgnorePatterns = [`/node_modules/(?!(${ES_MODULES.join('|')})/)`];
+const modulePathIgnorePatterns = ['<rootDir>/dist/', '<rootDir>/.demo/'];
+
+const devicePreset = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/{apps/mobile,packages/ui}/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/apps/mobile/test/setup.js'],
+  transformIgnorePatterns,
+  modulePathIgnorePatterns,
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{apps/backend,packages/{domain,api,state,demo-erp}}/**/*.test.{ts,tsx}'],
+      transform: { '\\.[jt]sx?$': '<rootDir>/configs/jest/transform.js' },
+      transformIgnorePatterns,
+      modulePathIgnorePatterns,
+    },
+    devicePreset('ios'),
+    devicePreset('android'),
+  ],
+};
