@@ -1,0 +1,139 @@
+import type { DateRange, IsoDate } from '../dates';
+import type { OrderStatus } from '../orders';
+import type { AgingBucketId, CreditStanding, DueAmount } from '../receivables';
+import type { Sums } from '../sales';
+
+import type { BranchFilter, Named, Page, PageParams, PeriodAnswer, SalesFilter } from './common';
+
+export const CUSTOMER_FLAGS = ['slipping', 'overdue', 'overLimit'] as const;
+export type CustomerFlag = (typeof CUSTOMER_FLAGS)[number];
+export const CUSTOMER_SORTS = ['name', 'sales', 'margin', 'salesLost', 'overdue', 'creditLeft'] as const;
+
+/** Exact matches of `q` come first. Then by default: most sales, or the worst by the flag in `only`. */
+export interface CustomerListParams extends SalesFilter, PageParams<(typeof CUSTOMER_SORTS)[number]> {
+  q?: string;
+  only?: CustomerFlag;
+}
+
+/** Sales are the account's, whoever sold. */
+export interface CustomerRow extends Named, Sums, CreditStanding {
+  city: string | null;
+  /** Null unless the customer is slipping. */
+  salesLost: number | null;
+  /** Null if the ERP has no invoices. */
+  overdue: number | null;
+}
+
+export interface CustomerListAnswer extends PeriodAnswer, Page<CustomerRow> {
+  /** Among the matches of `q`, whatever `only` is. `buying` have an invoice in the period. */
+  counts: Record<CustomerFlag | 'all' | 'buying', number>;
+  total: Sums;
+}
+
+export interface OpenOrderSummary {
+  orderNo: string;
+  customer: Named;
+  /** The earliest of its open lines. */
+  promiseDate: IsoDate | null;
+  /** That of its least advanced open line. */
+  status: OrderStatus;
+  openValue: number;
+}
+
+export interface Quote {
+  quoteNo: string;
+  customer: Named;
+  quoteDate: IsoDate | null;
+  expiresDate: IsoDate | null;
+  value: number;
+}
+
+/** The 20 most pressing of each, with totals over all. Null if the ERP lacks the entity. */
+export interface OpenWork {
+  openOrders: (Page<OpenOrderSummary> & { openValue: number; lateLines: number }) | null;
+  openQuotes: (Page<Quote> & { value: number }) | null;
+}
+
+export interface TopProduct extends Sums {
+  /** Null where the ERP names only the product group. */
+  partId: string | null;
+  name: string;
+  /** The latest day with a sale of it, credits aside. `pricePerWeight` gives the last price. */
+  lastSale: { date: IsoDate; sales: number; weightLb: number | null } | null;
+}
+
+export interface CustomerAnswer extends Named, PeriodAnswer, CreditStanding, OpenWork {
+  city: string | null;
+  phone: string | null;
+  /** Null if there is none, or the user may not see it. */
+  branch: Named | null;
+  salesperson: Named | null;
+  lastInvoiceDate: IsoDate | null;
+  current: Sums;
+  priorYear: Sums;
+  priorYearRange: DateRange;
+  /** Twelve months, ending with the period. */
+  trend: (DateRange & Sums & { priorYear: Sums })[];
+  /** The ten largest over the twelve months of the trend, so that a quiet period still has them. */
+  topProducts: TopProduct[];
+  /** Open items in the branches in view. Null if the ERP has no invoices. */
+  due: DueAmount[] | null;
+}
+
+export const RECEIVABLES_GROUPINGS = ['branch', 'customer'] as const;
+export const RECEIVABLES_SORTS = [
+  'name',
+  'total',
+  'overdue',
+  'overdueShare',
+  'current',
+  '1-30',
+  '31-60',
+  '61-90',
+  '90+',
+] as const;
+
+/** By default `by=branch`, and the largest total (or amount in `bucket`) first. */
+export interface ReceivablesParams extends BranchFilter, PageParams<(typeof RECEIVABLES_SORTS)[number]> {
+  by?: (typeof RECEIVABLES_GROUPINGS)[number];
+  /** A branch row drilled into (Unassigned too). */
+  inBranch?: string;
+  /** Only rows with items in this bucket. They keep all their items. */
+  bucket?: AgingBucketId;
+  /** Only customers over their limit. */
+  overLimit?: boolean;
+}
+
+export interface ReceivablesRow extends Named {
+  due: DueAmount[];
+  /** On customers' rows. */
+  credit?: CreditStanding;
+}
+
+export interface ReceivablesAnswer extends Page<ReceivablesRow> {
+  /** Over all rows that the filters leave. */
+  total: { due: DueAmount[] };
+  /** Before `bucket` and `overLimit` narrow the rows. */
+  overall: { due: DueAmount[]; customersOverLimit: number };
+}
+
+export interface Invoice {
+  invoiceNo: string;
+  customerId: string;
+  invoiceDate: IsoDate;
+  /** The invoice date, where the ERP has no due date. */
+  dueDate: IsoDate;
+  openAmount: number;
+}
+
+export const INVOICE_SORTS = ['invoiceNo', 'invoiceDate', 'dueDate', 'openAmount'] as const;
+
+/** By default `sort=dueDate`. */
+export interface InvoicesParams extends BranchFilter, PageParams<(typeof INVOICE_SORTS)[number]> {
+  customerId: string;
+}
+
+export interface InvoicesAnswer extends Page<Invoice> {
+  customer: Named & CreditStanding;
+  total: { due: DueAmount[] };
+}

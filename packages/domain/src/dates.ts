@@ -1,0 +1,75 @@
+import { addDays as addLocalDays } from 'date-fns/addDays';
+import { addMonths as addLocalMonths } from 'date-fns/addMonths';
+import { differenceInBusinessDays } from 'date-fns/differenceInBusinessDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfQuarter } from 'date-fns/startOfQuarter';
+
+/** `YYYY-MM-DD`. A calendar day, never an instant, so no time zone can move it. */
+export type IsoDate = string;
+/** `YYYY-MM`. */
+export type IsoMonth = string;
+/** An instant, such as `2025-03-18T15:42:00.000Z`. */
+export type IsoTime = string;
+
+/** Both ends are included. */
+export interface DateRange {
+  from: IsoDate;
+  to: IsoDate;
+}
+
+/** Midnight on the device's own calendar, for pickers and formatters. */
+export const toLocalDate = (date: IsoDate): Date => parseISO(date);
+export const fromLocalDate = (date: Date): IsoDate => formatISO(date, { representation: 'date' });
+
+export const isIsoDate = (text: string): boolean => /^[12]\d{3}-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
+export const isIsoMonth = (text: string): boolean => isIsoDate(`${text}-01`);
+
+export const addDays = (date: IsoDate, days: number): IsoDate => fromLocalDate(addLocalDays(parseISO(date), days));
+
+/** A day that the other month lacks becomes that month's last. */
+export const addMonths = (date: IsoDate, months: number): IsoDate =>
+  fromLocalDate(addLocalMonths(parseISO(date), months));
+
+export const daysBetween = (from: IsoDate, to: IsoDate): number =>
+  differenceInCalendarDays(parseISO(to), parseISO(from));
+
+export const earlier = (a: IsoDate, b: IsoDate): IsoDate => (a < b ? a : b);
+export const later = (a: IsoDate, b: IsoDate): IsoDate => (a > b ? a : b);
+
+export const monthOf = (date: IsoDate): IsoMonth => date.slice(0, 7);
+export const weekStart = (date: IsoDate): IsoDate => fromLocalDate(startOfISOWeek(parseISO(date)));
+export const monthStart = (date: IsoDate): IsoDate => `${monthOf(date)}-01`;
+export const monthEnd = (date: IsoDate): IsoDate => addDays(addMonths(monthStart(date), 1), -1);
+export const quarterStart = (date: IsoDate): IsoDate => fromLocalDate(startOfQuarter(parseISO(date)));
+export const yearStart = (date: IsoDate): IsoDate => `${date.slice(0, 4)}-01-01`;
+
+export const monthRange = (month: IsoMonth): DateRange => ({ from: `${month}-01`, to: monthEnd(`${month}-01`) });
+
+/** Empty (`from` after `to`) when the ranges do not meet. */
+export const overlap = (a: DateRange, b: DateRange): DateRange => ({
+  from: later(a.from, b.from),
+  to: earlier(a.to, b.to),
+});
+
+export function monthsTouched({ from, to }: DateRange): IsoMonth[] {
+  const months: IsoMonth[] = [];
+  for (let first = monthStart(from); first <= to; first = addMonths(first, 1)) months.push(monthOf(first));
+  return months;
+}
+
+/** Monday to Friday. */
+export const workingDays = ({ from, to }: DateRange): number =>
+  from > to ? 0 : differenceInBusinessDays(addLocalDays(parseISO(to), 1), parseISO(from));
+
+/** Gives the calendar day on which an instant falls in `timeZone`. */
+export function calendarIn(timeZone: string): (instant: Date) => IsoDate {
+  const format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+  return (instant) => {
+    const [month, day, year] = format.format(instant).split('/');
+    return `${year}-${month}-${day}`;
+  };
+}

@@ -1,0 +1,117 @@
+import {
+  addDays,
+  addMonths,
+  type DateRange,
+  daysBetween,
+  earlier,
+  isIsoDate,
+  type IsoDate,
+  monthEnd,
+  monthStart,
+  monthsTouched,
+  quarterStart,
+  weekStart,
+  yearStart,
+} from './dates';
+
+export const PRESET_PERIODS = ['today', 'mtd', 'qtd', 'ytd'] as const;
+export const PERIODS = [...PRESET_PERIODS, 'custom'] as const;
+export type PresetPeriod = (typeof PRESET_PERIODS)[number];
+export type Period = (typeof PERIODS)[number];
+
+export const DEFAULT_PERIOD: PresetPeriod = 'mtd';
+export const MAX_RANGE_YEARS = 10;
+
+/** `from` and `to` go with `custom` alone. */
+export interface PeriodFilter {
+  period?: Period;
+  from?: IsoDate;
+  to?: IsoDate;
+}
+
+/** Why a custom range can't be used, or null if it can. */
+export function rangeProblem({ from, to }: Partial<DateRange>): string | null {
+  if (!from || !to) return 'A custom period needs both a "from" and a "to" date.';
+  const badDate = [from, to].find((date) => !isIsoDate(date));
+  if (badDate !== undefined) return `"${badDate}" is not a date. Write it as YYYY-MM-DD.`;
+  if (from > to) return 'The start date is after the end date.';
+  if (to >= addMonths(from, MAX_RANGE_YEARS * 12)) return `A period can cover at most ${MAX_RANGE_YEARS} years.`;
+  return null;
+}
+
+const TO_DATE = {
+  mtd: { start: monthStart, months: 1 },
+  qtd: { start: quarterStart, months: 3 },
+  ytd: { start: yearStart, months: 12 },
+};
+
+export function periodRange({ period = DEFAULT_PERIOD, from, to }: PeriodFilter, today: IsoDate): DateRange {
+  if (period === 'custom') return { from: from ?? today, to: to ?? today };
+  return { from: period === 'today' ? today : TO_DATE[period].start(today), to: today };
+}
+
+/** The whole month, quarter or year of a to-date period. Any other period is whole already. */
+export function wholePeriod(period: Period, range: DateRange): DateRange {
+  if (period === 'today' || period === 'custom') return range;
+  return { from: range.from, to: addDays(addMonths(range.from, TO_DATE[period].months), -1) };
+}
+
+export const priorYear = ({ from, to }: DateRange): DateRange => ({
+  from: addMonths(from, -12),
+  to: addMonths(to, -12),
+});
+
+export const sameWeekdayLastWeek = (date: IsoDate): IsoDate => addDays(date, -7);
+
+export function priorPeriod(period: Period, range: DateRange): DateRange {
+  if (period === 'today') return { from: sameWeekdayLastWeek(range.from), to: sameWeekdayLastWeek(range.to) };
+  if (period === 'ytd') return priorYear(range);
+  const elapsed = daysBetween(range.from, range.to);
+  const dayBefore = addDays(range.from, -1);
+  if (period !== 'custom') {
+    const from = addMonths(range.from, -TO_DATE[period].months);
+    return { from, to: earlier(addDays(from, elapsed), dayBefore) };
+  }
+  const isWholeMonths = range.from === monthStart(range.from) && range.to === monthEnd(range.to);
+  const from = isWholeMonths ? addMonths(range.from, -monthsTouched(range).length) : addDays(dayBefore, -elapsed);
+  return { from, to: dayBefore };
+}
+
+export const RANGE_SHORTCUTS: { label: string; range: (today: IsoDate) => DateRange }[] = [
+  { label: 'Yesterday', range: (today) => ({ from: addDays(today, -1), to: addDays(today, -1) }) },
+  {
+    label: 'Last month',
+    range: (today) => ({ from: addMonths(monthStart(today), -1), to: addDays(monthStart(today), -1) }),
+  },
+  { label: 'Last 12 months', range: (today) => lastTwelveMonths(today) },
+];
+
+export function lastTwelveMonths(today: IsoDate): DateRange {
+  return { from: addDays(addMonths(today, -12), 1), to: today };
+}
+
+export type Grain = 'day' | 'week' | 'month';
+
+/** The finest step that still gives a chart a readable number of points. */
+export function grainFor({ from, to }: DateRange): Grain {
+  const days = daysBetween(from, to) + 1;
+  if (days <= 45) return 'day';
+  return days <= 185 ? 'week' : 'month';
+}
+
+const STEP_END: Record<Grain, (date: IsoDate) => IsoDate> = {
+  day: (date) => date,
+  week: (date) => addDays(weekStart(date), 6),
+  month: monthEnd,
+};
+
+/** Calendar days, Monday-to-Sunday weeks or months, the first and last cut to the range. */
+export function splitRange(range: DateRange, grain: Grain): DateRange[] {
+  const steps: DateRange[] = [];
+  for (let from = range.from; from <= range.to;) {
+    const to = earlier(STEP_END[grain](from), range.to);
+    steps.push({ from, to });
+    from = addDays(to, 1);
+  }
+  return steps;
+}

@@ -1,0 +1,69 @@
+import { KG_PER_LB, percentOf, subtractAmounts, sumAmounts } from './amounts';
+import { addDays, type DateRange, type IsoDate } from './dates';
+
+export const FACT_TYPES = ['booking', 'shipment', 'invoice'] as const;
+export type FactType = (typeof FACT_TYPES)[number];
+
+/** `cost` and `weightLb` are null when the ERP mapping has no such column. */
+export interface Sums {
+  sales: number;
+  cost: number | null;
+  weightLb: number | null;
+  /** The part of `sales` that has no cost. Absent when there is none. */
+  uncostedSales?: number;
+}
+
+/** Rows that stand for no ERP record, and so can't be opened as one. */
+export const HOUSE_ACCOUNTS = { id: '~house', name: 'House accounts' } as const;
+export const UNASSIGNED = { id: '~unassigned', name: 'Unassigned' } as const;
+export const OTHER_ACCOUNTS = { id: '~other', name: 'Other accounts' } as const;
+export const CATCH_ALL_ROWS = [HOUSE_ACCOUNTS, UNASSIGNED, OTHER_ACCOUNTS];
+
+export const isCatchAllId = (id: string): boolean => CATCH_ALL_ROWS.some((row) => row.id === id);
+
+const costedSales = ({ sales, uncostedSales = 0 }: Sums): number => subtractAmounts(sales, uncostedSales);
+
+export const grossProfit = (sums: Sums): number | null =>
+  sums.cost === null ? null : subtractAmounts(costedSales(sums), sums.cost);
+
+/** Null (shown as a dash) without positive sales: there the formula would turn a loss into a gain. */
+export function marginPercent(sums: Sums): number | null {
+  const profit = grossProfit(sums);
+  return profit === null || sums.sales <= 0 ? null : percentOf(profit, costedSales(sums));
+}
+
+/** In percentage points. */
+export function marginChange(current: Sums, prior: Sums): number | null {
+  const [now, before] = [marginPercent(current), marginPercent(prior)];
+  return now === null || before === null ? null : now - before;
+}
+
+const LB_PER_PRICE_UNIT = { cwt: 100, kg: 1 / KG_PER_LB };
+
+export const pricePerWeight = (
+  { sales, weightLb }: Pick<Sums, 'sales' | 'weightLb'>,
+  unit: 'cwt' | 'kg',
+): number | null =>
+  weightLb === null || weightLb === 0 || sales / weightLb < 0 ? null : (sales / weightLb) * LB_PER_PRICE_UNIT[unit];
+
+/** `zero` says, by its nulls, which columns the ERP lacks. */
+export function addSums(zero: Sums, all: readonly Sums[]): Sums {
+  const total = (pick: (sums: Sums) => number | null | undefined): number =>
+    sumAmounts(all.map((sums) => pick(sums) ?? 0));
+  const uncostedSales = total((sums) => sums.uncostedSales);
+  return {
+    sales: total((sums) => sums.sales),
+    cost: zero.cost === null ? null : total((sums) => sums.cost),
+    weightLb: zero.weightLb === null ? null : total((sums) => sums.weightLb),
+    ...(uncostedSales !== 0 && { uncostedSales }),
+  };
+}
+
+export const SLIPPING_DAYS = 90;
+/** A customer is slipping who bought at most this share of what they bought before. */
+export const SLIPPING_SHARE = 0.75;
+
+export const slippingWindows = (today: IsoDate): { recent: DateRange; before: DateRange } => ({
+  recent: { from: addDays(today, 1 - SLIPPING_DAYS), to: today },
+  before: { from: addDays(today, 1 - 2 * SLIPPING_DAYS), to: addDays(today, -SLIPPING_DAYS) },
+});

@@ -1,0 +1,33 @@
+import { percentOf } from './amounts';
+import { type DateRange, type IsoMonth, monthRange, overlap, workingDays } from './dates';
+
+export interface TargetProgress {
+  /** Null if there is none. Zero if the range has no working day. */
+  target: number | null;
+  /** The sales that the target is compared with: those of its own months and scope. */
+  targetSales: number;
+  /** The target for the working days so far. */
+  paceTarget: number | null;
+  /** Present when only some months of the period have a target ("2 of 3 months"). */
+  targetMonths?: { covered: number; of: number };
+  /** Present on a total when only some branches have a target. */
+  targetBranches?: { covered: number; of: number };
+  /** The view leaves out some of this salesperson's branches, so no target of theirs is shown. */
+  targetHidden?: true;
+}
+
+/** The share of a month's target that falls in `range`, by working days. */
+export function targetWithin(range: DateRange, month: IsoMonth, amount: number): number {
+  const wholeMonth = monthRange(month);
+  return (amount * workingDays(overlap(range, wholeMonth))) / workingDays(wholeMonth);
+}
+
+export const percentOfTarget = ({ target, targetSales }: TargetProgress): number | null =>
+  percentOf(targetSales, target ?? 0);
+
+export const percentOfPace = ({ paceTarget, targetSales }: TargetProgress): number | null =>
+  percentOf(targetSales, paceTarget ?? 0);
+
+/** Where along the whole target, in percent, sales should be by today. */
+export const paceMark = ({ paceTarget, target }: TargetProgress): number | null =>
+  percentOf(paceTarget ?? 0, target ?? 0);
