@@ -1,0 +1,45 @@
+import type { ErpFeature, IsoTime } from '@msd/domain';
+
+export type EntityName =
+  | 'branches'
+  | 'salespeople'
+  | 'users'
+  | 'customers'
+  | 'sales_facts'
+  | 'stock_items'
+  | 'stock_lots'
+  | 'order_lines'
+  | 'quotes'
+  | 'schedule_jobs'
+  | 'invoices'
+  | 'company';
+
+/** Bound to `$name`. An array binds as `VARCHAR[]`. Names that the SQL does not use are ignored. */
+export type SqlParams = Record<string, string | number | boolean | null | readonly string[]>;
+
+export interface Queryable {
+  /** Decimals and big integers come back as numbers, dates as `YYYY-MM-DD`, lists as arrays, structs as objects. */
+  query<Row>(sql: string, params?: SqlParams): Promise<Row[]>;
+}
+
+/** Data worked out from the replica and kept in memory until one of `entities` changes. */
+export interface Derivation<Value> {
+  entities: readonly EntityName[];
+  /** `previous` is the value of an older snapshot, for reusing what has not changed. Leave it as it is. */
+  build(snapshot: Snapshot, previous: Value | undefined): Promise<Value>;
+}
+
+/** The replica as one finished sync left it. */
+export interface Snapshot extends Queryable {
+  refreshedAt: IsoTime;
+  stale: boolean;
+  missing: ErpFeature[];
+  /** Built once for all readers of the same data, and keyed by the identity of `derivation`. */
+  derive<Value>(derivation: Derivation<Value>): Promise<Value>;
+}
+
+export interface ReplicaReader {
+  /** False until the required entities have been loaded once. */
+  readonly ready: boolean;
+  read<Result>(work: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
+}
