@@ -1,12 +1,13 @@
-import type { BranchFilter, Page } from './common';
+import type { OrderAnswer, OrdersAnswer, OrdersParams, ScheduleAnswer, ScheduleParams } from './orders';
+import type { InventoryAnswer, InventoryParams, LotsAnswer, LotsParams, StockAnswer, StockParams } from './stock';
 
 export interface OperationsReads {
-  stock: { params: BranchFilter & { q?: string }; answer: Page<unknown> };
-  lots: { params: BranchFilter & { partId: string }; answer: Page<unknown> };
-  orders: { params: BranchFilter & { q?: string }; answer: Page<unknown> };
-  order: { params: { orderNo: string }; answer: Page<unknown> };
-  schedule: { params: BranchFilter & { date?: string }; answer: Page<unknown> };
-  inventory: { params: BranchFilter; answer: Page<unknown> };
+  stock: { params: StockParams; answer: StockAnswer };
+  lots: { params: LotsParams; answer: LotsAnswer };
+  orders: { params: OrdersParams; answer: OrdersAnswer };
+  order: { params: { orderNo: string }; answer: OrderAnswer };
+  schedule: { params: ScheduleParams; answer: ScheduleAnswer };
+  inventory: { params: InventoryParams; answer: InventoryAnswer };
 }
 
 export const OPERATIONS_READ_PATHS: Record<keyof OperationsReads, string> = {

@@ -1,0 +1,128 @@
+import type { DateRange, IsoDate } from '../dates';
+import type { StockAgeBandId } from '../stock';
+
+import type { BranchFilter, Named, Page, PageParams } from './common';
+import type { InventoryHeadline, StockHeadline } from './home';
+
+export interface Part {
+  partId: string;
+  /** Form, grade and size; failing those the description, or else the part number. */
+  name: string;
+  form: string | null;
+  grade: string | null;
+  size: string | null;
+  description: string | null;
+}
+
+export interface BranchStock {
+  branchId: string;
+  branchName: string;
+  uom: string | null;
+  onHand: number;
+  reserved: number;
+  onOrder: number;
+  /** Of what is on hand. Null if the ERP gives no weight for it. */
+  weightLb: number | null;
+}
+
+export interface PartStock extends Part {
+  /** Null if the ERP names no unit, or the branches count in different ones. */
+  uom: string | null;
+  /** One for each branch and unit. */
+  branches: BranchStock[];
+}
+
+export interface StockRow extends PartStock {
+  /** The first few heat and tag numbers by which the search found the part. */
+  foundBy: { kind: 'heat' | 'tag'; number: string }[];
+}
+
+export const STOCK_SORTS = ['name', 'partId'] as const;
+
+/** By default the closest matches come first, then by form, grade and size. */
+export interface StockParams extends BranchFilter, PageParams<(typeof STOCK_SORTS)[number]> {
+  q?: string;
+  form?: string;
+  grade?: string;
+  /** Only parts that some branch has available. */
+  availableOnly?: boolean;
+}
+
+export interface FilterOption {
+  value: string;
+  count: number;
+}
+
+export interface StockAnswer extends Page<StockRow> {
+  /** Among the parts that the search and the other filters leave. */
+  forms: FilterOption[];
+  grades: FilterOption[];
+  /** All stock in view, whatever the search. */
+  overall: StockHeadline;
+}
+
+export interface Lot {
+  branchId: string;
+  branchName: string;
+  tagNo: string | null;
+  heatNo: string | null;
+  mill: string | null;
+  location: string | null;
+  qty: number;
+  uom: string | null;
+  receivedDate: IsoDate | null;
+}
+
+export const LOT_SORTS = ['receivedDate', 'branchName', 'tagNo', 'heatNo', 'mill', 'location', 'qty'] as const;
+
+/** By default the oldest come first. */
+export interface LotsParams extends BranchFilter, PageParams<(typeof LOT_SORTS)[number]> {
+  partId: string;
+}
+
+export interface LotsAnswer extends Page<Lot> {
+  /** Null if no branch in view stocks it. */
+  part: PartStock | null;
+}
+
+export interface InventorySums {
+  value: number;
+  /** Null if the ERP gives no weights. */
+  weightLb: number | null;
+  agedValue: number;
+}
+
+export interface InventoryRow extends Named, InventorySums {
+  turns: number | null;
+}
+
+export interface AgedPart extends Pick<Part, 'partId' | 'name'> {
+  branchId: string;
+  branchName: string;
+  /** Quantity, value and weight are of the aged stock alone. */
+  qty: number;
+  uom: string | null;
+  value: number;
+  weightLb: number | null;
+  oldestDate: IsoDate;
+}
+
+export const AGED_SORTS = ['value', 'name', 'branchName', 'weightLb', 'oldestDate'] as const;
+
+/** The page is of the aged stock, by default the most valuable first. */
+export type InventoryParams = BranchFilter & PageParams<(typeof AGED_SORTS)[number]>;
+
+export interface InventoryAnswer extends Page<AgedPart> {
+  total: InventorySums & InventoryHeadline;
+  /** Parts on hand that the ERP gives no cost or no weight for, and that those totals leave out. */
+  partsWithoutCost: number;
+  partsWithoutWeight: number;
+  /** What the turns rest on. Null for a salesperson, or without costs. */
+  costOfSales: (DateRange & { cost: number }) | null;
+  byBranch: InventoryRow[];
+  byProductGroup: InventoryRow[];
+  /** Every band, youngest first. */
+  ageProfile: { band: StockAgeBandId; value: number }[];
+  /** Stock with no received date, which is in no band. */
+  undatedValue: number;
+}

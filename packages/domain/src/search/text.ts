@@ -1,0 +1,23 @@
+/** Letters that carry no separable accent. */
+const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ı: 'i' };
+
+/** Lower case with no accents. */
+export const foldLetters = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßæœøłđðı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+
+/** The form in which names are compared: no case, accents, apostrophes or extra spaces. */
+export const foldText = (text: string): string =>
+  foldLetters(text.replace(/['’‘`´ʼ]/g, ''))
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** The distinct folded words of a query. A record matches when its folded text holds them all. */
+export function searchWords(query: string): string[] {
+  // Apostrophes alone are still something to look for, so they must not match every record.
+  const text = foldText(query) || query.trim();
+  return [...new Set(text.split(/\s+/))].filter(Boolean);
+}

@@ -1,0 +1,27 @@
+import { subtractAmounts } from './amounts';
+import { daysBetween, type IsoDate } from './dates';
+
+export const AGED_AFTER_DAYS = 180;
+
+export const STOCK_AGE_BANDS = [
+  { id: '0-30', label: '0–30', lastDay: 30 },
+  { id: '31-90', label: '31–90', lastDay: 90 },
+  { id: '91-180', label: '91–180', lastDay: AGED_AFTER_DAYS },
+  { id: '181-365', label: '181–365', lastDay: 365 },
+  { id: '365+', label: 'Over 365', lastDay: Infinity },
+] as const;
+export type StockAgeBandId = (typeof STOCK_AGE_BANDS)[number]['id'];
+
+/** Negative when more is promised than is there. */
+export const availableQty = ({ onHand, reserved }: { onHand: number; reserved: number }): number =>
+  subtractAmounts(onHand, reserved);
+
+export const stockAge = (receivedDate: IsoDate, today: IsoDate): number =>
+  Math.max(0, daysBetween(receivedDate, today));
+
+export const isAged = (receivedDate: IsoDate, today: IsoDate): boolean =>
+  stockAge(receivedDate, today) > AGED_AFTER_DAYS;
+
+/** The last 12 months' cost of sales over the current value. */
+export const inventoryTurns = (costOfSales: number | null, value: number): number | null =>
+  costOfSales !== null && value > 0 ? costOfSales / value : null;
