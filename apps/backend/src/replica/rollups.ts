@@ -1,4 +1,4 @@
-import { type IsoDate, monthStart } from '@msd/domain';
+import { type IsoDate, monthStart, OPEN_ORDER_STATUSES } from '@msd/domain';
 
 import type { EntityName, Queryable } from './types';
 
@@ -8,11 +8,125 @@ export interface ReplicaChanges {
   factDays: readonly IsoDate[] | 'all';
 }
 
+/** A fact in the shape of a rollup's row, so that a range can be read partly from each. */
+export const FACT_MEASURES = `sales, cost, weight_lb, CASE WHEN cost IS NULL THEN sales END AS uncosted_sales,
+  1 AS lines, CASE WHEN sales > 0 THEN date END AS last_sale_date`;
+
+export const SUMMED_MEASURES = `sum(sales) AS sales, sum(cost) AS cost, sum(weight_lb) AS weight_lb,
+  sum(uncosted_sales) AS uncosted_sales, sum(lines) AS lines, max(last_sale_date) AS last_sale_date`;
+
+export interface Rollup {
+  table: string;
+  step: 'day' | 'month';
+  /** Without `type`, it holds invoices alone. */
+  keys: string[];
+}
+
+/** Smallest first. A month's row is dated on its first day. */
+export const SALES_ROLLUPS: Rollup[] = [
+  { table: 'erp.day_sales', step: 'day', keys: ['branch_id', 'salesperson_id'] },
+  { table: 'erp.day_activity', step: 'day', keys: ['type', 'branch_id', 'salesperson_id'] },
+  { table: 'erp.month_groups', step: 'month', keys: ['branch_id', 'salesperson_id', 'product_group'] },
+  { table: 'erp.month_customers', step: 'month', keys: ['branch_id', 'salesperson_id', 'customer_id'] },
+  { table: 'erp.day_details', step: 'day', keys: ['branch_id', 'salesperson_id', 'customer_id', 'product_group'] },
+];
+
+export const IS_OPEN_LINE = `status IN (${OPEN_ORDER_STATUSES.map((status) => `'${status}'`).join(', ')})`;
+
+export const OPEN_VALUE = `CASE WHEN NOT ${IS_OPEN_LINE} THEN 0 WHEN coalesce(shipped_qty, 0) = 0 OR qty = 0 THEN value
+  ELSE CAST(value * least(greatest((qty - shipped_qty) / qty, 0), 1) AS DECIMAL(18,4)) END`;
+
+const rollupTable = ({ table, keys }: Rollup): string => `
+CREATE TABLE ${table} (
+  date DATE NOT NULL, ${keys.map((key) => `${key} VARCHAR`).join(', ')}, sales DECIMAL(18,4), cost DECIMAL(18,4),
+  weight_lb DECIMAL(18,4), uncosted_sales DECIMAL(18,4), lines INTEGER, last_sale_date DATE
+);`;
+
 export const ROLLUP_TABLES = `
-CREATE TABLE erp.day_totals (date DATE NOT NULL, sales DECIMAL(18,4));
-`;
+${SALES_ROLLUPS.map(rollupTable).join('')}
+CREATE TABLE erp.month_links (date DATE NOT NULL, customer_id VARCHAR, branch_id VARCHAR);
+CREATE TABLE erp.open_lines (
+  order_no VARCHAR, line INTEGER, branch_id VARCHAR, customer_id VARCHAR, status VARCHAR, promise_date DATE,
+  open_value DECIMAL(18,4)
+);
+CREATE TABLE erp.accounts (
+  id VARCHAR, name VARCHAR, branch_id VARCHAR, salesperson_id VARCHAR, city VARCHAR, phone VARCHAR,
+  credit_limit DECIMAL(18,4), ar_balance DECIMAL(18,4), credit_hold BOOLEAN, open_items DECIMAL(18,4),
+  open_orders DECIMAL(18,4), branch_ids VARCHAR[]
+);`;
+
+/** The entities that `erp.accounts` is made from. */
+export const ACCOUNT_ENTITIES: EntityName[] = ['customers', 'sales_facts', 'order_lines', 'invoices', 'quotes'];
+
+// `branch_ids` are the branches that know the customer: its own, and that of each row that names it.
+const FILL_ACCOUNTS = `
+INSERT INTO erp.accounts
+SELECT c.id, c.name, c.branch_id, c.salesperson_id, c.city, c.phone, c.credit_limit, c.ar_balance,
+  coalesce(c.credit_hold, false), coalesce(items.amount, 0), coalesce(orders.amount, 0), links.branch_ids
+FROM erp.customers c
+LEFT JOIN (SELECT customer_id, sum(open_amount) AS amount FROM erp.invoices GROUP BY 1) items ON items.customer_id = c.id
+LEFT JOIN (SELECT customer_id, sum(open_value) AS amount FROM erp.open_lines GROUP BY 1) orders ON orders.customer_id = c.id
+LEFT JOIN (
+  SELECT customer_id, list(branch_id) AS branch_ids FROM (
+    SELECT id AS customer_id, branch_id FROM erp.customers
+    UNION SELECT customer_id, branch_id FROM erp.month_links
+    UNION SELECT customer_id, branch_id FROM erp.order_lines
+    UNION SELECT customer_id, branch_id FROM erp.invoices
+    UNION SELECT customer_id, branch_id FROM erp.quotes
+  ) WHERE branch_id IS NOT NULL GROUP BY 1
+) links ON links.customer_id = c.id`;
+
+const FILL_OPEN_LINES = `
+INSERT INTO erp.open_lines
+SELECT order_no, line, branch_id, customer_id, status, promise_date, ${OPEN_VALUE} FROM erp.order_lines
+WHERE ${IS_OPEN_LINE}`;
+
+/** One month at a time, which keeps the rollups in date order and a first load's memory small. */
+async function refreshMonth(transaction: Queryable, month: IsoDate, days: readonly IsoDate[] | 'all'): Promise<void> {
+  const inMonth = 'date >= $month::DATE AND date < ($month::DATE + INTERVAL 1 MONTH)::DATE';
+  const params = { month, days: days === 'all' ? [] : days };
+  for (const { table, step, keys } of SALES_ROLLUPS) {
+    const changed = step === 'day' && days !== 'all' ? `${inMonth} AND list_contains($days::DATE[], date)` : inMonth;
+    await transaction.query(`DELETE FROM ${table} WHERE ${changed}`, params);
+    await transaction.query(
+      `INSERT INTO ${table} SELECT date_trunc('${step}', date)::DATE, ${keys.join(', ')}, ${SUMMED_MEASURES} FROM (
+         SELECT date, ${keys.join(', ')}, ${FACT_MEASURES} FROM erp.sales_facts
+         WHERE ${changed} ${keys.includes('type') ? '' : "AND type = 'invoice'"}
+       ) GROUP BY ALL`,
+      params,
+    );
+  }
+  await transaction.query('DELETE FROM erp.month_links WHERE date = $month::DATE', params);
+  await transaction.query(
+    `INSERT INTO erp.month_links SELECT DISTINCT $month::DATE, customer_id, branch_id FROM erp.sales_facts WHERE ${inMonth}`,
+    params,
+  );
+}
+
+async function refreshSales(transaction: Queryable, days: ReplicaChanges['factDays']): Promise<void> {
+  if (days !== 'all') {
+    for (const month of [...new Set(days.map(monthStart))].sort()) {
+      const daysOfMonth = days.filter((day) => monthStart(day) === month);
+      await refreshMonth(transaction, month, daysOfMonth);
+    }
+    return;
+  }
+  const months = await transaction.query<{ month: IsoDate }>(
+    `SELECT date_trunc('month', date)::DATE AS month FROM erp.sales_facts UNION SELECT date FROM erp.month_links ORDER BY 1`,
+  );
+  for (const { month } of months) await refreshMonth(transaction, month, 'all');
+}
 
 /** Runs inside the sync's transaction, after the entities are written. */
-export async function refreshRollups(transaction: Queryable, changes: ReplicaChanges): Promise<void> {
-  void [transaction, changes, monthStart];
+export async function refreshRollups(transaction: Queryable, { entities, factDays }: ReplicaChanges): Promise<void> {
+  await refreshSales(transaction, factDays);
+  // A line with no branch of its own follows its customer's.
+  if (entities.has('order_lines') || entities.has('customers')) {
+    await transaction.query('DELETE FROM erp.open_lines');
+    await transaction.query(FILL_OPEN_LINES);
+  }
+  if (ACCOUNT_ENTITIES.some((entity) => entities.has(entity))) {
+    await transaction.query('DELETE FROM erp.accounts');
+    await transaction.query(FILL_ACCOUNTS);
+  }
 }

@@ -1,0 +1,77 @@
+import { ACCOUNT_ENTITIES, IS_OPEN_LINE, OPEN_VALUE } from '../replica/rollups';
+import type { EntityName } from '../replica/types';
+
+import type { Conditions } from './bounds';
+
+interface View {
+  entities: readonly EntityName[];
+  sql(where: Conditions, hasInvoices: boolean): string;
+}
+
+const inView = (table: EntityName): View => ({
+  entities: [table],
+  sql: (where) => `SELECT * FROM erp.${table} WHERE ${where.inView()}`,
+});
+
+const ofVisibleAccounts = (entity: EntityName, select: string): View => ({
+  entities: [entity, 'customers'],
+  sql: (where) => `${select} WHERE ${where.inView()} AND ${where.ofOwnAccount()}`,
+});
+
+const isVisibleCustomer = (where: Conditions): string =>
+  `${where.knownTo(where.bounds.userBranchIds)} AND ${where.isOwn()}`;
+
+/** Everything but sales that a service's SQL can name. Unless noted, a view has its table's columns. */
+export const VIEWS = {
+  /** The user's, whatever the branch filter. */
+  branches: {
+    entities: ['branches'],
+    sql: (where) => {
+      const ids = where.bounds.userBranchIds;
+      const isUsers = ids === null ? 'true' : `id IN (${['NULL', ...ids.map((id) => where.bind(id))].join(', ')})`;
+      return `SELECT id, name FROM erp.branches WHERE ${isUsers}`;
+    },
+  },
+  /** Those whom the user may open; `in_view` if the branch filter keeps them. Credit standing is company-wide. */
+  customers: {
+    entities: ACCOUNT_ENTITIES,
+    sql: (where, hasInvoices) => {
+      const balance = hasInvoices ? 'coalesce(ar_balance, open_items)' : 'ar_balance';
+      return `SELECT id, name, branch_id, salesperson_id, city, phone, credit_limit, credit_hold, ${balance} AS ar_balance,
+          credit_limit - ${balance} - open_orders AS credit_left, ${where.knownTo(where.bounds.viewBranchIds)} AS in_view
+        FROM erp.accounts WHERE ${isVisibleCustomer(where)}`;
+    },
+  },
+  /** The `id` and `name` of the same customers. */
+  customer_names: {
+    entities: ACCOUNT_ENTITIES,
+    sql: (where) => `SELECT id, name FROM erp.accounts WHERE ${isVisibleCustomer(where)}`,
+  },
+  stock_items: inView('stock_items'),
+  stock_lots: inView('stock_lots'),
+  /** With `is_open` and `open_value`. */
+  order_lines: ofVisibleAccounts(
+    'order_lines',
+    `SELECT *, ${IS_OPEN_LINE} AS is_open, ${OPEN_VALUE} AS open_value FROM erp.order_lines`,
+  ),
+  /** Far smaller: `order_no`, `line`, `branch_id`, `customer_id`, `status`, `promise_date` and `open_value`. */
+  open_lines: ofVisibleAccounts('order_lines', 'SELECT * FROM erp.open_lines'),
+  quotes: ofVisibleAccounts('quotes', 'SELECT * FROM erp.quotes'),
+  /** Open items alone. `due_date` falls back to the invoice date. */
+  invoices: ofVisibleAccounts(
+    'invoices',
+    `SELECT * REPLACE (coalesce(due_date, invoice_date) AS due_date)
+     FROM (SELECT * FROM erp.invoices WHERE open_amount <> 0)`,
+  ),
+  schedule_jobs: {
+    entities: ['schedule_jobs', 'order_lines', 'customers'],
+    sql: (where) => {
+      const jobs = `SELECT * FROM (SELECT * FROM erp.schedule_jobs WHERE ${where.inView()}) job`;
+      if (!where.bounds.salesperson) return jobs;
+      return `${jobs} SEMI JOIN (SELECT order_no, line FROM erp.order_lines WHERE ${where.ofOwnAccount()}) own
+        ON own.order_no = job.order_no AND (job.line IS NULL OR own.line = job.line)`;
+    },
+  },
+} satisfies Record<string, View>;
+
+export type ViewName = keyof typeof VIEWS;
