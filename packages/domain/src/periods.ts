@@ -50,12 +50,6 @@ export function periodRange({ period = DEFAULT_PERIOD, from, to }: PeriodFilter,
   return { from: period === 'today' ? today : TO_DATE[period].start(today), to: today };
 }
 
-/** The whole month, quarter or year of a to-date period. Any other period is whole already. */
-export function wholePeriod(period: Period, range: DateRange): DateRange {
-  if (period === 'today' || period === 'custom') return range;
-  return { from: range.from, to: addDays(addMonths(range.from, TO_DATE[period].months), -1) };
-}
-
 export const priorYear = ({ from, to }: DateRange): DateRange => ({
   from: addMonths(from, -12),
   to: addMonths(to, -12),
@@ -114,4 +108,14 @@ export function splitRange(range: DateRange, grain: Grain): DateRange[] {
     from = addDays(to, 1);
   }
   return steps;
+}
+
+/** The day of the prior range on which each step's counterpart starts: month for month, or else day for day. */
+export function priorStepStarts(steps: DateRange[], grain: Grain, priorRange: DateRange): IsoDate[] {
+  const first = steps[0]?.from ?? priorRange.from;
+  const monthsBack = monthsTouched({ from: priorRange.from, to: first }).length - 1;
+  const isMonthShift = grain === 'month' && addMonths(first, -monthsBack) === priorRange.from;
+  return steps.map(({ from }) =>
+    isMonthShift ? addMonths(from, -monthsBack) : addDays(priorRange.from, daysBetween(first, from)),
+  );
 }

@@ -17,9 +17,9 @@ export interface TargetProgress {
 }
 
 /** The share of a month's target that falls in `range`, by working days. */
-export function targetWithin(range: DateRange, month: IsoMonth, amount: number): number {
+export function targetShare(range: DateRange, month: IsoMonth): number {
   const wholeMonth = monthRange(month);
-  return (amount * workingDays(overlap(range, wholeMonth))) / workingDays(wholeMonth);
+  return workingDays(overlap(range, wholeMonth)) / workingDays(wholeMonth);
 }
 
 export const percentOfTarget = ({ target, targetSales }: TargetProgress): number | null =>

@@ -2,6 +2,8 @@ import type { ErpStatus } from './common';
 import { OPERATIONS_READ_PATHS, type OperationsReads } from './operationsReads';
 import { SALES_READ_PATHS, type SalesReads } from './salesReads';
 
+export type { OperationsReads, SalesReads };
+
 /** Every read of ERP figures. The server, the client and the fake are all typed by this one table. */
 export type Reads = SalesReads & OperationsReads;
 export type ReadName = keyof Reads;

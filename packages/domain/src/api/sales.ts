@@ -8,7 +8,7 @@ import type { OpenWork } from './customers';
 
 export type SeriesPoint = DateRange & Sums;
 
-/** Running totals at the end of a day, up to the end of the whole month, quarter or year. */
+/** Running totals at the end of a day, up to the end of the last month that the target covers. */
 export interface ProgressPoint {
   date: IsoDate;
   /** Null after today. With a target, only the sales that it is compared with. */

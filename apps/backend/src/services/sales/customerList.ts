@@ -1,0 +1,95 @@
+import {
+  type CreditStanding,
+  type CustomerFlag,
+  type CustomerListAnswer,
+  type CustomerListParams,
+  type CustomerRow,
+  type DateRange,
+  type HomeAnswer,
+  CATCH_ALL_ROWS,
+} from '@msd/domain';
+
+import type { ScopedReader } from '../../scope/types';
+import { searchCustomers } from '../customerSearch';
+import { orderSql, queryPage } from '../paging';
+
+import { CREDIT_COLUMNS, creditOf, IS_OVER_LIMIT } from './credit';
+import { periodOf } from './period';
+import { accountSales, IS_SLIPPING, SALES_LOST, SLIPPING_COLUMNS } from './slipping';
+import { sortExpressions, type SumColumns, sumColumns, toSums } from './sums';
+
+type Row = Pick<CustomerRow, 'id' | 'name' | 'city' | 'salesLost' | 'overdue'> & SumColumns & CreditStanding;
+type Summary = CustomerListAnswer['counts'] & SumColumns<'total_'>;
+
+const FLAGS: Record<CustomerFlag, { test: string; sort: CustomerListParams['sort'] }> = {
+  slipping: { test: '"salesLost" IS NOT NULL', sort: '-salesLost' },
+  overdue: { test: 'overdue > 0', sort: '-overdue' },
+  overLimit: { test: IS_OVER_LIMIT, sort: 'creditLeft' },
+};
+
+const SORTS = {
+  ...sortExpressions(),
+  name: 'lower(name)',
+  salesLost: '"salesLost"',
+  overdue: 'overdue',
+  creditLeft: '"creditLeft"',
+};
+
+/** Span 2 of `bought` is the period. */
+const BUYING = 'bool_or(span = 2 AND last_sale_date IS NOT NULL) AS buying';
+
+export async function customersHeadline(reader: ScopedReader, range: DateRange): Promise<HomeAnswer['customers']> {
+  const [counts] = await reader.query<HomeAnswer['customers']>(
+    `SELECT count(*) FILTER (buying) AS buying, count(*) FILTER ${IS_SLIPPING} AS slipping
+     FROM (SELECT customer_id, ${BUYING}, ${SLIPPING_COLUMNS} FROM bought GROUP BY 1)
+     WHERE NOT list_contains($catchAll, customer_id)`,
+    { catchAll: CATCH_ALL_ROWS.map(({ id }) => id) },
+    { bought: accountSales(reader, { ranges: [range] }) },
+  );
+  return counts ?? { buying: 0, slipping: 0 };
+}
+
+export async function customerList(reader: ScopedReader, params: CustomerListParams): Promise<CustomerListAnswer> {
+  const { period, range } = periodOf(reader, params);
+  const flag = params.only && FLAGS[params.only];
+  const keep = flag?.test ?? 'true';
+  const matches = params.q ? await searchCustomers(reader, params.q) : undefined;
+  const closeness = matches ? 'CASE WHEN id IN (SELECT unnest($exact)) THEN 0 ELSE 1 END' : '0';
+  const { rows, rowCount, summary } = await queryPage<Row, Summary>(
+    reader,
+    {
+      sql: `SELECT id, name, city, ${CREDIT_COLUMNS}, ${closeness} AS closeness, buying, cost, weight_lb, uncosted_sales,
+          coalesce(sales, 0) AS sales, coalesce(overdue, 0) AS overdue, CASE WHEN ${IS_SLIPPING} THEN ${SALES_LOST} END AS "salesLost"
+        FROM customers
+        LEFT JOIN (SELECT customer_id AS id, ${BUYING}, ${SLIPPING_COLUMNS}, ${sumColumns('span = 2')} FROM bought GROUP BY 1) USING (id)
+        LEFT JOIN (SELECT customer_id AS id, sum(open_amount) AS overdue FROM invoices WHERE due_date < $today::DATE GROUP BY 1) USING (id)
+        WHERE in_view ${matches ? 'AND id IN (SELECT unnest($all))' : ''}`,
+      keep,
+      summary: `count(*) AS "all", count(*) FILTER (buying) AS buying, ${sumColumns(keep, 'total_')},
+        ${Object.entries(FLAGS)
+          .map(([name, { test }]) => `count(*) FILTER (${test}) AS "${name}"`)
+          .join(', ')}`,
+      orderBy: `closeness, ${orderSql(params.sort ?? flag?.sort ?? '-sales', SORTS)}, lower(name), id`,
+      params: { today: reader.today, ...matches },
+      sales: { bought: accountSales(reader, { ranges: [range] }) },
+    },
+    params,
+  );
+  const { all, buying, slipping, overdue, overLimit } = summary;
+  return {
+    period,
+    range,
+    rowCount,
+    counts: { all, buying, slipping, overdue, overLimit },
+    total: toSums(reader, summary, 'total_'),
+    rows: rows.map((row) => ({
+      id: row.id,
+      name: row.name,
+      city: row.city,
+      salesLost: row.salesLost,
+      overdue: reader.has('invoices') ? row.overdue : null,
+      ...toSums(reader, row),
+      ...creditOf(row),
+    })),
+  };
+}

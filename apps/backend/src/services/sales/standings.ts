@@ -1,0 +1,114 @@
+import {
+  isCatchAllId,
+  monthOf,
+  type Named,
+  type ScoreboardRow,
+  sumAmounts,
+  type Sums,
+  type TargetProgress,
+} from '@msd/domain';
+
+import type { ScopedReader, TargetScope, VisibleSalesperson } from '../../scope/types';
+import { groupBy } from '../groupBy';
+
+import { type Goal, progressIn, rangesOfLikeTargets } from './goals';
+import type { ComparedPeriod } from './period';
+import { type SumColumns, totalOf } from './sums';
+
+interface Cell extends SumColumns {
+  span: number;
+  branch_id: string;
+  branch_name: string;
+  salesperson_id: string;
+  salesperson_name: string;
+}
+
+/** One period's sales against targets. Home, the Scoreboard and Salesperson 360 all read theirs from here. */
+export interface Standings {
+  /** Ranked by sales, the catch-all row last. */
+  rows(by: TargetScope['scope']): ScoreboardRow[];
+  /** One salesperson's figures, or the view's. */
+  figures(salesperson?: VisibleSalesperson): { current: Sums & TargetProgress; prior: Sums; goals: Goal[] };
+  /** A salesperson's own place; for others, the top seller. */
+  leader(): VisibleSalesperson | undefined;
+}
+
+function ranked(rows: Omit<ScoreboardRow, 'rank'>[]): ScoreboardRow[] {
+  const named = rows.filter(({ id }) => !isCatchAllId(id)).sort((a, b) => b.sales - a.sales);
+  return [
+    ...named.map((row) => ({ ...row, rank: named.findIndex(({ sales }) => sales === row.sales) + 1 })),
+    ...rows.filter(({ id }) => isCatchAllId(id)).map((row) => ({ ...row, rank: null })),
+  ];
+}
+
+export async function loadStandings(reader: ScopedReader, period: ComparedPeriod): Promise<Standings> {
+  const [salespeople, targets] = await Promise.all([reader.salespeople(), reader.targets(period.range)]);
+  const spans = rangesOfLikeTargets(period.range, targets);
+  const cells = await reader.query<Cell>('SELECT * EXCLUDE (lines, last_sale_date) FROM sold', undefined, {
+    sold: { ranges: [...spans, period.priorRange], by: ['branch', 'salesperson'] },
+  });
+  const current = cells.filter(({ span }) => span < spans.length);
+  const prior = cells.filter(({ span }) => span === spans.length);
+  const progress = progressIn(period, reader.today);
+  const targetsByScope = groupBy(targets, ({ scope, scopeId }) => `${scope} ${scopeId}`);
+
+  const goalsOf = (scope: TargetScope['scope'], id: string, branchIds: string[] | null): Goal[] =>
+    (targetsByScope.get(`${scope} ${id}`) ?? []).map(({ month, amount }) => ({ month, amount, branchIds }));
+  const branchGoals = ({ id }: Named): Goal[] => goalsOf('branch', id, [id]);
+  const ownGoals = ({ id, targetBranchIds }: VisibleSalesperson): Goal[] => goalsOf('salesperson', id, targetBranchIds);
+
+  function against(own: Cell[], goals: Goal[], salesperson?: VisibleSalesperson): Sums & TargetProgress {
+    const spanGoals = spans.map(({ from }) => goals.filter(({ month }) => month === monthOf(from)));
+    const counted = own.filter(({ span, branch_id }) =>
+      spanGoals[span]?.some(({ branchIds }) => branchIds?.includes(branch_id) ?? true),
+    );
+    return {
+      ...totalOf(reader, own),
+      ...progress(goals, sumAmounts(counted.map(({ sales }) => sales ?? 0))),
+      ...(salesperson?.targetInView === false && { targetHidden: true }),
+    };
+  }
+
+  function rows(by: TargetScope['scope']): ScoreboardRow[] {
+    const cellsById = groupBy(current, (cell) => cell[`${by}_id`]);
+    const cellsOf = (id: string): Cell[] => cellsById.get(id) ?? [];
+    const known =
+      by === 'branch'
+        ? reader.branches.map((one) => ({ ...one, branchName: null, ...against(cellsOf(one.id), branchGoals(one)) }))
+        : salespeople
+            .filter(({ id, basedInView }) => basedInView || cellsById.has(id) || reader.viewer.role === 'salesperson')
+            .map((one) => ({
+              id: one.id,
+              name: one.name,
+              branchName: one.branch?.name ?? null,
+              ...against(cellsOf(one.id), ownGoals(one), one),
+            }));
+    const catchAll = [...cellsById]
+      .filter(([id]) => isCatchAllId(id))
+      .map(([id, own]) => ({ id, name: own[0][`${by}_name`], branchName: null, ...against(own, []) }));
+    return ranked([...known, ...catchAll]);
+  }
+
+  function figures(salesperson?: VisibleSalesperson): ReturnType<Standings['figures']> {
+    const isTheirs = (cell: Cell): boolean => !salesperson || cell.salesperson_id === salesperson.id;
+    const holder = salesperson ?? (reader.viewer.role === 'salesperson' ? salespeople[0] : undefined);
+    const goals = holder ? ownGoals(holder) : reader.branches.flatMap(branchGoals);
+    const covered = holder ? 0 : reader.branches.filter((branch) => branchGoals(branch).length > 0).length;
+    const isPartial = covered > 0 && covered < reader.branches.length;
+    return {
+      goals,
+      prior: totalOf(reader, prior.filter(isTheirs)),
+      current: {
+        ...against(current.filter(isTheirs), goals, holder),
+        ...(isPartial && { targetBranches: { covered, of: reader.branches.length } }),
+      },
+    };
+  }
+
+  function leader(): VisibleSalesperson | undefined {
+    const [top] = rows('salesperson');
+    return salespeople.find(({ id }) => id === top?.id);
+  }
+
+  return { rows, figures, leader };
+}
