@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { paceMark, percentOfPace, percentOfTarget, type TargetProgress } from '@msd/domain';
+
+import { useFormat } from '../format/FormatProvider';
+import { paceRemark, paceTone, targetCoverage, targetText } from '../format/remarks';
+import { useColors } from '../theme/themes';
+import { SPACE } from '../theme/tokens';
+
+import { Text } from './Text';
+
+const within = (percent: number): `${number}%` => `${Math.max(0, Math.min(100, percent))}%`;
+
+/** Sales against target, with a tick at today's pace and both in words. With `bare`, the bar alone. */
+export function TargetBar({ progress, bare }: { progress: TargetProgress; bare?: boolean }): ReactElement | null {
+  const format = useFormat();
+  const colors = useColors();
+  const reached = percentOfTarget(progress);
+  if (reached === null) {
+    return bare ? null : (
+      <Text variant="caption" numeric>
+        {targetText(format, progress)}
+      </Text>
+    );
+  }
+  const [tone, pace, mark] = [paceTone(progress), percentOfPace(progress), paceMark(progress)];
+  const coverage = targetCoverage(progress);
+  const spoken = `${format.percent(reached)} of target, ${paceRemark(format, progress).text}`;
+  return (
+    <View accessible role="img" aria-label={spoken} style={styles.row}>
+      <View style={styles.gauge}>
+        <View style={styles.bar}>
+          <View style={[styles.track, { backgroundColor: colors.track }]}>
+            <View style={[styles.track, { width: within(reached), backgroundColor: colors.tone[tone].fill }]} />
+          </View>
+          {mark !== null && <View style={[styles.tick, { left: within(mark), backgroundColor: colors.text }]} />}
+        </View>
+        {!bare && coverage !== '' && <Text variant="caption">{coverage}</Text>}
+      </View>
+      {!bare && (
+        <View style={styles.words}>
+          <Text numeric>{format.percent(reached)}</Text>
+          {pace !== null && (
+            <Text variant="caption" tone={tone} numeric>
+              {format.percent(pace, 0)} of pace
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: SPACE.sm },
+  gauge: { flex: 1 },
+  bar: { height: 16, justifyContent: 'center' },
+  track: { height: 8, borderRadius: 4 },
+  tick: { position: 'absolute', top: 0, bottom: 0, width: 2, marginLeft: -1, borderRadius: 1 },
+  words: { minWidth: 80 },
+});

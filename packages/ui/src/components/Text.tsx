@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { useFormat } from '../format/FormatProvider';
+import { type Change, changeRemark, type Remark } from '../format/remarks';
+import { FONT_FAMILY, useColors } from '../theme/themes';
+import { type Tone, TYPE } from '../theme/tokens';
+
+export type TextVariant = keyof typeof TYPE;
+
+export interface TextProps extends NativeTextProps {
+  /** figure 26, title 20, heading 15, body (the default) and strong 14, label 13, caption 12. */
+  variant?: TextVariant;
+  /** A caption is muted unless it has a tone. */
+  tone?: Tone | 'muted';
+  /** Right-aligned, with digits of equal width. */
+  numeric?: boolean;
+}
+
+export function Text({ variant = 'body', tone, numeric, style, ...props }: TextProps): ReactElement {
+  const colors = useColors();
+  const shade = tone ?? (variant === 'caption' ? 'muted' : null);
+  const color = shade === null ? colors.text : shade === 'muted' ? colors.muted : colors.tone[shade].text;
+  return <NativeText {...props} style={[styles.font, styles[variant], numeric && styles.numeric, { color }, style]} />;
+}
+
+type RemarkStyle = Pick<TextProps, 'variant' | 'numeric' | 'style'>;
+
+/** A remark in its tone, such as one from `paceRemark`. */
+export function RemarkLabel({ remark, ...props }: { remark: Remark } & RemarkStyle): ReactElement {
+  const spoken = remark.spoken !== undefined && ({ role: 'img', 'aria-label': remark.spoken } as const);
+  return (
+    <Text variant="label" tone={remark.tone ?? 'neutral'} {...spoken} {...props}>
+      {remark.text}
+    </Text>
+  );
+}
+
+/** `▲ 6.1% on Feb 1 – 18`, green or red. */
+export function ChangeLabel({ value, unit, against, good, ...props }: Change & RemarkStyle): ReactElement {
+  return <RemarkLabel remark={changeRemark(useFormat(), { value, unit, against, good })} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  ...TYPE,
+  font: { fontFamily: FONT_FAMILY },
+  numeric: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,113 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../controls/Button';
+import { NOT_CONNECTED } from '../format/remarks';
+import { useColors } from '../theme/themes';
+import { SPACE, type Tone, TOUCH_TARGET } from '../theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+export interface BannerProps {
+  children: ReactNode;
+  /** Amber unless given. */
+  tone?: Tone;
+  icon?: IconName;
+  action?: Action;
+  testID?: string;
+}
+
+/** A strip across the screen, which screen readers announce. */
+export function Banner({ children, tone = 'watch', icon, action, testID }: BannerProps): ReactElement {
+  const { soft, text } = useColors().tone[tone];
+  return (
+    <View role="status" aria-live="polite" style={[styles.banner, { backgroundColor: soft }]} testID={testID}>
+      {icon && <Icon name={icon} size={18} color={text} />}
+      <Text variant="strong" tone={tone} style={styles.bannerText}>
+        {children}
+      </Text>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.bannerAction}>
+          <Text variant="strong" tone={tone} style={styles.underlined}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+export interface EmptyStateProps {
+  /** "No matching records" unless given. */
+  title?: string;
+  /** What to do next. */
+  message?: string;
+  icon?: IconName;
+  action?: Action;
+  /** Smaller and without the icon, for a card. */
+  compact?: boolean;
+}
+
+export function EmptyState({
+  title = 'No matching records',
+  message,
+  icon = 'text-search',
+  action,
+  compact,
+}: EmptyStateProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={[styles.empty, compact && styles.compact]}>
+      {!compact && (
+        <View style={[styles.halo, { backgroundColor: colors.track }]}>
+          <Icon name={icon} size={28} />
+        </View>
+      )}
+      <Text variant={compact ? 'body' : 'heading'} tone={compact ? 'muted' : undefined} style={styles.centered}>
+        {title}
+      </Text>
+      {message ? (
+        <Text variant={compact ? 'caption' : 'body'} tone="muted" style={styles.centered}>
+          {message}
+        </Text>
+      ) : null}
+      {action && (
+        <View style={styles.action}>
+          <Button label={action.label} onPress={action.onPress} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** In place of figures that the ERP mapping lacks. `what` names them in lower case: "order lines". */
+export function NotConnected({ what, compact }: { what?: string; compact?: boolean }): ReactElement {
+  const message = what && `Your administrator can add ${what} to the ERP mapping.`;
+  return <EmptyState icon="power-plug-off-outline" title={NOT_CONNECTED} message={message} compact={compact} />;
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  bannerText: { flex: 1, paddingVertical: 9 },
+  bannerAction: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: SPACE.sm },
+  underlined: { textDecorationLine: 'underline' },
+  empty: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.xl,
+    paddingVertical: 40,
+  },
+  compact: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xl },
+  halo: { padding: 14, borderRadius: 999, marginBottom: SPACE.sm },
+  centered: { textAlign: 'center', maxWidth: 380 },
+  action: { marginTop: SPACE.md },
+});

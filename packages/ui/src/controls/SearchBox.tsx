@@ -1,0 +1,112 @@
+import { type ReactElement, startTransition, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { MAX_SEARCH_LENGTH } from '@msd/domain';
+
+import { Icon } from '../components/Icon';
+import { FONT_FAMILY, useColors } from '../theme/themes';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
+
+import { IconButton } from './Button';
+
+export interface SearchBoxProps {
+  /** For screen readers: "Search customers". */
+  label: string;
+  /** Examples of what to type. The label unless given. */
+  placeholder?: string;
+  /** The search in force. Changing it from outside replaces what is typed. */
+  value: string;
+  /** Gets the trimmed text after a pause in typing, and at once on Enter or clearing. */
+  onSearch: (text: string) => void;
+  autoFocus?: boolean;
+}
+
+const PAUSE_MS = 200;
+
+/** Keeps the keystrokes to itself, so that typing never waits for the results to render. */
+export function SearchBox({ label, placeholder = label, value, onSearch, autoFocus }: SearchBoxProps): ReactElement {
+  const colors = useColors();
+  const input = useRef<TextInput>(null);
+  const [text, setText] = useState(value);
+  const [isFocused, setIsFocused] = useState(false);
+  // Searches sent that have yet to come back as `value`. Such an echo must not undo what was typed since.
+  const [sent, setSent] = useState<string[]>([]);
+  const [seen, setSeen] = useState(value);
+  if (value !== seen) {
+    setSeen(value);
+    setSent(sent.includes(value) ? sent.slice(sent.indexOf(value) + 1) : []);
+    if (!sent.includes(value)) setText(value);
+  }
+
+  function search(typed: string): void {
+    const query = typed.trim();
+    if (query === (sent.at(-1) ?? value)) return;
+    setSent([...sent, query]);
+    startTransition(() => onSearch(query));
+  }
+
+  const searchAfterPause = useEffectEvent(search);
+  useEffect(() => {
+    const timer = setTimeout(() => searchAfterPause(text), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  function clear(): void {
+    setText('');
+    search('');
+    input.current?.focus();
+  }
+
+  return (
+    <View
+      style={[
+        styles.box,
+        { backgroundColor: colors.surface, borderColor: isFocused ? colors.primary : colors.outline },
+        isFocused && { boxShadow: `inset 0 0 0 1px ${colors.primary}` },
+      ]}
+    >
+      <Icon name="magnify" size={22} />
+      <TextInput
+        ref={input}
+        role="searchbox"
+        aria-label={label}
+        placeholder={placeholder}
+        placeholderTextColor={colors.muted}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={() => search(text)}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        maxLength={MAX_SEARCH_LENGTH}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[styles.input, { color: colors.text }]}
+      />
+      {text !== '' && <IconButton icon="close" label="Clear search" color={colors.muted} onPress={clear} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingLeft: SPACE.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
+  // The box shows the focus, in place of the browser's ring around the bare input.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET + 2,
+    fontFamily: FONT_FAMILY,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

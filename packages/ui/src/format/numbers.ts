@@ -1,0 +1,129 @@
+import { KG_PER_LB, pricePerWeight, type Sums } from '@msd/domain';
+
+/** Stands for a figure that does not exist. Every formatter gives it for null. */
+export const DASH = '—';
+
+type Amount = number | null | undefined;
+
+export interface NumberFormatter {
+  /** `$1,234.50`: for tables of sales and invoices. */
+  money(amount: Amount): string;
+  /** `$1,235` */
+  moneyWhole(amount: Amount): string;
+  /** `$4.82M`, `$312K`, `$950`: for headlines and axes. */
+  moneyCompact(amount: Amount): string;
+  /** `+$1,234.50`, `−$20.00` */
+  moneyChange(amount: Amount): string;
+  /** `1,206`, or `4.3` with `digits` 1. */
+  number(value: Amount, digits?: number): string;
+  /** `1 line`, `17 lines`. Give `plural` where it is not the singular and an s. */
+  count(value: number, singular: string, plural?: string): string;
+  /** `22.6%` from 22.6. */
+  percent(value: Amount, digits?: number): string;
+  /** `+6.1%`, `−0.4%` */
+  change(percent: Amount): string;
+  /** `+0.7 pt`, `−2.3 pt` */
+  points(points: Amount): string;
+  /** `46,391 lb` or `21,043 kg`, from pounds. */
+  weight(pounds: Amount): string;
+  /** `3,188 tn` (short tons) or `2,892 t` (tonnes), from pounds. Under ten tons it is the same as `weight`. */
+  tons(pounds: Amount): string;
+  /** `$75.60/cwt` or `$1.67/kg` */
+  pricePerWeight(sums: Pick<Sums, 'sales' | 'weightLb'>): string;
+  /** `142 pc`, `20.5 ft`, in the ERP's own unit. */
+  quantity(value: Amount, unit: string | null | undefined): string;
+  weightUnit: 'lb' | 'kg';
+  priceUnit: 'cwt' | 'kg';
+}
+
+export interface NumberSettings {
+  locale: string;
+  currency: string;
+  /** Pounds and short tons, or else kilograms and tonnes. */
+  usesPounds: boolean;
+}
+
+const MAGNITUDES = [
+  { size: 1e12, suffix: 'T' },
+  { size: 1e9, suffix: 'B' },
+  { size: 1e6, suffix: 'M' },
+  { size: 1e3, suffix: 'K' },
+];
+const LAST_DIGIT = /\p{Nd}(?=\P{Nd}*$)/u;
+
+/** Half away from zero, as ledgers round. Engines differ on halves, and would print a tiny loss as `-0`. */
+export function roundTo(value: number, digits: number): number {
+  const scaled = Number((Math.abs(value) * 10 ** digits).toPrecision(15));
+  return (Math.sign(value) * Math.round(scaled)) / 10 ** digits || 0;
+}
+
+export const currencyDigits = (currency: string): number =>
+  new Intl.NumberFormat('en-US', { style: 'currency', currency }).resolvedOptions().maximumFractionDigits ?? 2;
+
+const orDash =
+  <Rest extends unknown[]>(write: (value: number, ...rest: Rest) => string) =>
+  (value: Amount, ...rest: Rest): string =>
+    typeof value === 'number' && Number.isFinite(value) ? write(value, ...rest) : DASH;
+
+/** Hermes lacks compact notation, sign display and units, so those are added to plain formats here. */
+export function numberFormatter({ locale, currency, usesPounds }: NumberSettings): NumberFormatter {
+  const formats = new Map<string, Intl.NumberFormat>();
+  const cents = currencyDigits(currency);
+
+  function write(style: 'decimal' | 'currency' | 'percent', value: number, most: number, least = most): string {
+    const key = `${style}${least}${most}`;
+    let format = formats.get(key);
+    if (!format) {
+      format = new Intl.NumberFormat(locale, {
+        style,
+        currency,
+        minimumFractionDigits: least,
+        maximumFractionDigits: most,
+      });
+      formats.set(key, format);
+    }
+    return format.format(roundTo(value, most) / (style === 'percent' ? 100 : 1)).replace('-', '−');
+  }
+
+  const signed = (style: Parameters<typeof write>[0], value: number, digits: number): string =>
+    (roundTo(value, digits) > 0 ? '+' : '') + write(style, value, digits);
+
+  function compact(amount: number): string {
+    const rounded = Number(roundTo(amount, 0).toPrecision(3));
+    const magnitude = MAGNITUDES.find(({ size }) => Math.abs(rounded) >= size);
+    if (!magnitude) return write('currency', amount, 0);
+    const scaled = Number((amount / magnitude.size).toPrecision(3));
+    return write('currency', scaled, 2, 0).replace(LAST_DIGIT, `$&${magnitude.suffix}`);
+  }
+
+  const { weightUnit, priceUnit, perPound, perTon, ton } = usesPounds
+    ? ({ weightUnit: 'lb', priceUnit: 'cwt', perPound: 1, perTon: 2000, ton: 'tn' } as const)
+    : ({ weightUnit: 'kg', priceUnit: 'kg', perPound: KG_PER_LB, perTon: 1000, ton: 't' } as const);
+  const weight = (pounds: number): string => `${write('decimal', pounds * perPound, 0)} ${weightUnit}`;
+  const price = orDash((value) => `${write('currency', value, 2)}/${priceUnit}`);
+
+  return {
+    weightUnit,
+    priceUnit,
+    money: orDash((amount) => write('currency', amount, cents)),
+    moneyWhole: orDash((amount) => write('currency', amount, 0)),
+    moneyCompact: orDash(compact),
+    moneyChange: orDash((amount) => signed('currency', amount, cents)),
+    number: orDash((value, digits?: number) => write('decimal', value, digits ?? 0)),
+    count: (value, singular, plural = `${singular}s`) =>
+      `${write('decimal', value, 0)} ${value === 1 ? singular : plural}`,
+    percent: orDash((value, digits?: number) => write('percent', value, digits ?? 1)),
+    change: orDash((value) => signed('percent', value, 1)),
+    points: orDash((value) => `${signed('decimal', value, 1)} pt`),
+    weight: orDash(weight),
+    tons: orDash((pounds) => {
+      const tons = (pounds * perPound) / perTon;
+      if (Math.abs(tons) < 10) return weight(pounds);
+      return `${write('decimal', tons, Math.abs(tons) < 100 ? 1 : 0)} ${ton}`;
+    }),
+    pricePerWeight: (sums) => price(pricePerWeight(sums, priceUnit)),
+    quantity: orDash((value, unit: string | null | undefined) =>
+      `${write('decimal', value, 4, 0)} ${unit?.toLowerCase() ?? ''}`.trim(),
+    ),
+  };
+}

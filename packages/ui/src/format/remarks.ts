@@ -1,0 +1,80 @@
+import { type DateRange, percentOfPace, percentOfTarget, type Sums, type TargetProgress } from '@msd/domain';
+
+import type { Tone } from '../theme/tokens';
+
+import type { Formatter } from './FormatProvider';
+import { DASH, roundTo } from './numbers';
+
+export const NOT_CONNECTED = 'Not connected to your ERP';
+
+/** A short remark under a figure. */
+export interface Remark {
+  text: string;
+  tone?: Tone;
+  /** For screen readers, where `text` has symbols. */
+  spoken?: string;
+}
+
+export interface Change {
+  /** From `percentChange` or `marginChange`. Null where there is nothing to compare with. */
+  value: number | null;
+  unit?: 'percent' | 'points';
+  /** What it is compared with, as dates or in words. */
+  against?: DateRange | string;
+  /** Which way is good: up unless given. */
+  good?: 'up' | 'down' | 'neither';
+}
+
+/** `▲ 6.1% on Feb 1 – 18`, `▼ 0.7 pt` */
+export function changeRemark(format: Formatter, { value, unit = 'percent', against, good = 'up' }: Change): Remark {
+  const basis = typeof against === 'object' ? format.range(against) : against;
+  if (value === null) return { text: basis ? `No comparison with ${basis}` : DASH };
+  const rounded = roundTo(value, 1);
+  const size = unit === 'points' ? `${format.number(Math.abs(value), 1)} pt` : format.percent(Math.abs(value));
+  if (rounded === 0) return { text: basis ? `Level with ${basis}` : size };
+  const direction = rounded > 0 ? 'up' : 'down';
+  const words = basis ? `${size} on ${basis}` : size;
+  return {
+    text: `${direction === 'up' ? '▲' : '▼'} ${words}`,
+    spoken: `${direction} ${words}`,
+    tone: good === 'neither' ? 'neutral' : direction === good ? 'good' : 'bad',
+  };
+}
+
+const WATCH_PACE = 90;
+
+/** Judged on the whole percent that is shown, so that "100% of pace" is never amber. */
+export function paceTone(progress: TargetProgress): Tone {
+  const pace = percentOfPace(progress);
+  if (pace === null) return 'neutral';
+  if (roundTo(pace, 0) >= 100) return 'good';
+  return roundTo(pace, 0) >= WATCH_PACE ? 'watch' : 'bad';
+}
+
+/** `88.9%`, `No target`, or a dash where the range has no working day. */
+export function targetText(format: Formatter, progress: TargetProgress): string {
+  if (progress.targetHidden) return 'Not in this view';
+  return progress.target === null ? 'No target' : format.percent(percentOfTarget(progress));
+}
+
+/** `2 of 3 months`, `3 of 4 branches`, or empty where the target covers everything. */
+export const targetCoverage = ({ targetMonths: months, targetBranches: branches }: TargetProgress): string =>
+  [months && `${months.covered} of ${months.of} months`, branches && `${branches.covered} of ${branches.of} branches`]
+    .filter(Boolean)
+    .join(', ');
+
+/** `104% of pace`, with what the target covers; or why there is no pace. */
+export function paceRemark(format: Formatter, progress: TargetProgress): Remark {
+  if (progress.targetHidden) return { text: 'Target includes other branches' };
+  if (progress.target === null) return { text: 'No target' };
+  const pace = percentOfPace(progress);
+  if (pace === null) return { text: progress.target === 0 ? 'No working days' : 'No working days yet' };
+  const text = [`${format.percent(pace, 0)} of pace`, targetCoverage(progress)].filter(Boolean).join(' · ');
+  return { text, tone: paceTone(progress) };
+}
+
+/** Says how much is left out of margin and profit, or null if nothing is. */
+export const uncostedText = (format: Formatter, { cost, uncostedSales }: Sums): string | null =>
+  cost !== null && uncostedSales
+    ? `Margin and profit leave out ${format.money(uncostedSales)} of sales with no cost.`
+    : null;

@@ -1,0 +1,33 @@
+export { AgingBar, ShareBar } from './components/AgingBar';
+export { Card } from './components/Card';
+export { FigureCard } from './components/FigureCard';
+export { Icon, IconBadge, type IconName } from './components/Icon';
+export { LinkText } from './components/LinkText';
+export { RecordHeader } from './components/RecordHeader';
+export { Skeleton } from './components/Skeleton';
+export { Banner, EmptyState, NotConnected } from './components/states';
+export { StatusChip } from './components/StatusChip';
+export { TargetBar } from './components/TargetBar';
+export { ChangeLabel, RemarkLabel, Text } from './components/Text';
+export { currentState, toggleState, Touchable } from './components/Touchable';
+export { Breadcrumbs } from './controls/Breadcrumbs';
+export { Button, FilterChip, IconButton } from './controls/Button';
+export { ConfirmDialog } from './controls/ConfirmDialog';
+export { SearchBox } from './controls/SearchBox';
+export { SegmentedControl } from './controls/SegmentedControl';
+export { SelectMenu, type SelectOption } from './controls/SelectMenu';
+export {
+  createFormatter,
+  FormatProvider,
+  type FormatSettings,
+  type Formatter,
+  useFormat,
+} from './format/FormatProvider';
+export { DASH } from './format/numbers';
+export { changeRemark, NOT_CONNECTED, paceRemark, type Remark, targetText, uncostedText } from './format/remarks';
+export { ListDetail, Stack, Toolbar, useFitsListDetail } from './layout/containers';
+export { Columns, Grid } from './layout/Grid';
+export { useContentWidth, useIsNarrow, useMeasuredWidth } from './layout/width';
+export { ThemeProvider } from './theme/ThemeProvider';
+export { useColors, useNavigationTheme } from './theme/themes';
+export { type Accent, RADIUS, SIDE_LIST_WIDTH, SPACE, type Tone, TOUCH_TARGET, WIDE_WINDOW } from './theme/tokens';

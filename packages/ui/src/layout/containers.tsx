@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useColors } from '../theme/themes';
+import { SPACE } from '../theme/tokens';
+
+import { PaneWidth, useContentWidth } from './width';
+
+interface ContainerProps {
+  gap?: keyof typeof SPACE;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Children one below the other, 12 apart unless `gap` is given. */
+export function Stack({ gap = 'md', style, children }: ContainerProps): ReactElement {
+  return <View style={[{ gap: SPACE[gap] }, style]}>{children}</View>;
+}
+
+/** Controls or chips in a row that wraps, 8 apart unless `gap` is given. `end` goes to the far right. */
+export function Toolbar({ gap = 'sm', style, children, end }: ContainerProps & { end?: ReactNode }): ReactElement {
+  return (
+    <View style={[styles.toolbar, { gap: SPACE[gap] }, style]}>
+      {children}
+      {end ? <View style={styles.end}>{end}</View> : null}
+    </View>
+  );
+}
+
+const LIST_WIDTH = 340;
+const MIN_DETAIL_WIDTH = 540;
+
+/** Whether `ListDetail` has room for both. Where it has not, open the detail as a screen of its own. */
+export const useFitsListDetail = (): boolean => useContentWidth() >= LIST_WIDTH + MIN_DETAIL_WIDTH;
+
+export interface ListDetailProps {
+  list: ReactNode;
+  /** While null, or where both do not fit, the list has the whole width. */
+  detail: ReactNode;
+  listWidth?: number;
+}
+
+/** A list and its open record side by side. Each pane lays itself out by its own width. */
+export function ListDetail({ list, detail, listWidth = LIST_WIDTH }: ListDetailProps): ReactElement {
+  const width = useContentWidth();
+  const colors = useColors();
+  const isSplit = useFitsListDetail() && !!detail;
+  return (
+    <View style={styles.panes}>
+      <View style={isSplit ? { width: listWidth, borderRightWidth: 1, borderColor: colors.border } : styles.pane}>
+        <PaneWidth value={isSplit ? listWidth : width}>{list}</PaneWidth>
+      </View>
+      {isSplit && (
+        <View style={styles.pane}>
+          <PaneWidth value={width - listWidth}>{detail}</PaneWidth>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  end: { marginLeft: 'auto', flexShrink: 1 },
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1, minWidth: 0 },
+});
