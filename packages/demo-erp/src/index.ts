@@ -1,0 +1,3 @@
+export { type DemoErp, type DemoErpOptions, type DemoUser, prepareDemoErp } from './prepare';
+export type { MonthlyTarget } from './targets';
+export { startTrading, type TradingOptions } from './trading';
