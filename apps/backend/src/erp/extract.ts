@@ -1,0 +1,133 @@
+import { createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+
+import type { EntityState, Fingerprint, Fingerprints } from '../replica/state';
+
+import type { Entity } from './entities';
+import type { Fault } from './faults';
+import type { EntitySelect } from './mapping';
+import { EntityQueries, type Extent, type MappedColumns, matchColumns } from './queries';
+import type { Dialect, Session } from './sources/types';
+
+/** Faulty rows, and how their buckets looked. Until one of those changes there is no point in reading them again. */
+export interface Refusal {
+  faults: Fault[];
+  shape: string;
+  fingerprints: Fingerprints;
+}
+
+export interface ExtractRequest {
+  entity: Entity;
+  select: EntitySelect | undefined;
+  known?: EntityState;
+  refusal?: Refusal;
+  /** The first day to compare in depth. Absent for all. */
+  recentFrom?: number;
+  file: string;
+  onProgress?(rows: number, total: number): void;
+}
+
+/** The rows of the buckets that changed, in a file. */
+export interface Extract {
+  outcome: 'changed';
+  file: string;
+  rows: number;
+  columns: MappedColumns;
+  buckets: readonly number[] | 'all';
+  state: EntityState;
+}
+
+export type Reading = Extract | { outcome: 'unmapped' | 'unchanged' } | { outcome: 'faulty'; faults: Fault[] };
+
+type Survey = (extent: Extent, shallow?: boolean) => Promise<Fingerprints>;
+
+const bucketsOf = (...sets: Fingerprints[]): number[] => [...new Set(sets.flatMap(Object.keys))].map(Number);
+
+const pick = (set: Fingerprints, keep: (bucket: number) => boolean): Fingerprints =>
+  Object.fromEntries(Object.entries(set).filter(([bucket]) => keep(Number(bucket))));
+
+const differing = (a: Fingerprints, b: Fingerprints, parts: (keyof Fingerprint)[] = ['size', 'hash']): number[] =>
+  bucketsOf(a, b).filter((bucket) => parts.some((part) => a[bucket]?.[part] !== b[bucket]?.[part]));
+
+const rowsIn = (set: Fingerprints): number => Object.values(set).reduce((sum, { size }) => sum + size, 0);
+
+/** Today's fingerprints for the recent days, and for older ones only where rows came or went. */
+async function surveyRecent(survey: Survey, known: Fingerprints, from: number): Promise<Fingerprints> {
+  const isRecent = (bucket: number): boolean => bucket >= from || bucket === 0;
+  const isOlder = (bucket: number): boolean => !isRecent(bucket);
+  const recent = pick(await survey({ from }), isRecent);
+  if (differing(recent, pick(known, isRecent)).length === 0) return known;
+
+  // A new recent sale may be an old one with a new date, so the older days are counted before it is taken in.
+  const older = pick(known, isOlder);
+  const moved = differing(pick(await survey('all', true), isOlder), older, ['size', 'tally']);
+  const reread = moved.length > 0 ? await survey({ buckets: moved }) : {};
+  return { ...pick(older, (bucket) => !moved.includes(bucket)), ...reread, ...recent };
+}
+
+async function writeLines(
+  batches: AsyncIterable<string[]>,
+  file: string,
+  tell: (rows: number) => void,
+): Promise<number> {
+  let rows = 0;
+  async function* texts(): AsyncIterable<string> {
+    for await (const batch of batches) {
+      tell((rows += batch.length));
+      yield `${batch.map((line) => line.replace(/\r\n|[\r\n\0]/g, ' ')).join('\n')}\n`;
+    }
+  }
+  await pipeline(texts, createWriteStream(file, { highWaterMark: 2 ** 21 }));
+  return rows;
+}
+
+/** Finds out which of an entity's buckets differ from the replica's, and copies those to a file. */
+export async function extractChanges(session: Session, dialect: Dialect, request: ExtractRequest): Promise<Reading> {
+  const { entity, select, refusal, recentFrom, file } = request;
+  if (!select) return { outcome: 'unmapped' };
+  if (select.table && !(await session.hasTable(select.table))) {
+    if (!entity.required) return { outcome: 'unmapped' };
+    throw new Error(`the ERP has no table or view ${select.table}; create it, or set MSD_MAPPING_DIR`);
+  }
+  const { columns, faults } = matchColumns(entity, await session.columns(select));
+  if (faults.length > 0) return { outcome: 'faulty', faults };
+
+  const queries = new EntityQueries(entity, columns, select, dialect);
+  const survey: Survey = async (extent, shallow) => {
+    const rows = await session.rows(queries.fingerprints(extent, shallow));
+    return Object.fromEntries(
+      rows.map((row) => [Number(row.bucket), { size: Number(row.size), tally: `${row.tally}`, hash: `${row.hash}` }]),
+    );
+  };
+  const shape = JSON.stringify([...columns]);
+  if (refusal?.shape === shape) {
+    const again = await survey({ buckets: bucketsOf(refusal.fingerprints) });
+    if (differing(again, refusal.fingerprints).length === 0) return { outcome: 'faulty', faults: refusal.faults };
+  }
+
+  const known = request.known?.shape === shape ? request.known.fingerprints : undefined;
+  const fingerprints =
+    known && queries.byDay && recentFrom ? await surveyRecent(survey, known, recentFrom) : await survey('all');
+  const buckets = known ? differing(fingerprints, known) : 'all';
+  if (buckets.length === 0) return { outcome: 'unchanged' };
+
+  const extent: Extent = buckets === 'all' ? buckets : { buckets };
+  const expected = buckets === 'all' ? fingerprints : pick(fingerprints, (bucket) => buckets.includes(bucket));
+  const total = rowsIn(expected);
+  const rows = await writeLines(session.lines(queries.lines(extent)), file, (done) =>
+    request.onProgress?.(done, total),
+  );
+
+  const unsettled = session.isolated ? [] : differing(await survey(extent), expected);
+  if (rows !== total && unsettled.length === 0) throw new Error(`${rows} rows arrived where ${total} were counted`);
+  // These changed while they were read. A fingerprint that matches nothing has the next sync read them again.
+  for (const bucket of unsettled) fingerprints[bucket] = { size: -1, tally: '', hash: '' };
+  return {
+    outcome: 'changed',
+    file,
+    rows,
+    columns,
+    buckets,
+    state: { shape, fields: [...columns.keys()], fingerprints },
+  };
+}

@@ -1,0 +1,124 @@
+import { addDays, calendarIn } from '@msd/domain';
+
+import type { Replica } from '../replica/replica';
+import type { EntityName } from '../replica/types';
+
+import { describeFault, messageOf } from './faults';
+import { ErpUnavailable, Sync, type SyncSetup } from './sync';
+
+/** The 45 days that are compared at every sync, and one for instants that fall on another day in the ERP's zone. */
+const RECENT_DAYS = 46;
+const PROGRESS_MS = 2000;
+/** A sync that takes longer than this, and than two intervals, marks the figures as stale. */
+const OVERDUE_MS = 30_000;
+
+export type SyncLogger = Record<'debug' | 'info' | 'warn' | 'error', (message: string) => unknown>;
+
+export interface Timing {
+  syncSeconds: number;
+  fullSyncSeconds: number;
+  logger: SyncLogger;
+  now(): Date;
+}
+
+const count = (rows: number): string => rows.toLocaleString('en-US');
+
+/** Runs syncs one after another, and tells the log and the replica how they went. */
+export class Scheduler {
+  private sync: Sync;
+  private queue: Promise<void> = Promise.resolve();
+  private timer?: NodeJS.Timeout;
+  private stopped = false;
+  private fullSyncDue = 0;
+  private lastProgress = 0;
+  private problems: string[] = [];
+  /** The source's revision at the last pass that read everything without trouble. */
+  private cleanRevision?: string;
+
+  constructor(
+    private readonly replica: Replica,
+    private readonly setup: SyncSetup,
+    private readonly timing: Timing,
+  ) {
+    this.sync = this.newSync();
+  }
+
+  /** Resolves when the sync has ended, however it went. */
+  request(full: boolean): Promise<void> {
+    return (this.queue = this.queue.then(() => this.pass(full)));
+  }
+
+  async stop(): Promise<void> {
+    this.stopped = true;
+    clearTimeout(this.timer);
+    this.replica.interrupt();
+    await this.setup.source.close();
+    await this.queue;
+    await this.setup.source.close();
+  }
+
+  private newSync(): Sync {
+    return new Sync(this.replica, { ...this.setup, onProgress: (...progress) => this.showProgress(...progress) });
+  }
+
+  private async pass(full: boolean): Promise<void> {
+    if (this.stopped) return;
+    clearTimeout(this.timer);
+    const interval = this.timing.syncSeconds * 1000;
+    const started = (this.lastProgress = performance.now());
+    const overdue = setTimeout(() => (this.replica.unreachable = true), Math.max(OVERDUE_MS, 2 * interval));
+    try {
+      await this.syncOnce(full || started >= this.fullSyncDue, started);
+    } catch (error) {
+      this.replica.unreachable = true;
+      this.cleanRevision = undefined;
+      if (!this.stopped)
+        this.report([`${error instanceof ErpUnavailable ? '' : 'The sync failed: '}${messageOf(error)}`]);
+    }
+    clearTimeout(overdue);
+    // A slow ERP gets a rest between passes.
+    const took = performance.now() - started;
+    const pause = Math.max(interval - took, Math.min(took, interval));
+    if (!this.stopped) this.timer = setTimeout(() => void this.request(false), pause);
+  }
+
+  private async syncOnce(full: boolean, started: number): Promise<void> {
+    const { replica, setup, timing } = this;
+    if (replica.damage) {
+      timing.logger.warn(`Rebuilding the replica, which is damaged: ${replica.damage}`);
+      await replica.rebuild();
+      this.sync = this.newSync();
+    }
+    const wasReady = replica.ready;
+    const now = timing.now();
+    const revision = await setup.source.revision?.();
+    if (!full && wasReady && revision && revision === this.cleanRevision) {
+      return replica.commit({ loads: [], dropped: [], heldBack: [], readAt: now.toISOString() });
+    }
+
+    const recentFrom = Number(addDays(calendarIn(setup.timeZone)(now), -RECENT_DAYS).replaceAll('-', ''));
+    const { faults, heldBack, loaded } = await this.sync.run(now.toISOString(), full ? undefined : recentFrom);
+    if (full) this.fullSyncDue = started + timing.fullSyncSeconds * 1000;
+    this.cleanRevision = heldBack.length === 0 ? revision : undefined;
+    this.report(faults.map((fault) => `ERP fault in ${describeFault(fault)}`));
+
+    const took = `${((performance.now() - started) / 1000).toFixed(2)} s`;
+    const rows = [...loaded].map(([name, size]) => `${count(size)} ${name}`).join(', ') || 'no change';
+    if (replica.ready && !wasReady) timing.logger.info(`Loaded the ERP in ${took}: ${rows}`);
+    else timing.logger.debug(`Synced in ${took}: ${rows}`);
+  }
+
+  /** A lasting problem is logged once, and so is its end. */
+  private report(problems: string[]): void {
+    const { logger } = this.timing;
+    for (const problem of problems) if (!this.problems.includes(problem)) logger.error(problem);
+    if (problems.length === 0 && this.problems.length > 0) logger.info('The ERP is read without faults again.');
+    this.problems = problems;
+  }
+
+  private showProgress(entity: EntityName, rows: number, total: number): void {
+    if (performance.now() - this.lastProgress < PROGRESS_MS || this.replica.states.has(entity)) return;
+    this.lastProgress = performance.now();
+    this.timing.logger.info(`Loading ${entity}: ${count(rows)} of ${count(total)} rows`);
+  }
+}

@@ -1,0 +1,130 @@
+import { mkdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { Replica } from '../replica/replica';
+import type { EntityName } from '../replica/types';
+import type { Load } from '../replica/writer';
+
+import { type Entity, USERS } from './entities';
+import { type Extract, extractChanges, type Reading, type Refusal } from './extract';
+import { type Fault, messageOf } from './faults';
+import type { Mapping } from './mapping';
+import type { Session, Source } from './sources/types';
+import { stage } from './stage';
+
+export interface SyncSetup {
+  source: Source;
+  mapping: Mapping;
+  entities: readonly Entity[];
+  timeZone: string;
+  onProgress?(entity: EntityName, rows: number, total: number): void;
+}
+
+export interface SyncResult {
+  faults: Fault[];
+  /** Entities that keep their last good data. */
+  heldBack: EntityName[];
+  /** How many rows were read for each entity that changed. */
+  loaded: Map<EntityName, number>;
+}
+
+/** The ERP can't be reached, or the connection broke. */
+export class ErpUnavailable extends Error {}
+
+/** Brings a replica up to date with the ERP, one pass at a time. */
+export class Sync {
+  private readonly refusals = new Map<EntityName, Refusal>();
+  /** Faulty users are left out rather than held back, so their faults outlast the pass that found them. */
+  private userFaults?: Fault[];
+  private lastHeldBack: EntityName[] = [];
+
+  constructor(
+    private readonly replica: Replica,
+    private readonly setup: SyncSetup,
+  ) {}
+
+  /** Facts before the day `recentFrom` (YYYYMMDD) are only counted; without it, everything is compared in depth. */
+  async run(readAt: string, recentFrom?: number): Promise<SyncResult> {
+    const folder = this.replica.stagingFolder;
+    await mkdir(folder, { recursive: true });
+    try {
+      const result = await this.apply(await this.readErp(folder, recentFrom), readAt);
+      this.lastHeldBack = result.heldBack;
+      return result;
+    } finally {
+      await rm(folder, { recursive: true, force: true });
+    }
+  }
+
+  /** One transaction for all entities, so that they agree with each other. It ends before the replica is written. */
+  private async readErp(folder: string, recentFrom?: number): Promise<Map<Entity, Reading>> {
+    const { source, entities } = this.setup;
+    try {
+      return await source.read(async (session) => {
+        const readings = new Map<Entity, Reading>();
+        for (const entity of entities) readings.set(entity, await this.readEntity(session, entity, folder, recentFrom));
+        return readings;
+      });
+    } catch (error) {
+      throw new ErpUnavailable(`The ERP at ${source.label} can't be read: ${messageOf(error)}`);
+    }
+  }
+
+  private async readEntity(session: Session, entity: Entity, folder: string, recentFrom?: number): Promise<Reading> {
+    const { source, mapping, onProgress } = this.setup;
+    const { name } = entity;
+    try {
+      return await extractChanges(session, source.dialect, {
+        entity,
+        select: mapping.selects.get(name),
+        known: entity === USERS && !this.userFaults ? undefined : this.replica.states.get(name),
+        refusal: this.refusals.get(name),
+        recentFrom: this.lastHeldBack.includes(name) ? undefined : recentFrom,
+        file: join(folder, name),
+        onProgress: (rows, total) => onProgress?.(name, rows, total),
+      });
+    } catch (error) {
+      await session.recover().catch(() => Promise.reject(error));
+      return { outcome: 'faulty', faults: [{ entity: name, problem: messageOf(error) }] };
+    }
+  }
+
+  private async apply(readings: Map<Entity, Reading>, readAt: string): Promise<SyncResult> {
+    const result: SyncResult = { faults: [], heldBack: [], loaded: new Map() };
+    const loads: Load[] = [];
+    const dropped: EntityName[] = [];
+    for (const [entity, reading] of readings) {
+      const { name } = entity;
+      const outcome = reading.outcome === 'changed' ? await this.prepare(entity, reading) : reading;
+      if (outcome.outcome === 'faulty') {
+        result.faults.push(...outcome.faults);
+        result.heldBack.push(name);
+        continue;
+      }
+      this.refusals.delete(name);
+      if (outcome.outcome === 'unmapped' && this.replica.states.has(name)) dropped.push(name);
+      if (outcome.outcome === 'staged') loads.push(outcome.load);
+      if (reading.outcome === 'changed') result.loaded.set(name, reading.rows);
+    }
+    await this.replica.commit({ loads, dropped, heldBack: result.heldBack, readAt });
+    result.faults.push(...(this.userFaults ?? []));
+    return result;
+  }
+
+  private async prepare(
+    entity: Entity,
+    extract: Extract,
+  ): Promise<{ outcome: 'staged'; load: Load } | { outcome: 'faulty'; faults: Fault[] }> {
+    const { name, fields } = entity;
+    const { state, buckets } = extract;
+    const { rows, faults, faultyBuckets } = await stage(this.replica.writer, entity, extract, this.setup.timeZone);
+    if (entity === USERS) this.userFaults = faults;
+    if (entity === USERS || faults.length === 0) {
+      return { outcome: 'staged', load: { name, columns: fields.map((field) => field.name), rows, buckets, state } };
+    }
+    const seen = Object.entries(state.fingerprints).filter(([bucket]) => faultyBuckets.includes(Number(bucket)));
+    if (seen.length > 0)
+      this.refusals.set(name, { faults, shape: state.shape, fingerprints: Object.fromEntries(seen) });
+    return { outcome: 'faulty', faults };
+  }
+}

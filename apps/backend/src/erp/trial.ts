@@ -1,0 +1,43 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { Replica } from '../replica/replica';
+import type { Queryable } from '../replica/types';
+
+import type { Entity } from './entities';
+import { readMapping } from './mapping';
+import { openSource } from './sources';
+import { Sync, type SyncResult, type SyncSetup } from './sync';
+
+export interface ErpAddress {
+  erpUrl: string;
+  mappingDir?: string;
+  timeZone: string;
+}
+
+/** Loads entities into a temporary replica, for commands, which must leave the server's own alone. */
+export async function withTrialLoad<Result>(
+  { erpUrl, mappingDir, timeZone, onProgress }: ErpAddress & Pick<SyncSetup, 'onProgress'>,
+  entities: readonly Entity[],
+  work: (database: Queryable, result: SyncResult) => Promise<Result>,
+): Promise<Result> {
+  const source = openSource(erpUrl, timeZone);
+  const mapping = await readMapping(mappingDir, source.dialect);
+  const folder = await mkdtemp(join(tmpdir(), 'metal-sales-'));
+  const replica = await Replica.open(folder, '');
+  try {
+    const sync = new Sync(replica, { source, mapping, entities, timeZone, onProgress });
+    const { faults, heldBack, loaded } = await sync.run(new Date().toISOString());
+    const unusable = mapping.faults.filter((fault) => entities.some(({ name }) => name === fault.entity));
+    return await work(replica.writer, {
+      faults: [...unusable, ...faults],
+      heldBack: [...unusable.map(({ entity }) => entity), ...heldBack],
+      loaded,
+    });
+  } finally {
+    await source.close();
+    await replica.close();
+    await rm(folder, { recursive: true, force: true });
+  }
+}

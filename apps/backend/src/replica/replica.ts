@@ -1,0 +1,146 @@
+import { join } from 'node:path';
+
+import type { IsoTime } from '@msd/domain';
+
+import { HttpError } from '../errors';
+
+import { closeDatabase, createDatabase, type Database, type DatabaseSetup, openDatabase } from './database';
+import { Generation } from './generation';
+import { findMissing } from './missing';
+import { PinnedPool } from './pinnedPool';
+import { type EntityState, markRead, oldestRead } from './state';
+import type { EntityName, Queryable, ReplicaReader, Snapshot } from './types';
+import { type Load, writeChanges } from './writer';
+
+const REQUIRED: readonly EntityName[] = ['branches', 'salespeople', 'users', 'customers', 'sales_facts'];
+const DAMAGE =
+  /^(IO Error: (Corrupt|Could not read)|(Serialization|Data Corruption|FATAL) Error)|has been invalidated/i;
+
+/** What one pass over the ERP found. */
+export interface Commit {
+  loads: readonly Load[];
+  dropped: readonly EntityName[];
+  heldBack: readonly EntityName[];
+  readAt: IsoTime;
+}
+
+/** The DuckDB copy of the ERP: one writer, and readers who see only whole syncs. */
+export class Replica implements ReplicaReader {
+  /** The last attempt to read the ERP failed, or is overdue. */
+  unreachable = false;
+  /** The error that showed the file to be damaged. Nothing is served until `rebuild`. */
+  damage?: string;
+  private database!: Database;
+  private generation?: Generation;
+  /** Entities written since readers were last given a generation. */
+  private unpublished = new Set<EntityName>();
+  private retiring: Promise<unknown> = Promise.resolve();
+  private readonly awaitingReady: (() => void)[] = [];
+  private readonly setup: DatabaseSetup;
+
+  private constructor(folder: string, origin: string, warn: (message: string) => void) {
+    this.setup = { folder, origin, warn, onError: (error) => this.noteError(error) };
+  }
+
+  static async open(folder: string, origin: string, warn: (message: string) => void = () => {}): Promise<Replica> {
+    const replica = new Replica(folder, origin, warn);
+    replica.database = await openDatabase(replica.setup);
+    replica.damage = undefined;
+    // The first sync rebuilds or publishes again if this fails.
+    await replica.publish([]).catch((error: Error) => warn(`The replica can't be served yet: ${error.message}`));
+    return replica;
+  }
+
+  get ready(): boolean {
+    return this.generation !== undefined && !this.damage;
+  }
+
+  get writer(): Queryable {
+    return this.database.writer;
+  }
+
+  get states(): ReadonlyMap<EntityName, EntityState> {
+    return this.database.states;
+  }
+
+  get stagingFolder(): string {
+    return join(this.setup.folder, 'staging');
+  }
+
+  async whenReady(): Promise<void> {
+    if (!this.ready) await new Promise<void>((resolve) => this.awaitingReady.push(resolve));
+  }
+
+  read<Result>(work: (snapshot: Snapshot) => Promise<Result>): Promise<Result> {
+    if (this.generation && !this.damage) return this.generation.read(work, this.unreachable);
+    return Promise.reject(new HttpError(503, 'not_ready', 'The server is still loading figures from the ERP.'));
+  }
+
+  async commit({ loads, dropped, heldBack, readAt }: Commit): Promise<void> {
+    const { database, writer } = this;
+    let changed = new Set<EntityName>();
+    await writer.query('BEGIN');
+    try {
+      if (loads.length + dropped.length > 0) {
+        changed = await writeChanges(writer, loads, dropped);
+        await writer.query('UPDATE sync.replica SET version = version + 1');
+      }
+      await markRead(writer, readAt, heldBack);
+      await writer.query('COMMIT');
+    } catch (error) {
+      await writer.query('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
+    if (changed.size > 0) database.version++;
+    for (const name of changed) this.unpublished.add(name);
+    for (const name of dropped) database.states.delete(name);
+    for (const { name, state } of loads) database.states.set(name, state);
+    await this.publish(heldBack);
+  }
+
+  /** Starts again from nothing. */
+  async rebuild(): Promise<void> {
+    await this.close();
+    this.database = await createDatabase(this.setup);
+    this.damage = undefined;
+  }
+
+  /** Ends the writer's running statement, so that closing need not wait for a long load. */
+  interrupt(): void {
+    if (!this.damage) this.database.connection.interrupt();
+  }
+
+  async close(): Promise<void> {
+    this.switchTo(undefined);
+    await this.retiring;
+    closeDatabase(this.database);
+  }
+
+  private async publish(heldBack: readonly EntityName[]): Promise<void> {
+    const { instance, version, states, writer } = this.database;
+    if (!REQUIRED.every((name) => states.has(name))) return;
+    const freshness = { refreshedAt: await oldestRead(writer), stale: heldBack.some((name) => states.has(name)) };
+    if (this.generation && this.unpublished.size === 0) {
+      this.generation.freshness = freshness;
+    } else {
+      const missing = await findMissing(writer, states);
+      const next = new Generation(await PinnedPool.open(instance, version, this.setup.onError), missing, freshness);
+      if (this.generation) await next.inherit(this.generation, this.unpublished);
+      this.switchTo(next);
+      this.unpublished = new Set();
+    }
+    this.unreachable = false;
+    for (const resolve of this.awaitingReady.splice(0)) resolve();
+  }
+
+  private switchTo(next: Generation | undefined): void {
+    const retired = this.generation?.retire();
+    this.retiring = this.retiring.then(() => retired);
+    this.generation = next;
+  }
+
+  private noteError(error: unknown): void {
+    const { message } = error as Error;
+    if (DAMAGE.test(message)) this.damage ??= message.split('\n')[0];
+  }
+}
