@@ -1,0 +1,32 @@
+import { READ_PATHS, type ReadName, type Session } from '@msd/domain';
+
+import { type HttpRequest, request } from './request';
+import type { ApiFactory } from './types';
+
+function readRequest(name: ReadName, params: object): HttpRequest {
+  const query: Record<string, unknown> = { ...params };
+  const path = READ_PATHS[name].replace(/:(\w+)/g, (_, param: string) => {
+    const value = String(query[param]);
+    delete query[param];
+    return encodeURIComponent(value);
+  });
+  return { method: 'GET', path, query };
+}
+
+export const createHttpApi: ApiFactory = (options) => {
+  const send = <Answer>(httpRequest: HttpRequest): Promise<Answer> => request<Answer>(options, httpRequest);
+  return {
+    serverInfo: (serverId) => send({ method: 'GET', path: `/servers/${encodeURIComponent(serverId)}` }),
+    demo: () => send({ method: 'GET', path: '/demo' }),
+    signIn: (credentials) => send({ method: 'POST', path: '/auth/sign-in', body: credentials }),
+    signOut: async () => void (await send({ method: 'POST', path: '/auth/sign-out' })),
+    requestReset: async (account) => void (await send({ method: 'POST', path: '/auth/reset', body: account })),
+    session: async () => (await send<{ session: Session }>({ method: 'GET', path: '/session' })).session,
+    read: (name, params) => send(readRequest(name, params)),
+    listRecords: (kind) => send({ method: 'GET', path: `/${kind}`, query: { markers: true } }),
+    putRecord: (kind, record) =>
+      send({ method: 'PUT', path: `/${kind}/${encodeURIComponent(record.id)}`, body: record }),
+    deleteRecord: (kind, id, updatedAt) =>
+      send({ method: 'DELETE', path: `/${kind}/${encodeURIComponent(id)}`, query: { updatedAt } }),
+  };
+};

@@ -1,0 +1,61 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+
+import type { IsoTime } from '@msd/domain';
+
+import type { Platform } from './platform';
+import type { RootState } from './rootState';
+import type { Cache } from './storage/cache';
+import type { InTurn } from './storage/stored';
+
+export interface PasswordProof {
+  hasherId: string;
+  salt: string;
+  hash: string;
+}
+
+/** Kept in secure storage, and never in the Redux state. */
+export interface Secrets {
+  account: string;
+  address: string;
+  token: string;
+  /** Null until it has been worked out. */
+  proof: PasswordProof | null;
+  biometricFailures: number;
+}
+
+/** The signed-in user. Work that outlives a sign-out holds on to it, and so can't touch the next user's data. */
+export interface Account {
+  secrets: Secrets;
+  cache: Cache;
+  /** The server's clock less the device's. */
+  clockOffset: number;
+  /** Settles once the password's hash is stored. */
+  hashing: Promise<void>;
+  /** Keeps the queue's writes to storage in order. */
+  editsInTurn: InTurn;
+  /** When an edit of a target last reached the server. */
+  targetsChangedAt: IsoTime | null;
+}
+
+export interface Context {
+  platform: Platform;
+  dispatch: Dispatch;
+  getState(): RootState;
+  account: Account | null;
+  /** When the app went to the background, by the device's clock. */
+  leftAt: number | null;
+  /** Requests that a screen waits for. Quiet work gives way to them. */
+  visibleRequests: Set<Promise<unknown>>;
+  /** Keeps sign-ins, sign-outs and unlocks from overlapping. */
+  sessionInTurn: InTurn;
+}
+
+/** The device's clock, corrected to the server's. */
+export const serverNow = ({ platform, account }: Context): number => platform.now() + (account?.clockOffset ?? 0);
+
+export const serverTime = (context: Context): IsoTime => new Date(serverNow(context)).toISOString();
+
+export function requireAccount({ account }: Context): Account {
+  if (!account) throw new Error('You are signed out. Sign in again.');
+  return account;
+}

@@ -1,0 +1,43 @@
+// Unless its comment says otherwise, a function here that returns a promise rejects with an Error whose message is
+// fit to show to the user.
+
+// Set-up: `createAppStore(platform)` once, and `<StateProvider store>` around the app.
+export type { BiometricAvailability, Biometrics, KeyValueStorage, Platform, SecureStorage } from './platform';
+export { StateProvider } from './provider';
+export { webCryptoHasher } from './session/password';
+export { type AppStore, createAppStore } from './store';
+
+// The session: starting, then signedOut, locked or active. A 401 or expiry leads to signedOut by itself.
+export {
+  useBiometricSetting,
+  useDemoSignIns,
+  useServerInfo,
+  useSession,
+  useSessionPhase,
+  useSignIn,
+  useSignOut,
+  useUnlock,
+} from './session/hooks';
+export type { SessionPhase } from './session/slice';
+
+// Figures: `useRead('scoreboard', { ...useFilters().filter, by: 'branch' }, { active: isFocused })`.
+export { type Filters, useFilters } from './filters/hooks';
+export {
+  type PagedReadName,
+  type PagedReadOptions,
+  type PagedReadResult,
+  type ReadOptions,
+  type ReadResult,
+  type ReadStatus,
+  usePagedRead,
+  useRead,
+} from './reads/hooks';
+
+// Records: a save or delete shows at once, resolves when it is stored on the device, and is sent when it can be.
+export type { NoteDraft, TargetDraft } from './records/edits';
+export { useFailedEdits, useFavorites, useNotes, usePrefs, useTargets } from './records/hooks';
+export type { Listed } from './records/selectors';
+export type { FailedEdit } from './records/types';
+
+// The connection, edits waiting, the last save for offline, clearing cached data, and the company's date.
+export { useSyncStatus, useToday } from './sync/hooks';

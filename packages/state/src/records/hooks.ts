@@ -1,0 +1,125 @@
+import { useEffect, useMemo } from 'react';
+
+import type { Favorite, Note, PresetPeriod, RecordKind, Target } from '@msd/domain';
+
+import { selectDefaultBranch, selectDefaultPeriod } from '../filters/selectors';
+import { useAppSelector, useAppStore } from '../provider';
+
+import {
+  findTarget,
+  type NoteDraft,
+  type PrefsChange,
+  saveNote,
+  savePrefs,
+  saveTarget,
+  setFavorite,
+  type TargetDraft,
+  type TargetSubject,
+} from './edits';
+import { dismissEdit, queueEdit } from './queue';
+import { type Listed, selectFailedEdits, selectFavorites, selectNotes, selectTargets } from './selectors';
+import type { FailedEdit } from './types';
+
+interface RecordRows<Row> {
+  /** Newest first, with unsent edits applied. */
+  rows: Listed<Row>[];
+  /** False until the list has once come from the server: an empty `rows` does not yet mean "none". */
+  loaded: boolean;
+}
+
+export interface Notes extends RecordRows<Note> {
+  save(draft: NoteDraft): Promise<void>;
+  remove(note: Note): Promise<void>;
+}
+
+export interface Targets extends RecordRows<Target> {
+  /** The target that saving this subject would replace. Ask the user first. */
+  find(subject: TargetSubject): Target | undefined;
+  /** Pass the target being edited as `editing`: if the draft has another subject, the old one is deleted. */
+  save(draft: TargetDraft, editing?: Target): Promise<void>;
+  remove(target: Target): Promise<void>;
+}
+
+export interface Favorites extends RecordRows<Favorite> {
+  has(kind: Favorite['kind'], refId: string): boolean;
+  set(kind: Favorite['kind'], refId: string, isFavorite: boolean): Promise<void>;
+}
+
+export interface Preferences {
+  defaultBranchId: string | null;
+  defaultPeriod: PresetPeriod;
+  save(change: PrefsChange): Promise<void>;
+}
+
+const useIsLoaded = (kind: RecordKind): boolean =>
+  useAppSelector(({ records }) => records.confirmed[kind] !== undefined);
+
+/** A list that comes on show catches up with other devices. */
+function useSyncOnMount(): void {
+  const store = useAppStore();
+  useEffect(() => void store.syncNow(), [store]);
+}
+
+/** The user's notes: all of them, or one customer's. */
+export function useNotes(customerId?: string): Notes {
+  const { context } = useAppStore();
+  const notes = useAppSelector(selectNotes);
+  const loaded = useIsLoaded('notes');
+  useSyncOnMount();
+  return useMemo(
+    () => ({
+      rows: customerId === undefined ? notes : notes.filter((note) => note.customerId === customerId),
+      loaded,
+      save: (draft) => saveNote(context, draft),
+      remove: (note) => queueEdit(context, 'notes', 'delete', note),
+    }),
+    [context, customerId, loaded, notes],
+  );
+}
+
+export function useTargets(): Targets {
+  const { context } = useAppStore();
+  const rows = useAppSelector(selectTargets);
+  const loaded = useIsLoaded('targets');
+  useSyncOnMount();
+  return useMemo(
+    () => ({
+      rows,
+      loaded,
+      find: (subject) => findTarget(rows, subject),
+      save: (draft, editing) => saveTarget(context, draft, editing),
+      remove: (target) => queueEdit(context, 'targets', 'delete', target),
+    }),
+    [context, loaded, rows],
+  );
+}
+
+export function useFavorites(): Favorites {
+  const { context } = useAppStore();
+  const rows = useAppSelector(selectFavorites);
+  const loaded = useIsLoaded('favorites');
+  return useMemo(
+    () => ({
+      rows,
+      loaded,
+      has: (kind, refId) => rows.some((row) => row.kind === kind && row.refId === refId),
+      set: (kind, refId, isFavorite) => setFavorite(context, kind, refId, isFavorite),
+    }),
+    [context, loaded, rows],
+  );
+}
+
+export function usePrefs(): Preferences {
+  const { context } = useAppStore();
+  return {
+    defaultBranchId: useAppSelector(selectDefaultBranch),
+    defaultPeriod: useAppSelector(selectDefaultPeriod),
+    save: (change) => savePrefs(context, change),
+  };
+}
+
+/** Edits that the server refused or that lost a conflict. They stay, across restarts, until dismissed. */
+export function useFailedEdits(): { rows: FailedEdit[]; dismiss(id: string): Promise<void> } {
+  const { context } = useAppStore();
+  return { rows: useAppSelector(selectFailedEdits), dismiss: (id) => dismissEdit(context, id) };
+}

@@ -1,0 +1,18 @@
+import type { StateFromReducersMapObject } from '@reduxjs/toolkit';
+
+import { filtersSlice } from './filters/slice';
+import { recordsSlice } from './records/slice';
+import { sessionSlice } from './session/slice';
+import { syncSlice } from './sync/slice';
+
+export const reducers = {
+  session: sessionSlice.reducer,
+  sync: syncSlice.reducer,
+  filters: filtersSlice.reducer,
+  records: recordsSlice.reducer,
+};
+
+export type RootState = StateFromReducersMapObject<typeof reducers>;
+
+/** Somebody is looking at the app, so it may use the network. */
+export const selectIsInUse = ({ session, sync }: RootState): boolean => session.phase === 'active' && sync.foreground;

@@ -1,0 +1,66 @@
+import type { Api } from '@msd/api';
+import { MAX_SIGN_IN_FAILURES, SIGN_IN_LOCK_MS } from '@msd/domain';
+
+import type { Context } from '../context';
+import { FORM_KEY } from '../storage/keys';
+import { readStored, tryToStore } from '../storage/stored';
+
+import { formChanged, type SignInForm } from './slice';
+
+export async function changeForm(context: Context, change: Partial<SignInForm>): Promise<void> {
+  context.dispatch(formChanged(change));
+  await tryToStore(context.platform.storage, FORM_KEY, context.getState().session.form);
+}
+
+export async function restoreForm({ platform, dispatch }: Context): Promise<void> {
+  const form = await readStored<SignInForm>(platform.storage, FORM_KEY);
+  if (!form) return;
+  // A clock that was set back must not stretch the lockout.
+  const lockedUntil = form.lockedUntil && Math.min(form.lockedUntil, platform.now() + SIGN_IN_LOCK_MS);
+  dispatch(formChanged({ ...form, lockedUntil }));
+}
+
+export const currentAddress = ({ getState, platform }: Context): string =>
+  getState().session.form.address ?? platform.defaultAddress;
+
+/** For the calls that need no token. */
+export const publicApi = (context: Context): Api => context.platform.createApi({ address: currentAddress(context) });
+
+const ADDRESS = /^(?:(https?):\/\/)?([\w.-]+|\[[\da-f:.]+\])(?::(\d{1,5}))?(\/[^\s?#]*)?(?:[?#].*)?$/i;
+const DEFAULT_PORTS: Record<string, string> = { http: '80', https: '443' };
+
+/** Takes an address as people type or paste it, a link to a page of the web app included. */
+export function parseAddress(typed: string): string {
+  const [, typedScheme = 'https', host, port, path = ''] = ADDRESS.exec(typed.trim()) ?? [];
+  if (host === undefined || Number(port) > 65_535) {
+    throw new Error(`"${typed.trim()}" is not a server address. Write it like https://sales.example.com.`);
+  }
+  const scheme = typedScheme.toLowerCase();
+  const portPart = port === undefined || port === DEFAULT_PORTS[scheme] ? '' : `:${port}`;
+  return `${scheme}://${host.toLowerCase()}${portPart}${path.replace(/\/app(\/.*)?$/, '').replace(/\/+$/, '')}`;
+}
+
+export async function setAddress(context: Context, typed: string): Promise<void> {
+  await changeForm(context, { address: typed.trim() === '' ? null : parseAddress(typed) });
+}
+
+export function requireFormOpen({ getState, platform }: Context): void {
+  const minutes = Math.ceil(((getState().session.form.lockedUntil ?? 0) - platform.now()) / 60_000);
+  if (minutes > 0) {
+    throw new Error(`Too many failed attempts. Try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`);
+  }
+}
+
+/** Counts a wrong password and rejects: with the lockout if this one brought it on, else with `error`. */
+export async function failAttempt(context: Context, error: unknown): Promise<never> {
+  const failures = context.getState().session.form.failures + 1;
+  const lockedUntil = context.platform.now() + SIGN_IN_LOCK_MS;
+  await changeForm(context, failures < MAX_SIGN_IN_FAILURES ? { failures } : { failures: 0, lockedUntil });
+  requireFormOpen(context);
+  throw error;
+}
+
+export async function requestReset(context: Context, serverId: string, username: string): Promise<void> {
+  if (username.trim() === '') throw new Error('Enter your username.');
+  await publicApi(context).requestReset({ serverId: serverId.trim(), username: username.trim() });
+}

@@ -1,0 +1,112 @@
+import { ApiError, hasStatus, isOffline, isTimeout } from '@msd/api';
+import type { Credentials, SignInAnswer } from '@msd/domain';
+
+import { type Account, type Context, requireAccount } from '../context';
+import { removeOtherCaches } from '../storage/cache';
+import { accountName } from '../storage/keys';
+import { watchConnection } from '../sync/callServer';
+
+import { changeSecrets, openAccount, storeProfile, updateSession } from './account';
+import { reviewBiometrics } from './biometrics';
+import { changeForm, currentAddress, failAttempt, requireFormOpen } from './form';
+import { liftLock, storePresence } from './lock';
+import { canCheck, makeProof, matchesProof } from './password';
+import { retireToken } from './signOut';
+import { sessionOpened } from './slice';
+
+/** On a weak signal the lock waits this long for the server before it checks the password itself. */
+const UNLOCK_PATIENCE_MS = 4000;
+
+async function askServer(
+  context: Context,
+  credentials: Credentials,
+  options: { address: string; timeoutMs?: number },
+): Promise<SignInAnswer & { clockOffset: number }> {
+  const { platform } = context;
+  let clockOffset = 0;
+  const api = platform.createApi({ ...options, onServerTime: (time) => (clockOffset = time - platform.now()) });
+  try {
+    const answer = await watchConnection(context, api.signIn(credentials));
+    return { ...answer, clockOffset };
+  } catch (error) {
+    if (hasStatus(error, 401) || (error instanceof ApiError && error.code === 'locked'))
+      await failAttempt(context, error);
+    throw error;
+  }
+}
+
+/** Takes a second or more on a phone, so nothing waits for it. */
+function rememberPassword(context: Context, account: Account, password: string): void {
+  account.hashing = makeProof(context.platform, password).then(
+    (proof) => changeSecrets(context, account, { proof }),
+    () => undefined,
+  );
+}
+
+export async function signIn(context: Context, typed: Credentials): Promise<void> {
+  if (context.account) return;
+  const credentials = { ...typed, serverId: typed.serverId.trim(), username: typed.username.trim() };
+  const { serverId, username, password } = credentials;
+  if (!serverId || !username || !password) throw new Error('Enter the server ID, your username and your password.');
+  requireFormOpen(context);
+  const address = currentAddress(context);
+  const { token, session, clockOffset } = await askServer(context, credentials, { address });
+
+  const name = accountName(address, session);
+  await removeOtherCaches(context.platform.storage, name);
+  const secrets = { account: name, address, token, proof: null, biometricFailures: 0 };
+  const account = await openAccount(context, secrets, { session, clockOffset });
+  context.dispatch(sessionOpened({ session, phase: 'active' }));
+  await Promise.all([
+    changeSecrets(context, account, {}),
+    storeProfile(context),
+    storePresence(context),
+    changeForm(context, { serverId, username, failures: 0, lockedUntil: null }),
+    reviewBiometrics(context),
+  ]);
+  rememberPassword(context, account, password);
+}
+
+async function checkWithServer(context: Context, account: Account, credentials: Credentials): Promise<void> {
+  const old = account.secrets;
+  const timeoutMs = canCheck(context.platform, old.proof) ? UNLOCK_PATIENCE_MS : undefined;
+  const { token, session, clockOffset } = await askServer(context, credentials, { address: old.address, timeoutMs });
+  if (context.account !== account) return retireToken(context, { address: old.address, token });
+  account.clockOffset = clockOffset;
+  await changeSecrets(context, account, { token });
+  await updateSession(context, session);
+  await retireToken(context, old);
+  rememberPassword(context, account, credentials.password);
+}
+
+async function checkOnDevice(context: Context, account: Account, password: string): Promise<void> {
+  await account.hashing;
+  const { proof } = account.secrets;
+  if (!canCheck(context.platform, proof)) throw new Error('Connect to the server once to unlock with your password.');
+  if (!(await matchesProof(context.platform, proof, password)))
+    await failAttempt(context, new Error('Wrong password.'));
+}
+
+const isServerAway = (error: unknown): boolean =>
+  isOffline(error) || isTimeout(error) || (error instanceof ApiError && error.status >= 500);
+
+export async function unlockWithPassword(context: Context, password: string): Promise<void> {
+  const account = requireAccount(context);
+  const { session, phase } = context.getState().session;
+  if (!session || phase !== 'locked') return;
+  if (!password) throw new Error('Enter your password.');
+  requireFormOpen(context);
+  try {
+    await checkWithServer(context, account, { serverId: session.serverId, username: session.userId, password });
+  } catch (error) {
+    if (!isServerAway(error)) throw error;
+    await checkOnDevice(context, account, password);
+  }
+  if (context.account !== account) return;
+  await Promise.all([
+    changeSecrets(context, account, { biometricFailures: 0 }),
+    changeForm(context, { failures: 0, lockedUntil: null }),
+  ]);
+  await reviewBiometrics(context);
+  await liftLock(context);
+}

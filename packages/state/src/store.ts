@@ -1,0 +1,109 @@
+import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+
+import type { Context } from './context';
+import type { Platform } from './platform';
+import { READ_KEY_START } from './reads/keys';
+import { readsApi } from './reads/readsApi';
+import { reducers, type RootState, selectIsInUse } from './rootState';
+import { restoreSession, setForeground } from './session/lock';
+import { sendUnsentSignOuts } from './session/signOut';
+import { sessionEnded, sessionOpened } from './session/slice';
+import { takeTurns } from './storage/stored';
+import { restoreSavedAt, SAVE_EVERY_MS } from './sync/saveForOffline';
+import { figuresDropped, foregroundChanged, onlineChanged, refreshRequested, syncRequested } from './sync/slice';
+import { SyncLoop } from './sync/syncLoop';
+
+export interface AppStore {
+  /** Settles once the phase has left `starting`. */
+  ready: Promise<void>;
+  /** Call it on each change of AppState: false for `background`, true for `active`. */
+  setForeground(foreground: boolean): void;
+  /** Call it on each NetInfo change, whatever NetInfo says. It only prompts a retry. */
+  networkChanged(): void;
+  /** Sends the queue and fetches the records now. Never rejects. */
+  syncNow(): Promise<void>;
+  /** Removes the saved figures. The session, the records and unsent edits stay. */
+  clearCachedData(): Promise<void>;
+  /** Stops every timer. */
+  dispose(): void;
+  /** For this package's provider and hooks. */
+  redux: Store<RootState>;
+  context: Context;
+}
+
+type Listeners = ReturnType<typeof createListenerMiddleware<RootState>>;
+
+function listen({ startListening }: Listeners, context: Context, loop: SyncLoop): void {
+  startListening({ actionCreator: syncRequested, effect: () => loop.run() });
+  startListening({ actionCreator: onlineChanged, effect: ({ payload }) => loop.connectionChanged(payload) });
+  startListening({
+    predicate: (_, state, before) => selectIsInUse(state) && !selectIsInUse(before),
+    effect: () => loop.run(),
+  });
+  startListening({
+    actionCreator: foregroundChanged,
+    effect: ({ payload }) => (payload ? sendUnsentSignOuts(context) : undefined),
+  });
+  startListening({
+    actionCreator: sessionOpened,
+    effect: async () => {
+      loop.holdSavingUntil(0);
+      if (context.account) await restoreSavedAt(context, context.account);
+    },
+  });
+  // A new epoch hides the old reads already. This frees the memory, so that a user's figures leave with them.
+  startListening({ actionCreator: sessionEnded, effect: () => void context.dispatch(readsApi.util.resetApiState()) });
+}
+
+/** Makes the app's one store, which starts to restore the stored session at once. */
+export function createAppStore(platform: Platform): AppStore {
+  const context: Context = {
+    platform,
+    dispatch: (action) => redux.dispatch(action),
+    getState: () => redux.getState(),
+    account: null,
+    leftAt: null,
+    visibleRequests: new Set(),
+    sessionInTurn: takeTurns(),
+  };
+  const listeners = createListenerMiddleware<RootState>();
+  const redux = configureStore({
+    reducer: { ...reducers, [readsApi.reducerPath]: readsApi.reducer },
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: context }, immutableCheck: false, serializableCheck: false })
+        .prepend(listeners.middleware)
+        .concat(readsApi.middleware),
+    // The default waits for an animation frame, which a cached screen can't spare.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
+    devTools: false,
+  });
+  const loop = new SyncLoop(context);
+  listen(listeners, context, loop);
+  const ready = context.sessionInTurn(() => restoreSession(context));
+  void ready.then(() => sendUnsentSignOuts(context));
+
+  return {
+    ready,
+    redux,
+    context,
+    setForeground: (foreground) => setForeground(context, foreground),
+    syncNow: () => loop.run(),
+    networkChanged() {
+      redux.dispatch(refreshRequested());
+      void loop.run();
+      void sendUnsentSignOuts(context);
+    },
+    async clearCachedData() {
+      const cleared = context.account?.cache.clear(READ_KEY_START);
+      loop.holdSavingUntil(platform.now() + SAVE_EVERY_MS);
+      redux.dispatch(figuresDropped('cleared'));
+      if ((await cleared) === false) throw new Error('The saved figures could not be removed from this device.');
+    },
+    dispose() {
+      loop.stop();
+      listeners.clearListeners();
+      context.account = null;
+      redux.dispatch(readsApi.util.resetApiState());
+    },
+  };
+}

@@ -1,0 +1,118 @@
+import { isOffline, isTimeout } from '@msd/api';
+
+import type { Account, Context } from '../context';
+import { pullRecords, replayQueue } from '../records/replay';
+import { selectIsInUse } from '../rootState';
+import { endIfExpired, updateSession } from '../session/account';
+import { sendUnsentSignOuts } from '../session/signOut';
+
+import { callServer } from './callServer';
+import { saveForOffline } from './saveForOffline';
+import { refreshRequested } from './slice';
+
+export const POLL_MS = 60_000;
+const FIRST_RETRY_MS = 2000;
+const LONGEST_RETRY_MS = 30_000;
+/** Lets the first screen load and draw before the quiet saving starts. */
+const SAVE_DELAY_MS = 1000;
+
+type Timer = ReturnType<typeof setTimeout>;
+
+/** While the app is in use: sends the queue, checks the session, fetches the records and saves figures for offline. */
+export class SyncLoop {
+  private timer?: Timer;
+  private saveTimer?: Timer;
+  private running: Promise<void> | null = null;
+  private isWantedAgain = false;
+  private isSaving = false;
+  private isStopped = false;
+  private failures = 0;
+  private wasOffline = false;
+  private noSavingBefore = 0;
+
+  constructor(private readonly context: Context) {}
+
+  /** Syncs now, or right after the pass that is under way. Never rejects. */
+  run(): Promise<void> {
+    this.isWantedAgain = true;
+    this.running ??= this.runPasses();
+    return this.running;
+  }
+
+  /** Some request found the backend gone, or back. A short wait keeps a flapping connection from spinning the loop. */
+  connectionChanged(online: boolean): void {
+    if (!online) this.wasOffline = true;
+    if (!this.running) this.runIn(online ? FIRST_RETRY_MS / 4 : FIRST_RETRY_MS);
+  }
+
+  holdSavingUntil(time: number): void {
+    this.noSavingBefore = time;
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    clearTimeout(this.timer);
+    clearTimeout(this.saveTimer);
+  }
+
+  private get account(): Account | null {
+    return !this.isStopped && selectIsInUse(this.context.getState()) ? this.context.account : null;
+  }
+
+  private runIn(delay: number): void {
+    clearTimeout(this.timer);
+    if (this.account) this.timer = setTimeout(() => void this.run(), delay);
+  }
+
+  private async runPasses(): Promise<void> {
+    clearTimeout(this.timer);
+    await Promise.resolve();
+    while (this.isWantedAgain) {
+      this.isWantedAgain = false;
+      const { account } = this;
+      if (!account || endIfExpired(this.context)) break;
+      try {
+        await this.pass(account);
+        this.failures = 0;
+      } catch {
+        this.failures += 1;
+      }
+    }
+    this.running = null;
+    const retries = this.context.getState().sync.online ? this.failures : Math.max(1, this.failures);
+    this.runIn(retries === 0 ? POLL_MS : Math.min(FIRST_RETRY_MS * 2 ** (retries - 1), LONGEST_RETRY_MS));
+  }
+
+  private async pass(account: Account): Promise<void> {
+    const { context } = this;
+    // An edit that the server keeps failing on must not keep the rest of the app from syncing.
+    let isQueueStuck = false;
+    await replayQueue(context, account).catch((error: unknown) => {
+      if (isOffline(error) || isTimeout(error)) throw error;
+      isQueueStuck = true;
+    });
+    const { epoch } = context.getState().sync;
+    const session = await callServer(context, account, (api) => api.session());
+    if (context.getState().sync.epoch === epoch) await updateSession(context, session);
+    if (this.wasOffline) {
+      this.wasOffline = false;
+      context.dispatch(refreshRequested());
+      void sendUnsentSignOuts(context);
+    }
+    await pullRecords(context, account);
+    clearTimeout(this.saveTimer);
+    if (this.account) this.saveTimer = setTimeout(() => void this.save(), SAVE_DELAY_MS);
+    if (isQueueStuck) throw new Error('The server failed on an edit.');
+  }
+
+  private async save(): Promise<void> {
+    const { account, context } = this;
+    if (!account || this.isSaving || context.platform.now() < this.noSavingBefore) return;
+    this.isSaving = true;
+    try {
+      await saveForOffline(context, account);
+    } finally {
+      this.isSaving = false;
+    }
+  }
+}
