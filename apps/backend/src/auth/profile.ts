@@ -1,0 +1,46 @@
+import { type IsoTime, normalizeName, type ServerInfo, type Session } from '@msd/domain';
+
+import type { Backend } from '../backend';
+import { HttpError } from '../errors';
+import type { Snapshot } from '../replica/types';
+import { findCompany } from '../scope/directory';
+import type { Viewer } from '../scope/types';
+
+export const isThisServer = ({ settings }: Backend, serverId: string): boolean =>
+  normalizeName(serverId) === normalizeName(settings.serverId);
+
+/** Even the list of users comes from the ERP, so nothing can be answered before the first sync. */
+export function readErp<Result>({ replica }: Backend, work: (snapshot: Snapshot) => Promise<Result>): Promise<Result> {
+  if (!replica.ready) throw new HttpError(503, 'not_ready', 'The server has not read the ERP yet. Try again shortly.');
+  return replica.read(work);
+}
+
+export async function describeServer({ settings }: Backend, snapshot: Snapshot): Promise<ServerInfo> {
+  const company = await findCompany(snapshot);
+  return { name: company.name ?? settings.serverId, supportsPasswordReset: company.supportsPasswordReset };
+}
+
+export function describeSession(
+  { settings }: Backend,
+  server: ServerInfo,
+  viewer: Viewer,
+  expiresAt: IsoTime,
+): Session {
+  const { userId, erpUserCode, name, role, branches, salespersonId, scopeKey } = viewer;
+  return {
+    userId,
+    erpUserCode,
+    name,
+    role,
+    branches,
+    branchIds: branches.map(({ id }) => id),
+    salespersonId,
+    scopeKey,
+    serverId: settings.serverId,
+    companyName: server.name,
+    supportsPasswordReset: server.supportsPasswordReset,
+    currency: settings.currency,
+    timeZone: settings.timeZone,
+    expiresAt,
+  };
+}

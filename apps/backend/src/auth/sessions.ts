@@ -1,0 +1,38 @@
+import type { IsoTime } from '@msd/domain';
+
+import type { Db } from '../store/schema';
+
+import { digest, newToken } from './secrets';
+
+export interface StoredSession {
+  token: string;
+  userId: string;
+  expiresAt: IsoTime;
+}
+
+export async function startSession(db: Db, userId: string, expiry: Date): Promise<StoredSession> {
+  const session = { token: newToken(), userId, expiresAt: expiry.toISOString() };
+  await db
+    .insertInto('sessions')
+    .values({ token_hash: digest(session.token), user_id: userId, expires_at: session.expiresAt })
+    .execute();
+  return session;
+}
+
+export async function findSession(db: Db, token: string, now: Date): Promise<StoredSession | undefined> {
+  const row = await db
+    .selectFrom('sessions')
+    .select(['user_id', 'expires_at'])
+    .where('token_hash', '=', digest(token))
+    .executeTakeFirst();
+  if (!row || Date.parse(row.expires_at) <= now.getTime()) return undefined;
+  return { token, userId: row.user_id, expiresAt: row.expires_at };
+}
+
+export async function endSession(db: Db, token: string): Promise<void> {
+  await db.deleteFrom('sessions').where('token_hash', '=', digest(token)).execute();
+}
+
+export async function removeExpiredSessions(db: Db, now: Date): Promise<void> {
+  await db.deleteFrom('sessions').where('expires_at', '<=', now.toISOString()).execute();
+}

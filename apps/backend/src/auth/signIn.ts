@@ -1,0 +1,39 @@
+import { type Credentials, normalizeName, type SignInAnswer } from '@msd/domain';
+
+import type { Backend } from '../backend';
+import { HttpError } from '../errors';
+import { findViewer } from '../scope/directory';
+
+import { findPasswordHash, withAccount } from './accounts';
+import { checkLockout, clearFailures, saveFailures } from './lockout';
+import { describeServer, describeSession, isThisServer, readErp } from './profile';
+import { passwordMatches } from './secrets';
+import { startSession } from './sessions';
+
+const MS_A_DAY = 86_400_000;
+
+const refusal = (message: string): HttpError => new HttpError(401, 'invalid_credentials', message);
+
+export async function signIn(backend: Backend, { serverId, username, password }: Credentials): Promise<SignInAnswer> {
+  const { store, settings } = backend;
+  if (!isThisServer(backend, serverId)) throw refusal('This server does not have that server ID.');
+  const userId = normalizeName(username);
+  await checkLockout(store.db, userId, backend.now());
+
+  const [viewer, server] = await readErp(backend, (snapshot) =>
+    Promise.all([findViewer(snapshot, userId), describeServer(backend, snapshot)]),
+  );
+  const hash = viewer ? await findPasswordHash(store.db, userId) : undefined;
+  const matches = await passwordMatches(password, hash);
+
+  // Decided under the lock: of guesses sent all at once, only five learn whether they were right.
+  const stored = await withAccount(store, userId, async (db) => {
+    const now = backend.now();
+    const failures = await checkLockout(db, userId, now);
+    if (!matches || hash !== (await findPasswordHash(db, userId))) return saveFailures(db, userId, failures + 1, now);
+    await clearFailures(db, userId);
+    return startSession(db, userId, new Date(now.getTime() + settings.sessionDays * MS_A_DAY));
+  });
+  if (!stored || !viewer) throw refusal('Wrong username or password.');
+  return { token: stored.token, session: describeSession(backend, server, viewer, stored.expiresAt) };
+}

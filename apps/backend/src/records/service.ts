@@ -1,0 +1,102 @@
+import {
+  type IsoTime,
+  type RecordBody,
+  type RecordKind,
+  type RecordList,
+  recordSubject,
+  type RecordTypes,
+  targetMonthProblem,
+  type WriteAnswer,
+} from '@msd/domain';
+
+import type { Backend } from '../backend';
+import { badRequest, forbidden } from '../errors';
+import type { ScopedReader, TargetScope } from '../scope/types';
+import { placeOf, readSlots, writeRecord } from '../store/records';
+
+type Body = RecordBody<RecordKind>;
+
+/** Null for the marker of an id that never held a target. */
+function targetOf(subject: string): TargetScope | null {
+  const [scope, scopeId] = JSON.parse(subject);
+  return scopeId === undefined ? null : { scope, scopeId };
+}
+
+function customerOf(body: Body): string | null {
+  if ('customerId' in body) return body.customerId;
+  return 'refId' in body && body.kind === 'customer' ? body.refId : null;
+}
+
+/** Only targets need one: the other kinds are private, so no id or subject can reach another user's. */
+async function subjectGuard(reader: ScopedReader, kind: RecordKind): Promise<(subject: string) => void> {
+  if (kind !== 'targets') return () => {};
+  if (reader.viewer.role === 'salesperson') throw forbidden();
+  const { mayWrite } = await reader.targetAccess();
+  return (subject) => {
+    const target = targetOf(subject);
+    if (target && !mayWrite(target)) throw forbidden();
+  };
+}
+
+export async function listRecords(
+  { store }: Backend,
+  reader: ScopedReader,
+  kind: RecordKind,
+): Promise<Required<RecordList<RecordKind>>> {
+  let slots = await readSlots(store.db, placeOf(kind, reader.viewer.userId));
+  if (kind === 'targets') {
+    const { mayRead } = await reader.targetAccess();
+    slots = slots.filter(({ subject }) => {
+      const target = targetOf(subject);
+      return target && mayRead(target);
+    });
+  }
+  return {
+    rows: slots.flatMap(({ record }) => record ?? []),
+    markers: slots.filter(({ record }) => !record).map(({ subject, updatedAt }) => ({ subject, updatedAt })),
+  };
+}
+
+export async function putRecord(
+  { store, now }: Backend,
+  reader: ScopedReader,
+  kind: RecordKind,
+  body: Body,
+): Promise<WriteAnswer<RecordKind>> {
+  const ownerId = reader.viewer.userId;
+  const subject = recordSubject(kind, body);
+  const authorize = await subjectGuard(reader, kind);
+  authorize(subject);
+  const customerId = customerOf(body);
+  if (customerId !== null && !(await reader.findCustomer(customerId))) throw forbidden();
+  const problem = 'month' in body && targetMonthProblem(body.month, reader.today);
+  if (problem) throw badRequest(problem);
+
+  return writeRecord(store, placeOf(kind, ownerId), {
+    id: body.id,
+    subject,
+    sentAt: body.updatedAt,
+    now: now(),
+    authorize,
+    build(updatedAt, held): RecordTypes[RecordKind] {
+      const createdAt = held && 'createdAt' in held ? held.createdAt : updatedAt;
+      return { ...((kind === 'notes' || kind === 'favorites') && { createdAt }), ...body, ownerId, updatedAt };
+    },
+  });
+}
+
+export async function deleteRecord(
+  { store, now }: Backend,
+  reader: ScopedReader,
+  kind: RecordKind,
+  { id, updatedAt }: { id: string; updatedAt?: IsoTime },
+): Promise<WriteAnswer<RecordKind>> {
+  return writeRecord(store, placeOf(kind, reader.viewer.userId), {
+    id,
+    // An unknown id is marked as a note is, by itself, which holds off an older PUT that is still on its way.
+    subject: JSON.stringify(kind === 'prefs' ? [] : [id]),
+    sentAt: updatedAt,
+    now: now(),
+    authorize: await subjectGuard(reader, kind),
+  });
+}

@@ -1,0 +1,98 @@
+import Joi from 'joi';
+import type { Context } from 'koa';
+
+import type { Credentials } from '@msd/domain';
+
+import { describeServer, describeSession, isThisServer, readErp } from '../auth/profile';
+import { findResetUser, finishReset, requestReset } from '../auth/reset';
+import { RESET_PAGE_PATH } from '../auth/resetMail';
+import { RESET_DONE_PAGE, RESET_EXPIRED_PAGE, resetForm } from '../auth/resetPage';
+import { passwordProblem } from '../auth/secrets';
+import { endSession } from '../auth/sessions';
+import { signIn } from '../auth/signIn';
+import type { Backend } from '../backend';
+import { HttpError } from '../errors';
+
+import { type Route, validate } from './route';
+
+const name = Joi.string().trim().max(200).required();
+const CREDENTIALS = Joi.object<Credentials>({
+  serverId: name,
+  username: name,
+  password: Joi.string().max(1000).required(),
+}).unknown();
+const RESET_REQUEST = Joi.object<{ username: string }>({ username: name }).unknown();
+const formField = Joi.string().allow('').default('');
+const RESET_FORM = Joi.object<{ password: string; repeated: string }>({ password: formField, repeated: formField });
+
+function answerPage(ctx: Context, status: number, html: string): string {
+  ctx.status = status;
+  return html;
+}
+
+async function serveResetPage(ctx: Context, backend: Backend): Promise<string> {
+  const token = String(ctx.query.token);
+  const userId = await findResetUser(backend, token);
+  if (!userId) return answerPage(ctx, 410, RESET_EXPIRED_PAGE);
+  if (ctx.method !== 'POST') return resetForm(userId, null);
+
+  const { password, repeated } = validate(RESET_FORM, ctx.request.body);
+  const problem = passwordProblem(password) ?? (password === repeated ? null : 'The two passwords differ.');
+  if (problem) return answerPage(ctx, 400, resetForm(userId, problem));
+  const changed = await finishReset(backend, userId, token, password);
+  return changed ? RESET_DONE_PAGE : answerPage(ctx, 410, RESET_EXPIRED_PAGE);
+}
+
+export const AUTH_ROUTES: Route[] = [
+  {
+    method: 'get',
+    path: '/health',
+    public: true,
+    handle: (_ctx, backend) =>
+      readErp(backend, async ({ refreshedAt, stale }) => ({ status: 'ok', refreshedAt, stale })),
+  },
+  { method: 'get', path: '/demo', public: true, handle: (_ctx, { demo }) => demo },
+  {
+    method: 'get',
+    path: '/servers/:serverId',
+    public: true,
+    handle(ctx, backend) {
+      if (!isThisServer(backend, ctx.params.serverId ?? '')) {
+        throw new HttpError(404, 'unknown_server', 'This server does not have that server ID.');
+      }
+      return readErp(backend, (snapshot) => describeServer(backend, snapshot));
+    },
+  },
+  {
+    method: 'post',
+    path: '/auth/sign-in',
+    public: true,
+    handle: (ctx, backend) => signIn(backend, validate(CREDENTIALS, ctx.request.body)),
+  },
+  {
+    method: 'post',
+    path: '/auth/reset',
+    public: true,
+    async handle(ctx, backend) {
+      await requestReset(backend, validate(RESET_REQUEST, ctx.request.body).username);
+      return { ok: true };
+    },
+  },
+  { method: 'get', path: RESET_PAGE_PATH, public: true, handle: serveResetPage },
+  { method: 'post', path: RESET_PAGE_PATH, public: true, handle: serveResetPage },
+  {
+    method: 'post',
+    path: '/auth/sign-out',
+    async handle(_ctx, { store }, { session }) {
+      await endSession(store.db, session.token);
+      return { ok: true };
+    },
+  },
+  {
+    method: 'get',
+    path: '/session',
+    handle: async (_ctx, backend, { snapshot, viewer, session }) => ({
+      session: describeSession(backend, await describeServer(backend, snapshot), viewer, session.expiresAt),
+    }),
+  },
+];

@@ -1,0 +1,35 @@
+import type { RouterContext } from '@koa/router';
+import type Joi from 'joi';
+
+import type { ErpStatus } from '@msd/domain';
+
+import type { StoredSession } from '../auth/sessions';
+import type { Backend } from '../backend';
+import { badRequest } from '../errors';
+import type { Snapshot } from '../replica/types';
+import type { ScopedReader, Viewer } from '../scope/types';
+
+/** A signed-in user, as the ERP has them at this request. */
+export interface Caller {
+  viewer: Viewer;
+  session: StoredSession;
+  snapshot: Snapshot;
+  status: ErpStatus;
+  scope(branch?: string): Promise<ScopedReader>;
+}
+
+interface Address {
+  method: 'get' | 'post' | 'put' | 'delete';
+  path: string;
+}
+
+/** A handler returns the body of its answer. A route needs a token unless it says that it is public. */
+export type Route =
+  | (Address & { public: true; handle(ctx: RouterContext, backend: Backend): unknown })
+  | (Address & { public?: false; handle(ctx: RouterContext, backend: Backend, caller: Caller): unknown });
+
+export function validate<Value>(schema: Joi.Schema<Value>, input: unknown): Value {
+  const { value, error } = schema.validate(input);
+  if (error) throw badRequest(error.message);
+  return value;
+}

@@ -1,0 +1,38 @@
+import { sql } from 'kysely';
+
+import { readCounter } from './counters';
+import type { Store } from './schema';
+
+/** Each entry takes the store one format further. Add to the end, in SQL that SQLite and PostgreSQL both accept. */
+const MIGRATIONS: string[][] = [
+  [
+    `INSERT INTO counters (name, value) VALUES ('targets', 0)`,
+    `CREATE TABLE accounts (user_id TEXT PRIMARY KEY, password_hash TEXT NOT NULL)`,
+    `CREATE TABLE sessions (token_hash TEXT PRIMARY KEY, user_id TEXT NOT NULL, expires_at TEXT NOT NULL)`,
+    `CREATE INDEX sessions_by_user ON sessions (user_id)`,
+    `CREATE TABLE sign_in_failures (name_hash TEXT PRIMARY KEY, failures INTEGER NOT NULL, failed_at TEXT NOT NULL)`,
+    `CREATE TABLE reset_requests (user_id TEXT PRIMARY KEY, requested_at TEXT NOT NULL, token_hash TEXT UNIQUE)`,
+    `CREATE TABLE records (
+      kind TEXT NOT NULL, space TEXT NOT NULL, subject TEXT NOT NULL, body TEXT, updated_at TEXT NOT NULL,
+      PRIMARY KEY (kind, space, subject))`,
+    `CREATE TABLE record_ids (
+      kind TEXT NOT NULL, space TEXT NOT NULL, id TEXT NOT NULL, subject TEXT NOT NULL,
+      PRIMARY KEY (kind, space, id))`,
+    `CREATE TABLE record_writes (
+      kind TEXT NOT NULL, space TEXT NOT NULL, id TEXT NOT NULL, sent_at TEXT NOT NULL,
+      PRIMARY KEY (kind, space, id, sent_at))`,
+  ],
+];
+
+/** All steps share one transaction, so a failure or a second server never sees half a format. */
+export const migrate = (store: Store): Promise<void> =>
+  store.exclusive('migrations', async (db) => {
+    await sql`CREATE TABLE IF NOT EXISTS counters (name TEXT PRIMARY KEY, value INTEGER NOT NULL)`.execute(db);
+    await sql`INSERT INTO counters (name, value) VALUES ('format', 0) ON CONFLICT DO NOTHING`.execute(db);
+    const format = await readCounter(db, 'format');
+    if (format > MIGRATIONS.length) {
+      throw new Error(`A newer release wrote it (format ${format}; this one reads up to ${MIGRATIONS.length}).`);
+    }
+    for (const statement of MIGRATIONS.slice(format).flat()) await sql.raw(statement).execute(db);
+    await db.updateTable('counters').set({ value: MIGRATIONS.length }).where('name', '=', 'format').execute();
+  });

@@ -1,0 +1,34 @@
+import type { Kysely } from 'kysely';
+
+import type { IsoTime, RecordKind } from '@msd/domain';
+
+/** Where a record lives. `space` is its owner, or empty for what belongs to the company. */
+export interface RecordPlace {
+  kind: RecordKind;
+  space: string;
+}
+
+/** Times are ISO text in UTC, which sorts and compares alike in both databases. */
+export interface Tables {
+  counters: { name: 'format' | 'targets'; value: number };
+  accounts: { user_id: string; password_hash: string };
+  sessions: { token_hash: string; user_id: string; expires_at: IsoTime };
+  /** Keyed by a hash, as people sometimes type their password into the username field. */
+  sign_in_failures: { name_hash: string; failures: number; failed_at: IsoTime };
+  reset_requests: { user_id: string; requested_at: IsoTime; token_hash: string | null };
+  /** `body` is the record as JSON, or null for a delete marker. */
+  records: RecordPlace & { subject: string; body: string | null; updated_at: IsoTime };
+  /** Every id that was ever written, as JSON text, and the subject that it stands for. */
+  record_ids: RecordPlace & { id: string; subject: string };
+  /** The writes that were applied, by which a replay is known. */
+  record_writes: RecordPlace & { id: string; sent_at: IsoTime };
+}
+
+export type Db = Kysely<Tables>;
+
+export interface Store {
+  db: Db;
+  /** A transaction that waits for all others under the same `lock`, on every server. Use only the `db` it hands over. */
+  exclusive<Result>(lock: string, work: (db: Db) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
