@@ -1,3 +1,6 @@
+export { BarChart } from './charts/BarChart';
+export { ProgressChart } from './charts/ProgressChart';
+export { Sparkline } from './charts/Sparkline';
 export { AgingBar, ShareBar } from './components/AgingBar';
 export { Card } from './components/Card';
 export { FigureCard } from './components/FigureCard';
@@ -9,6 +12,7 @@ export { Banner, EmptyState, NotConnected } from './components/states';
 export { StatusChip } from './components/StatusChip';
 export { TargetBar } from './components/TargetBar';
 export { ChangeLabel, RemarkLabel, Text } from './components/Text';
+export { type Headline, Tile } from './components/Tile';
 export { currentState, toggleState, Touchable } from './components/Touchable';
 export { Breadcrumbs } from './controls/Breadcrumbs';
 export { Button, FilterChip, IconButton } from './controls/Button';
@@ -28,6 +32,8 @@ export { changeRemark, NOT_CONNECTED, paceRemark, type Remark, targetText, uncos
 export { ListDetail, Stack, Toolbar, useFitsListDetail } from './layout/containers';
 export { Columns, Grid } from './layout/Grid';
 export { useContentWidth, useIsNarrow, useMeasuredWidth } from './layout/width';
+export { Table } from './table/Table';
+export type { Column } from './table/types';
 export { ThemeProvider } from './theme/ThemeProvider';
 export { useColors, useNavigationTheme } from './theme/themes';
 export { type Accent, RADIUS, SIDE_LIST_WIDTH, SPACE, type Tone, TOUCH_TARGET, WIDE_WINDOW } from './theme/tokens';

@@ -2,19 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NOT_CONNECTED } from '../format/remarks';
+import { textWidth } from '../layout/textWidth';
 import { useMeasuredWidth } from '../layout/width';
 import { type Tone, TYPE } from '../theme/tokens';
 
 import { Text } from './Text';
 
-const DIGIT_WIDTH_EM = 0.58;
 const SMALLEST_SIZE = 15;
 
 /** A headline number, which shrinks to fit since a cut or wrapped number misleads. Null: the ERP lacks it. */
 export function Figure({ value, tone }: { value: string | null; tone?: Tone }): ReactElement {
   const [width, onLayout] = useMeasuredWidth();
   const { fontScale } = useWindowDimensions();
-  const fitting = Math.floor(width / ((value?.length ?? 1) * DIGIT_WIDTH_EM * fontScale));
+  const fitting = Math.floor((width * 100) / textWidth(value ?? '', 100 * fontScale));
   const fontSize = Math.max(SMALLEST_SIZE / fontScale, Math.min(TYPE.figure.fontSize, fitting));
   return (
     <View onLayout={onLayout} style={styles.figure}>

@@ -45,5 +45,5 @@ export function Touchable({ style, children, role = 'button', ...props }: Toucha
 const styles = StyleSheet.create({
   // The focus ring is drawn inside, where a card's edge can't cut it off.
   touchable: { outlineOffset: -2 },
-  shade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  shade: { position: 'absolute', inset: 0, zIndex: 2, pointerEvents: 'none' },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { ScrollViewProps } from 'react-native';
 
 import type { Sort } from '@msd/domain';
 
@@ -55,5 +56,6 @@ export interface TableProps<Row, SortKey extends string = string> {
   /** Pull to refresh. */
   onRefresh?: () => void;
   refreshing?: boolean;
+  refreshControl?: ScrollViewProps['refreshControl'];
   testID?: string;
 }

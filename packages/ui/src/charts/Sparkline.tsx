@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { known, linePath } from './scale';
+
+export interface SparklineProps {
+  /** Nulls are skipped. With fewer than two values there is no trend, and nothing is drawn. */
+  values: readonly (number | null)[];
+  color: string;
+  width?: number;
+  height?: number;
+}
+
+const INSET = 2;
+
+/** The shape of a trend beside a figure. Screen readers skip it. */
+export function Sparkline({ values, color, width = 72, height = 26 }: SparklineProps): ReactElement | null {
+  const points = known(values);
+  if (points.length < 2) return null;
+  const [low, high] = [Math.min(...points), Math.max(...points)];
+  const path = linePath(
+    points,
+    (index) => INSET + (index / (points.length - 1)) * (width - 2 * INSET),
+    (value) => (low === high ? height / 2 : INSET + ((high - value) / (high - low)) * (height - 2 * INSET)),
+  );
+  return (
+    <View aria-hidden>
+      <Svg width={width} height={height}>
+        <Path d={path} fill="none" stroke={color} strokeWidth={1.75} strokeLinejoin="round" strokeLinecap="round" />
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,156 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { createContext, type ReactElement, use, useMemo, useRef } from 'react';
+import { ActivityIndicator, type ScrollViewProps, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card, CARD_PADDING, CardInset } from '../components/Card';
+import { EmptyState } from '../components/states';
+import { useMeasuredWidth } from '../layout/width';
+import { useColors } from '../theme/themes';
+import { SPACE } from '../theme/tokens';
+
+import { CHEVRON_WIDTH, columnWidths } from './columnWidths';
+import { BodyRow, BottomEdge, hasTotals, HeadRow, type Shape, TotalRow } from './rows';
+import { AroundList, Held, ListScroller, PIN_TOTALS_AFTER, Sideways } from './sideways';
+import type { TableProps } from './types';
+import type { ListParts } from './viewport';
+
+/** The one table of all screens. Unless it is `plain`, it is the screen's scroller and brings its own padding. */
+export function Table<Row, SortKey extends string = string>(props: TableProps<Row, SortKey>): ReactElement {
+  // The sort keys are checked where the table is used; from here on they are only text.
+  const table = props as unknown as TableProps<Row>;
+  return props.plain ? <PlainTable {...table} /> : <ListTable {...table} />;
+}
+
+function useShape<Row>(
+  { columns, rows, onRowPress, plain }: TableProps<Row>,
+  available: number,
+): Shape<Row> & { width: number } {
+  const { fontScale } = useWindowDimensions();
+  const hasChevrons = onRowPress !== undefined;
+  return useMemo(() => {
+    const widths = columnWidths(columns, rows, { available, fontScale });
+    const width = rows.length === 0 ? 0 : widths.reduce((sum, each) => sum + each, hasChevrons ? CHEVRON_WIDTH : 0);
+    const isFramed = !plain && width + 2 * (SPACE.lg + 1) <= available;
+    return { columns, widths, width, hasChevrons, isFramed, scrolls: width > available };
+  }, [columns, rows, available, fontScale, hasChevrons, plain]);
+}
+
+function bodyRow<Row>(table: TableProps<Row>, shape: Shape<Row>, row: Row, index: number): ReactElement {
+  const { columns, rowKey, rowName, onRowPress, canPress, selectedKey, plain } = table;
+  const key = rowKey(row, index);
+  const firstCell = rowName?.(row) ?? columns[0]?.cell(row);
+  return (
+    <BodyRow
+      // A key would stop the list from recycling its rows.
+      key={plain ? key : undefined}
+      shape={shape}
+      row={row}
+      name={typeof firstCell === 'string' ? firstCell : `row ${index + 1}`}
+      onPress={onRowPress && (canPress?.(row) ?? true) ? () => onRowPress(row) : undefined}
+      isSelected={key === selectedKey}
+      isFirst={index === 0}
+    />
+  );
+}
+
+function PlainTable<Row>(table: TableProps<Row>): ReactElement {
+  const { label, columns, rows, sort, onSort, empty, testID } = table;
+  const inset = use(CardInset);
+  const [available, onLayout] = useMeasuredWidth(SPACE.lg + CARD_PADDING - inset);
+  const shape = useShape(table, available);
+  return (
+    <View onLayout={onLayout} style={{ marginHorizontal: -inset }} testID={testID}>
+      {rows.length === 0 ? (
+        (empty ?? <EmptyState compact />)
+      ) : (
+        <Sideways width={shape.width} scrolls={shape.scrolls}>
+          <View role="table" aria-label={label}>
+            <HeadRow shape={shape} isTop={false} sort={sort} onSort={onSort} />
+            {rows.map((row, index) => bodyRow(table, shape, row, index))}
+            {hasTotals(columns) && <TotalRow shape={shape} isBottom={false} />}
+          </View>
+        </Sideways>
+      )}
+    </View>
+  );
+}
+
+const Parts = createContext<ListParts | null>(null);
+
+/** One component for good, fed by context: a new one would remount the search box above the rows. */
+function Scroller(props: ScrollViewProps): ReactElement | null {
+  const parts = use(Parts);
+  return parts && <ListScroller {...props} parts={parts} />;
+}
+const renderScroller = (props: ScrollViewProps): ReactElement => <Scroller {...props} />;
+
+const KEEP_OFFSET = { disabled: true };
+
+function ListTable<Row>(table: TableProps<Row>): ReactElement {
+  const { label, columns, rows, rowKey, sort, onSort, empty, above, below, loadingMore, testID } = table;
+  const colors = useColors();
+  const list = useRef<FlashListRef<Row>>(null);
+  const [available, onLayout] = useMeasuredWidth(0);
+  const shape = useShape(table, available);
+  const margin = shape.isFramed ? SPACE.lg : 0;
+  const hasRows = rows.length > 0;
+  const foot = hasTotals(columns) ? <TotalRow shape={shape} isBottom /> : null;
+  const isFootPinned = foot !== null && rows.length > PIN_TOTALS_AFTER;
+  const beside = [styles.beside, shape.scrolls && { width: available }];
+
+  function sortFromTop(next: string): void {
+    if (list.current && list.current.getAbsoluteLastScrollOffset() > list.current.getFirstItemOffset()) {
+      list.current.scrollToTop({ animated: false });
+    }
+    onSort?.(next);
+  }
+
+  const parts: ListParts = {
+    margin,
+    minWidth: shape.width,
+    table: hasRows ? { role: 'table', 'aria-label': label } : {},
+    above: <Held style={[beside, above ? styles.above : styles.nothingAbove]}>{above}</Held>,
+    head: hasRows && <HeadRow shape={shape} isTop sort={sort} onSort={onSort && sortFromTop} />,
+    foot: hasRows && !isFootPinned && foot,
+    below: (
+      <Held style={[beside, styles.below]}>
+        {loadingMore && <ActivityIndicator aria-label="Loading more rows" color={colors.muted} />}
+        {below}
+      </Held>
+    ),
+  };
+
+  return (
+    <View onLayout={onLayout} style={styles.fill} testID={testID}>
+      <Parts value={parts}>
+        <AroundList width={shape.width} scrolls={shape.scrolls}>
+          <FlashList
+            ref={list}
+            data={rows}
+            keyExtractor={rowKey}
+            renderItem={({ item, index }) => bodyRow(table, shape, item, index)}
+            renderScrollComponent={renderScroller}
+            ListEmptyComponent={<Card>{empty ?? <EmptyState />}</Card>}
+            ListFooterComponent={hasRows && foot === null ? <BottomEdge shape={shape} /> : null}
+            maintainVisibleContentPosition={KEEP_OFFSET}
+            onEndReached={table.onEndReached}
+            onEndReachedThreshold={1.5}
+            refreshControl={table.refreshControl}
+            onRefresh={table.onRefresh}
+            refreshing={table.refreshing ?? false}
+            keyboardShouldPersistTaps="handled"
+          />
+          {isFootPinned && <View style={{ paddingHorizontal: margin }}>{foot}</View>}
+        </AroundList>
+      </Parts>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  beside: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
+  above: { paddingTop: SPACE.lg, paddingBottom: SPACE.md },
+  nothingAbove: { paddingTop: SPACE.lg },
+  below: { paddingTop: SPACE.sm, paddingBottom: SPACE.sm },
+});
