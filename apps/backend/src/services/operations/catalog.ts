@@ -1,0 +1,53 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { partIndexer, type PartText, type SearchablePart } from '@msd/domain';
+
+import type { Queryable, ScopedDerivation, ScopedReader } from '../../scope/types';
+
+interface Catalog {
+  fingerprint: string;
+  parts: SearchablePart[];
+}
+
+const PARTS_PER_TURN = 500;
+const TEXT_FIELDS = ['form', 'grade', 'size', 'description'] as const;
+
+export const PART_TEXT_COLUMNS = `part_id AS "partId", ${TEXT_FIELDS.map((name) => `min(${name}) AS ${name}`).join(', ')}`;
+
+/** The parts last read under any scope. One is reused only for the very same text, so it tells a scope nothing new. */
+const lastRead = new Map<string, SearchablePart>();
+
+async function readParts(source: Queryable): Promise<SearchablePart[]> {
+  const texts = await source.query<PartText>(
+    `SELECT ${PART_TEXT_COLUMNS} FROM stock_items GROUP BY part_id ORDER BY form, grade, size`,
+  );
+  const index = partIndexer();
+  const parts: SearchablePart[] = [];
+  let read = 0;
+  for (const text of texts) {
+    let part = lastRead.get(text.partId);
+    if (!part || TEXT_FIELDS.some((name) => part?.[name] !== text[name])) {
+      part = index(text);
+      lastRead.set(text.partId, part);
+      if (++read % PARTS_PER_TURN === 0) await nextTurn();
+    }
+    parts.push(part);
+  }
+  return parts.sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1));
+}
+
+/** Quantities change at every sync, but the parts' text rarely does. */
+const CATALOG: ScopedDerivation<Catalog> = {
+  views: ['stock_items'],
+  async build(source, previous) {
+    const [{ fingerprint } = { fingerprint: '' }] = await source.query<{ fingerprint: string }>(
+      `SELECT concat(sum(hash(concat_ws(chr(9), part_id, ${TEXT_FIELDS.map((name) => `coalesce(${name}, '')`)}))))
+         AS fingerprint FROM stock_items`,
+    );
+    return previous?.fingerprint === fingerprint ? previous : { fingerprint, parts: await readParts(source) };
+  },
+};
+
+/** The parts that the branches in view stock, by form, grade and size. */
+export const loadCatalog = async (reader: ScopedReader): Promise<SearchablePart[]> =>
+  (await reader.derive(CATALOG)).parts;

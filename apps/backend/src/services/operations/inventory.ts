@@ -1,0 +1,166 @@
+import {
+  type AgedPart,
+  type InventoryAnswer,
+  type InventoryParams,
+  type InventoryRow,
+  type InventorySums,
+  inventoryTurns,
+  lastTwelveMonths,
+  type Named,
+  type Page,
+  STOCK_AGE_BANDS,
+  sumAmounts,
+  UNASSIGNED,
+} from '@msd/domain';
+
+import type { ScopedReader } from '../../scope/types';
+import { groupBy } from '../groupBy';
+import { orderSql, queryPage } from '../paging';
+import { loadPartNames } from '../sales/partNames';
+
+import { remembered } from './remembered';
+import { AGED_STOCK, ageParams, BAND_COLUMNS, sumShare } from './stockAges';
+import { BRANCH_COLUMNS, branchOf, LACKS_WEIGHT, mayTotalWeight } from './stockSql';
+
+/** The stock of one branch, product group and form. */
+interface Holding {
+  branchId: string | null;
+  productGroup: string | null;
+  form: string | null;
+  value: number | null;
+  weightLb: number | null;
+  agedValue: number | null;
+  undatedValue: number | null;
+  bandValues: (number | null)[];
+  withoutWeight: number;
+}
+
+const loadHoldings = remembered(['stock_items', 'stock_lots'], (reader) =>
+  reader.query<Holding>(
+    `SELECT branch_id AS "branchId", product_group AS "productGroup", form, round(sum(value), 4) AS value,
+       round(sum(weight_lb), 4) AS "weightLb", ${sumShare('value', 'aged')} AS "agedValue",
+       ${sumShare('value', 'undated')} AS "undatedValue",
+       [${BAND_COLUMNS.map((band) => sumShare('value', band))}] AS "bandValues",
+       count(*) FILTER (lacks_weight) AS "withoutWeight"
+     FROM (${AGED_STOCK}) GROUP BY 1, 2, 3`,
+    ageParams(reader.today),
+  ),
+);
+
+const sumOf = (holdings: Holding[], pick: (holding: Holding) => number | null | undefined): number =>
+  sumAmounts(holdings.map((holding) => pick(holding) ?? 0));
+
+const isWeighed = (reader: ScopedReader, holdings: Holding[]): boolean =>
+  mayTotalWeight(
+    reader,
+    sumOf(holdings, ({ withoutWeight }) => withoutWeight),
+  );
+
+const sumsOf = (holdings: Holding[], weighed: boolean): InventorySums => ({
+  value: sumOf(holdings, ({ value }) => value),
+  weightLb: weighed && holdings.some(({ weightLb }) => weightLb !== null) ? sumOf(holdings, (h) => h.weightLb) : null,
+  agedValue: sumOf(holdings, ({ agedValue }) => agedValue),
+});
+
+/** The last 12 months' cost of sales by row id, or in all under null. Null for those who see no turns. */
+async function loadCosts(
+  reader: ScopedReader,
+  by?: 'branch' | 'productGroup',
+): Promise<Map<string | null, number> | null> {
+  if (reader.viewer.role === 'salesperson' || !reader.has('cost')) return null;
+  const rows = await reader.query<{ id: string | null; cost: number }>(
+    `SELECT ${by ? `${by}_id` : 'NULL'} AS id, coalesce(sum(cost), 0) AS cost FROM sold ${by ? 'GROUP BY 1' : ''}`,
+    undefined,
+    { sold: { ranges: [lastTwelveMonths(reader.today)], by: by ? [by] : [] } },
+  );
+  return new Map(rows.map(({ id, cost }) => [id, cost]));
+}
+
+export async function loadInventoryTotal(
+  reader: ScopedReader,
+): Promise<Pick<InventoryAnswer, 'total' | 'costOfSales'>> {
+  const holdings = await loadHoldings(reader);
+  const cost = (await loadCosts(reader))?.get(null) ?? null;
+  const sums = sumsOf(holdings, isWeighed(reader, holdings));
+  return {
+    total: { ...sums, turns: inventoryTurns(cost, sums.value) },
+    costOfSales: cost === null ? null : { ...lastTwelveMonths(reader.today), cost },
+  };
+}
+
+async function loadRows(
+  reader: ScopedReader,
+  by: 'branch' | 'productGroup',
+  rowOf: (holding: Holding) => Named,
+): Promise<InventoryRow[]> {
+  const holdings = await loadHoldings(reader);
+  const costs = await loadCosts(reader, by);
+  const weighed = isWeighed(reader, holdings);
+  const groups = groupBy(holdings, (holding) => rowOf(holding).id);
+  // Where sales are grouped by other names than stock, a group with no cost of sales has unknown turns, not zero.
+  const unsold = [...groups.keys()].some((id) => costs?.has(id)) ? 0 : null;
+  return [...groups]
+    .map(([id, group]) => {
+      const sums = sumsOf(group, weighed);
+      return { ...rowOf(group[0]), ...sums, turns: inventoryTurns(costs?.get(id) ?? unsold, sums.value) };
+    })
+    .sort((a, b) => b.value - a.value || a.name.localeCompare(b.name));
+}
+
+const AGED_ORDER = {
+  value: 'value',
+  partId: '"partId"',
+  branchName: '"branchName"',
+  weightLb: '"weightLb"',
+  oldestDate: '"oldestDate"',
+};
+
+type Gaps = Pick<InventoryAnswer, 'partsWithoutCost' | 'partsWithoutWeight'>;
+
+const loadGaps = remembered(['stock_items'], async (reader): Promise<Gaps> => {
+  const [gaps] = await reader.query<Gaps>(
+    `SELECT count(DISTINCT part_id) FILTER (on_hand <> 0 AND unit_cost IS NULL) AS "partsWithoutCost",
+       count(DISTINCT part_id) FILTER (${LACKS_WEIGHT}) AS "partsWithoutWeight" FROM stock_items`,
+  );
+  return { partsWithoutCost: 0, partsWithoutWeight: 0, ...gaps };
+});
+
+async function loadAgedParts(reader: ScopedReader, params: InventoryParams): Promise<Page<AgedPart>> {
+  const { rows, rowCount } = await queryPage<Omit<AgedPart, 'name'>>(
+    reader,
+    {
+      sql: `SELECT part_id AS "partId", ${BRANCH_COLUMNS}, min(uom) AS uom, ${sumShare('on_hand', 'aged')} AS qty,
+          coalesce(${sumShare('value', 'aged')}, 0) AS value, ${sumShare('weight_lb', 'aged')} AS "weightLb",
+          min(oldest_date) AS "oldestDate"
+        FROM (${AGED_STOCK}) LEFT JOIN branches ON branches.id = branch_id WHERE aged_share > 0
+        GROUP BY part_id, branches.id, branches.name, lower(uom)`,
+      orderBy: `${orderSql(params.sort ?? '-value', AGED_ORDER)}, "partId", "branchId", uom`,
+      params: ageParams(reader.today),
+    },
+    params,
+  );
+  const names = await loadPartNames(
+    reader,
+    rows.map(({ partId }) => partId),
+  );
+  return { rows: rows.map((row) => ({ ...row, name: names.get(row.partId) ?? row.partId })), rowCount };
+}
+
+export async function inventory(reader: ScopedReader, params: InventoryParams): Promise<InventoryAnswer> {
+  const holdings = await loadHoldings(reader);
+  const groupedByForm = holdings.length > 0 && holdings.every(({ productGroup }) => productGroup === null);
+  function groupOf({ productGroup, form }: Holding): Named {
+    const name = groupedByForm ? form : productGroup;
+    return name === null ? UNASSIGNED : { id: name, name };
+  }
+  return {
+    ...(await loadAgedParts(reader, params)),
+    ...(await loadInventoryTotal(reader)),
+    ...(await loadGaps(reader)),
+    byBranch: await loadRows(reader, 'branch', ({ branchId }) => branchOf(reader, branchId)),
+    byProductGroup: await loadRows(reader, 'productGroup', groupOf),
+    groupedByForm,
+    ageProfile: STOCK_AGE_BANDS.map(({ id }, at) => ({ band: id, value: sumOf(holdings, (h) => h.bandValues[at]) })),
+    undatedValue: sumOf(holdings, ({ undatedValue }) => undatedValue),
+  };
+}

@@ -1,0 +1,37 @@
+import { type Lot, LOT_SORTS, type LotsAnswer, type LotsParams, type PartText } from '@msd/domain';
+
+import type { ScopedReader } from '../../scope/types';
+import { orderSql, queryPage } from '../paging';
+
+import { PART_TEXT_COLUMNS } from './catalog';
+import { withBranchStock } from './partStock';
+import { BRANCH_COLUMNS } from './stockSql';
+
+const SORT_COLUMNS = Object.fromEntries(LOT_SORTS.map((key) => [key, `"${key}"`]));
+
+export async function partLots(reader: ScopedReader, params: LotsParams): Promise<LotsAnswer> {
+  const { partId, sort = 'receivedDate' } = params;
+  const texts = await reader.query<PartText>(
+    `SELECT ${PART_TEXT_COLUMNS} FROM stock_items WHERE part_id = $partId GROUP BY part_id`,
+    { partId },
+  );
+  const [part = null] = await withBranchStock(reader, texts);
+  const { rows, rowCount } = await queryPage<Omit<Lot, 'uom'>>(
+    reader,
+    {
+      sql: `SELECT ${BRANCH_COLUMNS}, tag_no AS "tagNo", heat_no AS "heatNo", mill, location, qty,
+          received_date AS "receivedDate"
+        FROM stock_lots LEFT JOIN branches ON branches.id = branch_id WHERE part_id = $partId AND qty <> 0`,
+      orderBy: [orderSql(sort, SORT_COLUMNS), ...Object.values(SORT_COLUMNS)].join(', '),
+      params: { partId },
+    },
+    params,
+  );
+
+  // A lot is counted in its branch's unit, which is unknown if the branch has several.
+  function unitAt(branchId: string): string | null {
+    const [stock, another] = part?.branches.filter((each) => each.branchId === branchId) ?? [];
+    return (stock && !another ? stock.uom : part?.uom) ?? null;
+  }
+  return { part, rows: rows.map((lot) => ({ ...lot, uom: unitAt(lot.branchId) })), rowCount };
+}

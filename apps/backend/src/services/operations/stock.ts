@@ -1,0 +1,106 @@
+import {
+  type FilterOption,
+  type LotNumber,
+  type NumberSought,
+  type PartMatch,
+  searchParts,
+  type StockAnswer,
+  type StockHeadline,
+  type StockParams,
+} from '@msd/domain';
+
+import type { ScopedReader } from '../../scope/types';
+import { groupBy } from '../groupBy';
+import { pageOf, parseSort } from '../paging';
+
+import { byName } from './byName';
+import { loadCatalog } from './catalog';
+import { withBranchStock } from './partStock';
+import { remembered } from './remembered';
+import { LACKS_WEIGHT, mayTotalWeight, weightOf } from './stockSql';
+
+const LOT_NUMBERS_SHOWN = 3;
+
+const AVAILABLE_PARTS = `SELECT DISTINCT part_id FROM (
+  SELECT part_id FROM stock_items GROUP BY part_id, branch_id, lower(uom) HAVING sum(on_hand - reserved) > 0)`;
+
+export const loadStockTotals = remembered(['stock_items'], async (reader): Promise<StockHeadline> => {
+  const [totals] = await reader.query<StockHeadline & { unweighed: number }>(
+    `SELECT count(DISTINCT part_id) AS parts, (SELECT count(*) FROM (${AVAILABLE_PARTS})) AS "partsAvailable",
+       round(sum(${weightOf('on_hand - reserved')}), 4) AS "availableLb", count(*) FILTER (${LACKS_WEIGHT}) AS unweighed
+     FROM stock_items`,
+  );
+  const { parts = 0, partsAvailable = 0, availableLb = null, unweighed = 0 } = totals ?? {};
+  return { parts, partsAvailable, availableLb: mayTotalWeight(reader, unweighed) ? availableLb : null };
+});
+
+const loadAvailableParts = remembered(['stock_items'], async (reader) => {
+  const rows = await reader.query<{ part_id: string }>(AVAILABLE_PARTS);
+  return new Set(rows.map((row) => row.part_id));
+});
+
+async function findLotNumbers(reader: ScopedReader, sought: NumberSought[]): Promise<Map<string, LotNumber[]>> {
+  if (!reader.has('stock_lots')) return new Map();
+  const isSought = sought.map(({ partial }, at) => (partial ? `contains(key, $key${at})` : `key = $key${at}`));
+  const numbers = (kind: LotNumber['kind']): string =>
+    `SELECT part_id, '${kind}' AS kind, ${kind}_no AS number,
+       replace(replace(lower(strip_accents(${kind}_no)), '-', ''), ' ', '') AS key FROM stock_lots`;
+  // The shortest of a part's matches are the closest, and include any whole one.
+  const rows = await reader.query<LotNumber & { partId: string }>(
+    `SELECT DISTINCT part_id AS "partId", kind, number FROM (${numbers('heat')} UNION ALL ${numbers('tag')})
+     WHERE ${isSought.join(' OR ')}
+     QUALIFY dense_rank() OVER (PARTITION BY part_id ORDER BY length(key), number) <= ${LOT_NUMBERS_SHOWN}
+     ORDER BY length(number), number, kind`,
+    Object.fromEntries(sought.map(({ key }, at) => [`key${at}`, key])),
+  );
+  return groupBy(rows, ({ partId }) => partId);
+}
+
+type Facet = 'form' | 'grade';
+
+/** `PLATE` and `Plate` are one option. */
+function optionsOf(matches: PartMatch[], facet: Facet): FilterOption[] {
+  const spellings = [...groupBy(matches, ({ part }) => part[facet])].flatMap(([value, { length }]) =>
+    value ? { value, count: length } : [],
+  );
+  return [...groupBy(spellings, ({ value }) => value.toLowerCase()).values()]
+    .map((same) => ({ value: same[0].value, count: same.reduce((sum, { count }) => sum + count, 0) }))
+    .sort((a, b) => byName(a.value, b.value));
+}
+
+function narrowed(matches: PartMatch[], facet: Facet, params: StockParams): PartMatch[] {
+  const chosen = params[facet]?.toLowerCase();
+  return chosen === undefined ? matches : matches.filter(({ part }) => part[facet]?.toLowerCase() === chosen);
+}
+
+function sorted(matches: PartMatch[], sort: StockParams['sort']): PartMatch[] {
+  if (!sort) return matches;
+  const { key, descending } = parseSort(sort);
+  const field = key === 'name' ? 'sortKey' : 'partId';
+  return matches.toSorted((a, b) => (a.part[field] < b.part[field] === descending ? 1 : -1));
+}
+
+export async function stockInquiry(reader: ScopedReader, params: StockParams): Promise<StockAnswer> {
+  const [catalog, overall, available] = await Promise.all([
+    loadCatalog(reader),
+    loadStockTotals(reader),
+    params.availableOnly ? loadAvailableParts(reader) : null,
+  ]);
+  const found = await searchParts(catalog, params.q ?? '', (sought) => findLotNumbers(reader, sought));
+  const matches = available ? found.filter(({ part }) => available.has(part.partId)) : found;
+  const ofForm = narrowed(matches, 'form', params);
+  const page = pageOf(sorted(narrowed(ofForm, 'grade', params), params.sort), params);
+  const parts = await withBranchStock(
+    reader,
+    page.rows.map(({ part }) => part),
+  );
+  const foundBy = (at: number): LotNumber[] =>
+    page.rows[at]?.foundBy.map(({ kind, number }) => ({ kind, number })) ?? [];
+  return {
+    rows: parts.map((part, at) => ({ ...part, foundBy: foundBy(at) })),
+    rowCount: page.rowCount,
+    forms: optionsOf(narrowed(matches, 'grade', params), 'form'),
+    grades: optionsOf(ofForm, 'grade'),
+    overall,
+  };
+}
