@@ -38,7 +38,7 @@ const timeZone = text.custom(
   (value: string) => Intl.DateTimeFormat('en', { timeZone: value }).resolvedOptions().timeZone,
 );
 const url = (schemes: string): Joi.StringSchema =>
-  text.pattern(new RegExp(`^(${schemes})://`, 'i')).custom((value: string) => new URL(value) && value);
+  text.pattern(new RegExp(`^(${schemes})://`, 'i')).custom((value: string) => new URL(value).href);
 
 /** For each setting: its name, its check, and what to write when the check fails. */
 const RULES: { [Key in keyof Settings]-?: [name: string, schema: Joi.Schema, expected: string] } = {
@@ -69,7 +69,7 @@ const RULES: { [Key in keyof Settings]-?: [name: string, schema: Joi.Schema, exp
   mailFrom: ['MSD_MAIL_FROM', text.pattern(/.@./), 'the sender of reset mails, such as sales@example.com'],
   publicUrl: [
     'MSD_PUBLIC_URL',
-    url('https?').replace(/\/+$/, ''),
+    url('https?').custom((value: string) => value.replace(/\/+$/, '')),
     'the address at which people reach this server, such as https://sales.example.com',
   ],
   webDir: ['MSD_WEB_DIR', folder.default(BUILT_WEB_APP), 'a folder'],

@@ -13,7 +13,7 @@ import { signIn } from '../auth/signIn';
 import type { Backend } from '../backend';
 import { HttpError } from '../errors';
 
-import { type Route, validate } from './route';
+import { type Handler, type PublicHandler, type Route, validate } from './route';
 
 const name = Joi.string().trim().max(200).required();
 const CREDENTIALS = Joi.object<Credentials>({
@@ -43,56 +43,40 @@ async function serveResetPage(ctx: Context, backend: Backend): Promise<string> {
   return changed ? RESET_DONE_PAGE : answerPage(ctx, 410, RESET_EXPIRED_PAGE);
 }
 
+const health: PublicHandler = (_ctx, backend) =>
+  readErp(backend, async ({ refreshedAt, stale }) => ({ status: 'ok', refreshedAt, stale }));
+
+const serverInfo: PublicHandler = (ctx, backend) => {
+  if (!isThisServer(backend, ctx.params.serverId ?? '')) {
+    throw new HttpError(404, 'unknown_server', 'This server does not have that server ID.');
+  }
+  return readErp(backend, (snapshot) => describeServer(backend, snapshot));
+};
+
+const signInWithBody: PublicHandler = (ctx, backend) => signIn(backend, validate(CREDENTIALS, ctx.request.body));
+
+const askForReset: PublicHandler = async (ctx, backend) => {
+  await requestReset(backend, validate(RESET_REQUEST, ctx.request.body).username);
+  return { ok: true };
+};
+
+const signOut: Handler = async (_ctx, { store }, { session }) => {
+  await endSession(store.db, session.token);
+  return { ok: true };
+};
+
+const currentSession: Handler = async (_ctx, backend, { snapshot, viewer, session }) => ({
+  session: describeSession(backend, await describeServer(backend, snapshot), viewer, session.expiresAt),
+});
+
 export const AUTH_ROUTES: Route[] = [
-  {
-    method: 'get',
-    path: '/health',
-    public: true,
-    handle: (_ctx, backend) =>
-      readErp(backend, async ({ refreshedAt, stale }) => ({ status: 'ok', refreshedAt, stale })),
-  },
+  { method: 'get', path: '/health', public: true, handle: health },
   { method: 'get', path: '/demo', public: true, handle: (_ctx, { demo }) => demo },
-  {
-    method: 'get',
-    path: '/servers/:serverId',
-    public: true,
-    handle(ctx, backend) {
-      if (!isThisServer(backend, ctx.params.serverId ?? '')) {
-        throw new HttpError(404, 'unknown_server', 'This server does not have that server ID.');
-      }
-      return readErp(backend, (snapshot) => describeServer(backend, snapshot));
-    },
-  },
-  {
-    method: 'post',
-    path: '/auth/sign-in',
-    public: true,
-    handle: (ctx, backend) => signIn(backend, validate(CREDENTIALS, ctx.request.body)),
-  },
-  {
-    method: 'post',
-    path: '/auth/reset',
-    public: true,
-    async handle(ctx, backend) {
-      await requestReset(backend, validate(RESET_REQUEST, ctx.request.body).username);
-      return { ok: true };
-    },
-  },
+  { method: 'get', path: '/servers/:serverId', public: true, handle: serverInfo },
+  { method: 'post', path: '/auth/sign-in', public: true, handle: signInWithBody },
+  { method: 'post', path: '/auth/reset', public: true, handle: askForReset },
   { method: 'get', path: RESET_PAGE_PATH, public: true, handle: serveResetPage },
   { method: 'post', path: RESET_PAGE_PATH, public: true, handle: serveResetPage },
-  {
-    method: 'post',
-    path: '/auth/sign-out',
-    async handle(_ctx, { store }, { session }) {
-      await endSession(store.db, session.token);
-      return { ok: true };
-    },
-  },
-  {
-    method: 'get',
-    path: '/session',
-    handle: async (_ctx, backend, { snapshot, viewer, session }) => ({
-      session: describeSession(backend, await describeServer(backend, snapshot), viewer, session.expiresAt),
-    }),
-  },
+  { method: 'post', path: '/auth/sign-out', handle: signOut },
+  { method: 'get', path: '/session', handle: currentSession },
 ];

@@ -18,15 +18,14 @@ export interface Caller {
   scope(branch?: string): Promise<ScopedReader>;
 }
 
-interface Address {
-  method: 'get' | 'post' | 'put' | 'delete';
-  path: string;
-}
+/** A handler returns the body of its answer. */
+export type Handler = (ctx: RouterContext, backend: Backend, caller: Caller) => unknown;
+export type PublicHandler = (ctx: RouterContext, backend: Backend) => unknown;
 
-/** A handler returns the body of its answer. A route needs a token unless it says that it is public. */
-export type Route =
-  | (Address & { public: true; handle(ctx: RouterContext, backend: Backend): unknown })
-  | (Address & { public?: false; handle(ctx: RouterContext, backend: Backend, caller: Caller): unknown });
+/** A route needs a token unless it says that it is public. */
+export type Route = { method: 'get' | 'post' | 'put' | 'delete'; path: string } & (
+  { public: true; handle: PublicHandler } | { public?: false; handle: Handler }
+);
 
 export function validate<Value>(schema: Joi.Schema<Value>, input: unknown): Value {
   const { value, error } = schema.validate(input);

@@ -24,7 +24,7 @@ const mountRead = (name: ReadName, { params, serve }: ReadRoute<ReadName>): Rout
   },
 });
 
-export const ROUTES: Route[] = [
+const ROUTES: Route[] = [
   ...Object.entries(READ_ROUTES).map(([name, route]) => mountRead(name as ReadName, route)),
   ...RECORD_ROUTES,
   ...AUTH_ROUTES,
