@@ -23,7 +23,7 @@ const TEAM: Derivation<TeamMember[]> = {
          SELECT id AS salesperson_id, branch_id FROM erp.salespeople
          UNION SELECT salesperson_id, branch_id FROM erp.day_activity
          UNION SELECT salesperson_id, branch_id FROM erp.customers
-       ) links ON links.salesperson_id = s.id GROUP BY ALL ORDER BY lower(s.name), s.id`,
+       ) links ON links.salesperson_id = s.id GROUP BY s.id, s.name, s.branch_id ORDER BY lower(s.name), s.id`,
     );
     return members.map((member) => {
       const profiles = users.filter(({ salespersonId }) => salespersonId === member.id);

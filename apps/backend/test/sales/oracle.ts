@@ -1,0 +1,121 @@
+import { BRANCHES, CUSTOMERS, SALESPEOPLE, shift, TARGETS, TODAY } from './randomErp';
+
+// The rules once more, row by row, sharing no code with the product.
+
+export const add = (values: number[]) => values.reduce((sum, value) => sum + Math.round(value * 1e4), 0) / 1e4 + 0;
+
+export function sumsOf(facts) {
+  const uncostedSales = add(facts.filter(({ cost }) => cost === null).map(({ sales }) => sales));
+  return {
+    sales: add(facts.map(({ sales }) => sales)),
+    cost: add(facts.map(({ cost }) => cost ?? 0)),
+    weightLb: add(facts.map(({ weight_lb }) => weight_lb ?? 0)),
+    ...(uncostedSales !== 0 && { uncostedSales }),
+  };
+}
+
+export const within = (facts, { from, to }, type = 'invoice') =>
+  facts.filter((fact) => fact.type === type && fact.date >= from && fact.date <= to);
+
+export function rangeOf({ period, from, to }) {
+  const starts = { today: TODAY, mtd: '2025-03-01', qtd: '2025-01-01', ytd: '2025-01-01', custom: from };
+  return { from: starts[period], to: to ?? TODAY };
+}
+
+function weekdays(month: string, from = '', to = '9') {
+  const days = Array.from({ length: 31 }, (_, index) => shift(`${month}-01`, index));
+  return days.filter((day) => day.startsWith(month) && day >= from && day <= to && new Date(day).getUTCDay() % 6)
+    .length;
+}
+
+export function viewOf(erp, username: string, branch?: string) {
+  const profileOf = (user) => (user.role === 'management' ? BRANCHES : user.branch_ids.split(', ').filter(Boolean));
+  const user = erp.users.find((one) => one.username === username);
+  const me = user.role === 'salesperson' ? user.salesperson_id : undefined;
+  const customerOf = (id) => erp.customers.find((one) => one.id === id);
+  const placed = (rows) =>
+    rows.map((row) => ({ ...row, branch_id: row.branch_id ?? customerOf(row.customer_id)?.branch_id }));
+  const [facts, invoices, lines] = [erp.sales_facts, erp.invoices, erp.order_lines].map(placed);
+  const inScope = (row) => user.role === 'management' || profileOf(user).includes(row.branch_id);
+  const inView = (row) => inScope(row) && (!branch || row.branch_id === branch);
+  const ofMyAccount = (row) => inView(row) && (!me || customerOf(row.customer_id)?.salesperson_id === me);
+  const customersWhere = (test) =>
+    erp.customers
+      .filter((one) => !me || one.salesperson_id === me)
+      .filter(
+        (one) => test(one) || [...facts, ...invoices, ...lines].some((row) => row.customer_id === one.id && test(row)),
+      )
+      .map(({ id }) => id);
+  const namesSeller = (id) => [...facts, ...erp.customers].some((row) => row.salesperson_id === id && inScope(row));
+  const isOpen = (line) => !['Shipped', 'Cancelled'].includes(line.status);
+  const openValue = (rows) => add(rows.filter(isOpen).map((line) => (line.value * (10 - line.shipped_qty)) / 10));
+  const credited = facts.filter((row) => inView(row) && (!me || row.salesperson_id === me));
+  const branches = profileOf(user).filter((id) => !branch || id === branch);
+
+  function targetBranchesOf(id) {
+    const profile = erp.users.find((one) => one.salesperson_id === id);
+    return profile && profileOf(profile).length
+      ? profileOf(profile)
+      : [erp.salespeople.find((one) => one.id === id).branch_id];
+  }
+
+  /** For a salesperson or any number of branches. */
+  function targetOf(ids: string[], dates) {
+    const range = rangeOf(dates);
+    const isShown = (id) =>
+      SALESPEOPLE.includes(id) ? targetBranchesOf(id).every((one) => branches.includes(one)) : !me;
+    const targets = TARGETS.filter(({ scopeId, month }) => {
+      return (
+        ids.includes(scopeId) && isShown(scopeId) && month >= range.from.slice(0, 7) && month <= range.to.slice(0, 7)
+      );
+    });
+    if (targets.length === 0) return { target: null };
+    const until = (end) =>
+      add(targets.map(({ month, amount }) => (amount * weekdays(month, range.from, end)) / weekdays(month)));
+    const counts = (fact) =>
+      targets.some(({ scope, scopeId, month }) => {
+        const isTheirs =
+          fact.salesperson_id === scopeId &&
+          scope === 'salesperson' &&
+          targetBranchesOf(scopeId).includes(fact.branch_id);
+        return fact.date.startsWith(month) && (isTheirs || fact.branch_id === scopeId);
+      });
+    return {
+      target: expect.closeTo(until(['today', 'custom'].includes(dates.period) ? range.to : '9'), 2),
+      paceTarget: expect.closeTo(until(range.to < TODAY ? range.to : TODAY), 2),
+      targetSales: sumsOf(within(credited, range).filter(counts)).sales,
+    };
+  }
+
+  return {
+    me,
+    branches,
+    credited,
+    targetOf,
+    openValue,
+    userBranches: profileOf(user),
+    history: facts.filter(ofMyAccount),
+    invoices: invoices.filter(ofMyAccount),
+    lines: lines.filter(ofMyAccount),
+    visibleCustomers: customersWhere(inScope),
+    listedCustomers: customersWhere(inView),
+    visibleSalespeople: erp.salespeople
+      .filter((one) => (me ? one.id === me && profileOf(user).length > 0 : inScope(one) || namesSeller(one.id)))
+      .map(({ id }) => id),
+    creditOf(id) {
+      const [owed, ordered] = [invoices, lines].map((rows) => rows.filter((row) => row.customer_id === id));
+      const arBalance = add(owed.map((row) => row.open_amount));
+      const creditLimit = customerOf(id).credit_limit;
+      return { creditLimit, arBalance, creditLeft: creditLimit && add([creditLimit, -arBalance, -openValue(ordered)]) };
+    },
+    keyOf: {
+      branch: (row) => (BRANCHES.includes(row.branch_id) ? row.branch_id : '~unassigned'),
+      salesperson: (row) => (SALESPEOPLE.includes(row.salesperson_id) ? row.salesperson_id : '~house'),
+      productGroup: (row) => row.product_group ?? '~unassigned',
+      customer(row) {
+        if (!CUSTOMERS.includes(row.customer_id)) return '~unassigned';
+        return me && customerOf(row.customer_id).salesperson_id !== me ? '~other' : row.customer_id;
+      },
+    },
+  };
+}
