@@ -54,7 +54,7 @@ function reusableState(erpPath: string, wanted: Wanted, now: Moment): State | nu
     const isSame = state.seed === wanted.seed && state.facts === wanted.facts && state.timeZone === wanted.timeZone;
     return isSame && daysBehind >= 0 && daysBehind <= MAX_CATCH_UP_DAYS ? state : null;
   } catch (error) {
-    if (error instanceof Sqlite.SqliteError && /^SQLITE_(NOTADB|CORRUPT)/.test(error.code)) return null;
+    if (/^SQLITE_(NOTADB|CORRUPT)/.test((error as { code?: string }).code ?? '')) return null;
     throw error;
   } finally {
     db.close();

@@ -58,6 +58,7 @@ function daysLate(random: Random, isLarge: boolean): number {
 export function makeCustomers(count: number, { salespeople }: Staff, seed: number, firstDay: Day): Customer[] {
   const random = new Random(seed, Stream.Customers);
   const pickSeller = weighted(salespeople, ({ home }) => home.size);
+  const numbers = 2 ** Math.ceil(Math.log2(2 * count));
   return Array.from({ length: count }, (_, rank) => {
     // The largest accounts are dealt out in turn, so that everyone has some.
     const seller = rank < 3 * salespeople.length ? itemAt(salespeople, rank) : pickSeller(random);
@@ -68,8 +69,8 @@ export function makeCustomers(count: number, { salespeople }: Staff, seed: numbe
     const standing = 1 / (1 + (rank / count) * 25);
     const city = random.pick(branch.towns);
     return {
-      // A prime stride keeps the number from giving away the account's size.
-      id: `C${10_000 + ((rank * 7919 + 137) % (count * 3 + (count % 7919 === 0 ? 1 : 0)))}`,
+      // An odd stride through a power of two repeats no number, and hides the account's size.
+      id: `C${10_000 + ((rank * 7919 + 137) % numbers)}`,
       rank,
       name: nameFor(rank, city),
       city,

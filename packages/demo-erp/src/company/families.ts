@@ -45,6 +45,7 @@ export interface Shape {
   uom: 'PC' | 'FT' | 'LB';
   /** Inches, the most common first: width and length of a sheet, width of a coil, length of anything else. */
   cuts: number[][];
+  isCalledInFeet?: boolean;
   workCenters: string[];
   /** Price over cost, before the customer's own level. */
   markup: number;
@@ -74,7 +75,13 @@ const COIL: Shape = {
 };
 const BAR: Shape = { uom: 'FT', cuts: BAR_LENGTHS, workCenters: ['Band Saw'], markup: 1.4 };
 const TUBE: Shape = { uom: 'FT', cuts: MILL_LENGTHS, workCenters: ['Band Saw', 'Laser'], markup: 1.33 };
-const STRUCTURAL: Shape = { uom: 'PC', cuts: MILL_LENGTHS, workCenters: ['Beam Saw'], markup: 1.3 };
+const STRUCTURAL: Shape = {
+  uom: 'PC',
+  cuts: MILL_LENGTHS,
+  isCalledInFeet: true,
+  workCenters: ['Beam Saw'],
+  markup: 1.3,
+};
 
 export interface Family {
   /** The start of its part numbers. */

@@ -30,7 +30,8 @@ function measure({ shape, metal }: Family, [label, area]: Section, cut: number[]
   }
   const pack = shape.uom === 'FT' ? first / 12 : 1;
   const lbPerUom = roundTo((area * first * (second ?? 1) * metal.lbPerCubicInch) / pack, 3);
-  return { size: second ? `${label} X ${first} X ${second}` : `${label} X ${first}"`, lbPerUom, pack };
+  const length = shape.isCalledInFeet ? `${first / 12}'` : `${first}"`;
+  return { size: `${label} X ${second ? `${first} X ${second}` : length}`, lbPerUom, pack };
 }
 
 /** Every section in every grade and cut. `rarity` is 1 for the usual grade in the usual cut. */
@@ -48,19 +49,19 @@ function variants(family: Family): { part: Part; rarity: number }[] {
           baseCost: (costPerCwt / 100) * measures.lbPerUom,
           demand: family.demand / family.sections.length / rarity ** 1.5,
         };
-        // The fraction spreads a cut-off within one rarity over all the families.
-        return { part, rarity: rarity + sectionRank / family.sections.length };
+        return { part, rarity };
       }),
     ),
   );
 }
 
-/** The `count` most common parts, or all that there are. */
+/** `count` parts, the best sellers first: every section in its usual grade and cut, then whatever else sells best. */
 export const makeParts = (count: number): Part[] =>
   FAMILIES.flatMap(variants)
-    .sort((a, b) => a.rarity - b.rarity)
+    .sort((a, b) => Number(a.rarity > 1) - Number(b.rarity > 1) || b.part.demand - a.part.demand)
     .slice(0, count)
-    .map(({ part }) => part);
+    .map(({ part }) => part)
+    .sort((a, b) => b.demand - a.demand);
 
 /** What the mill charges for one unit at that time. */
 export const marketCost = (part: Part, moment: Moment): number =>

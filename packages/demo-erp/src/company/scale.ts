@@ -28,7 +28,7 @@ export function scaleFor(facts: number): Scale {
     branches: grown(4, 0.31),
     salespeople: grown(12, 0.46),
     customers: grown(600, 1, 60),
-    parts: grown(1300, 0.65, 150),
+    parts: grown(1300, 0.65, 500),
     linesPerDay,
     archiveAfterDays: Math.min(YEAR, Math.round(MAX_LINES_ON_FILE / linesPerDay)),
   };

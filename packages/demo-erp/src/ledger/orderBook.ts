@@ -1,11 +1,11 @@
 import type { Database } from 'better-sqlite3';
 
-import { dateOf, type Day, type Moment } from '../calendar';
+import { dateOf, type Day, dayOf, type Moment } from '../calendar';
 import type { Company } from '../company';
 import { roundTo } from '../company/parts';
 import {
   documentsOf,
-  jobStatus,
+  jobOnBoard,
   lineStatus,
   nextChange,
   openAmount,
@@ -38,7 +38,7 @@ export function openOrderBook(db: Database, company: Company): OrderBook {
   const addQuote = db.prepare('INSERT INTO so_quote VALUES (NULL, ?, ?, ?, ?, ?)');
   const schedule = db.prepare('INSERT INTO demo_agenda VALUES (?, ?, ?)');
   const takeDue = db.prepare<[Moment], string>('DELETE FROM demo_agenda WHERE changes_at <= ? RETURNING plan').pluck();
-  const oldestOnFile = (now: Moment) => Math.floor(now) - company.scale.archiveAfterDays;
+  const oldestOnFile = (now: Moment) => dayOf(now) - company.scale.archiveAfterDays;
 
   function writeOrder(order: Order, now: Moment) {
     const { no, branchId, customerId, salespersonId, customerPo, bookedAt, promisedOn } = order;
@@ -47,7 +47,9 @@ export function openOrderBook(db: Database, company: Company): OrderBook {
       const { partId, uom, qty, unitPrice, job } = line;
       const [shipped, status] = [shippedQty(order, line, now), lineStatus(order, line, now)];
       putLine.run(no, index + 1, partId, branchId, uom, qty, shipped, unitPrice, valueOf(line, qty), status);
-      if (job) putJob.run(no, index + 1, branchId, job.workCenter, dateOf(job.startsAt), jobStatus(job, now));
+      if (!job) return;
+      const board = jobOnBoard(job, now);
+      putJob.run(no, index + 1, branchId, job.workCenter, dateOf(board.day), board.status);
     });
   }
 
@@ -75,11 +77,10 @@ export function openOrderBook(db: Database, company: Company): OrderBook {
         } else if (at <= since) closeItem.run(documentNo);
       }
 
-      // Once an order is billed only its receivables change, and an archived one must not come back.
-      const { invoicedAt } = order.backorder ?? order.delivery;
-      const billedAt = Math.max(invoicedAt, order.delivery.invoicedAt);
-      const isWanted = since >= order.bookedAt || order.bookedAt >= oldestOnFile(now) || billedAt > now;
-      if (order.bookedAt <= now && billedAt > since && isWanted) writeOrder(order, now);
+      // Once an order is billed only its receivables change, and one that is old by then is never put on file.
+      const billedAt = (order.backorder ?? order.delivery).invoicedAt;
+      const isOnFile = order.bookedAt <= since || order.bookedAt >= oldestOnFile(now) || billedAt > now;
+      if (order.bookedAt <= now && billedAt > since && isOnFile) writeOrder(order, now);
 
       const changesAt = nextChange(order, now);
       if (changesAt < Infinity) schedule.run(order.no, changesAt, JSON.stringify(order));

@@ -1,5 +1,5 @@
 /** Raise it with any change to the tables or to what is generated: a file of another version is made again. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const TABLES = `
 CREATE TABLE sy_company (co_name TEXT NOT NULL, release_no TEXT NOT NULL, self_reset_flag TEXT NOT NULL);

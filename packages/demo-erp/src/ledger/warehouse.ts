@@ -16,7 +16,7 @@ export interface Bin {
 export interface Warehouse {
   /** Fills every branch to suit the orders on file. */
   stockUp(): void;
-  /** Takes metal from the oldest tags. What is short is bought in from another service center first. */
+  /** Takes metal from the oldest tags. What is short comes straight from another service center. */
   ship(bin: Bin, qty: number): void;
   /** Brings the bin's balance in line with its tags, orders and purchases, and buys more when it runs low. */
   review(bin: Bin): void;
@@ -25,8 +25,10 @@ export interface Warehouse {
 
 const THIS_BIN = 'item_no = @partId AND whse = @branchId';
 const COMMITTED = `(SELECT total(qty_ordered - qty_shipped) FROM so_line WHERE ${THIS_BIN} AND ${LINE_IS_OPEN})`;
-const ORDER_POINT_DAYS = 25;
-const ORDER_QTY_DAYS = 55;
+const MAX_COIL_LB = 24_000;
+const MAX_BUNDLE_LB = 8000;
+const ORDER_POINT_DAYS = 35;
+const ORDER_QTY_DAYS = 65;
 /** Dollars' worth that is kept even of a part that hardly sells. */
 const SHELF_MINIMUM = 450;
 
@@ -53,12 +55,17 @@ export function openWarehouse(db: Database, company: Company, today: Day, random
      FROM in_balance WHERE ${THIS_BIN} AND qty_on_po = 0 AND qty_on_hand - qty_committed < order_point`,
   );
 
+  /** One heat, in as many coils or bundles as a crane needs. */
   function receive({ partId, branchId }: Bin, qty: number, day: Day) {
     const part = company.partOf(partId);
     const heat = `${random.pick([...'ABDEKN'])}${random.whole(10_000, 99_999)}`;
-    const location = `Bay ${random.whole(1, 6)}-${random.pick([...'ABCDEF'])}${random.whole(1, 24)}`;
-    const cost = roundTo(marketCost(part, day), 4);
-    addTag.run(partId, branchId, heat, random.pick(part.family.metal.mills), location, qty, cost, dateOf(day));
+    const [mill, cost] = [random.pick(part.family.metal.mills), roundTo(marketCost(part, day), 4)];
+    const maxLb = part.family.shape.uom === 'LB' ? MAX_COIL_LB : MAX_BUNDLE_LB;
+    const maxQty = Math.max(1, Math.floor(maxLb / (part.lbPerUom * part.pack))) * part.pack;
+    for (let left = qty; left > 0; left -= maxQty) {
+      const location = `Bay ${random.whole(1, 6)}-${random.pick([...'ABCDEF'])}${random.whole(1, 24)}`;
+      addTag.run(partId, branchId, heat, mill, location, Math.min(left, maxQty), cost, dateOf(day));
+    }
   }
 
   function review(bin: Bin) {
@@ -77,12 +84,13 @@ export function openWarehouse(db: Database, company: Company, today: Day, random
     const packsFor = (days: number) => (qtyPerDay * days) / part.pack;
     const orderPoint = Math.round(packsFor(ORDER_POINT_DAYS));
     const orderQty = Math.max(1, Math.round(packsFor(ORDER_QTY_DAYS) + SHELF_MINIMUM / (part.baseCost * part.pack)));
-    addBalance.run(part.id, branchId, orderPoint * part.pack, orderQty * part.pack, roundTo(part.baseCost, 4));
+    const [point, qty] = [Math.max(1, orderPoint * part.pack), orderQty * part.pack];
+    addBalance.run(part.id, branchId, point, qty, roundTo(part.baseCost, 4));
 
     // Some orders were taken against metal that has yet to arrive.
     const covered = random.chance(0.85) ? Math.ceil((committedOf.get(bin) ?? 0) / part.pack) : 0;
-    let packs = covered + Math.round(orderPoint * random.between(0.5, 1) + orderQty * random.between(0, 1));
-    const isStale = random.chance(qtyPerDay === 0 ? 0.4 : 0.07);
+    let packs = covered + Math.round(orderPoint * random.between(0.5, 1) + orderQty * random.between(0.15, 1));
+    const isStale = random.chance(qtyPerDay === 0 ? 0.4 : 0.09);
     for (let tags = random.whole(1, qtyPerDay === 0 ? 2 : 4); packs > 0; tags -= 1) {
       const taken = tags === 1 ? packs : Math.ceil((packs / tags) * random.between(0.6, 1.4));
       const age = isStale ? random.whole(150, 1.8 * YEAR) : Math.min(175, Math.floor(55 * random.skewed(0.8)));

@@ -100,10 +100,9 @@ export function lineStatus(order: Order, line: Line, now: Moment): string {
   return now >= first.pickedAt ? 'IN PROCESS' : 'OPEN';
 }
 
-export function jobStatus({ heldAt, startsAt, doneAt }: Job, now: Moment): string {
-  if (now >= doneAt) return 'D';
-  if (now >= startsAt) return 'R';
-  return heldAt !== null && now >= heldAt ? 'H' : 'P';
+export function jobOnBoard({ hold, startsAt, doneAt }: Job, now: Moment): { day: Moment; status: string } {
+  if (now >= startsAt) return { day: startsAt, status: now >= doneAt ? 'D' : 'R' };
+  return { day: hold?.plannedOn ?? startsAt, status: hold && now >= hold.since ? 'H' : 'P' };
 }
 
 /** When the ERP's picture of the order changes next. Infinity once it is all paid. */
@@ -116,6 +115,6 @@ export function nextChange({ bookedAt, delivery, backorder, credit, lines }: Ord
   for (const step of backorder ? [delivery, backorder] : [delivery]) {
     consider(step.pickedAt, step.readyAt, step.shippedAt, step.invoicedAt, step.paidAt, step.settledAt);
   }
-  for (const { cancelledAt, job } of lines) consider(cancelledAt, job?.heldAt, job?.startsAt, job?.doneAt);
+  for (const { cancelledAt, job } of lines) consider(cancelledAt, job?.hold?.since, job?.startsAt, job?.doneAt);
   return next;
 }

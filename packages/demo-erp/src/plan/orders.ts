@@ -7,7 +7,7 @@ import { itemAt, Random, Stream } from '../random';
 
 import { backorderedQty, pickPart, priceLine } from './lines';
 import { dispatchOn, timeOn, withPayment } from './timing';
-import type { Credit, Delivery, Job, Line, Order } from './types';
+import type { Credit, Delivery, Hold, Job, Line, Order } from './types';
 
 const LINE_COUNTS = [1, 1, 1, 1, 2, 2, 2, 3, 3, 4];
 const LINES_PER_ORDER = LINE_COUNTS.reduce((total, count) => total + count) / LINE_COUNTS.length;
@@ -37,10 +37,10 @@ function plainOrder(customer: Customer, bookedAt: Moment, lines: Line[], deliver
   };
 }
 
-function planJob(part: Part, { pickedAt, readyAt }: Delivery, heldAt: Moment | null, random: Random): Job {
+function planJob(part: Part, { pickedAt, readyAt }: Delivery, hold: Hold | null, random: Random): Job {
   const startsAt = random.between(pickedAt, (pickedAt + readyAt) / 2);
   const doneAt = Math.min(readyAt, startsAt + random.between(2, 9) * HOUR);
-  return { workCenter: random.pick(part.family.shape.workCenters), heldAt, startsAt, doneAt };
+  return { workCenter: random.pick(part.family.shape.workCenters), hold, startsAt, doneAt };
 }
 
 function planCredit({ invoicedAt }: Delivery, random: Random): Credit {
@@ -72,7 +72,8 @@ function regularOrder(company: Company, day: Day, random: Random): Order {
   const backorder = random.chance(0.08)
     ? withPayment(dispatchOn(afterWork(shipsOn, random.between(2, 12)), delivery.shippedAt, random), customer, random)
     : null;
-  const heldAt = isLate && random.chance(0.6) ? bookedAt + (delivery.pickedAt - bookedAt) * 0.15 : null;
+  const isHeld = isLate && dayOf(delivery.pickedAt) >= promisedOn && random.chance(0.8);
+  const hold = isHeld ? { since: (bookedAt + promisedOn) / 2, plannedOn: promisedOn } : null;
 
   const lines = Array.from({ length: random.pick(LINE_COUNTS) }, (_, index) => {
     const part = pickPart(company, customer, branch, random);
@@ -80,7 +81,7 @@ function regularOrder(company: Company, day: Day, random: Random): Order {
     if (backorder && index === 0) line.backordered = backorderedQty(line, part, random);
     else if (random.chance(0.015)) line.cancelledAt = random.between(bookedAt, delivery.pickedAt);
     const leavesWith = backorder && line.backordered === line.qty ? backorder : delivery;
-    if (line.cancelledAt === null && random.chance(0.55)) line.job = planJob(part, leavesWith, heldAt, random);
+    if (line.cancelledAt === null && random.chance(0.55)) line.job = planJob(part, leavesWith, hold, random);
     return line;
   });
 

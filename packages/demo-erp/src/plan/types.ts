@@ -35,10 +35,15 @@ export interface Line {
 
 export interface Job {
   workCenter: string;
-  /** A job on hold waits from then until it starts. */
-  heldAt: Moment | null;
+  hold: Hold | null;
   startsAt: Moment;
   doneAt: Moment;
+}
+
+/** The job stays on the board of the day that it was planned for, until it starts after all. */
+export interface Hold {
+  since: Moment;
+  plannedOn: Day;
 }
 
 export interface Delivery {
