@@ -110,12 +110,16 @@ it("answers Chicago's users the same on every route, whatever happens in Houston
   expect(blind).toEqual([]);
 });
 
-it.each(['mia', 'sam'])("refuses %s another branch, and that branch's ids", async (username) => {
-  const isErpRead = ({ path }: { path: string }) => Object.values(READ_PATHS).includes(path);
-  for (const branch of ['HOU', 'unknown']) {
-    const replies = (await readAll(username, IDS.CHI, { branch })).filter(isErpRead);
-    expect(replies.filter(({ status }) => status !== 403)).toEqual([]);
-  }
-  const byId = (await readAll(username, IDS.HOU)).filter(({ path }) => path.includes(':'));
-  expect(byId.filter(({ status }) => status !== 403)).toEqual([]);
-});
+it.each(['mia', 'sam'])(
+  'refuses %s another branch, and tells its ids from unknown ones in no way',
+  async (username) => {
+    const isErpRead = ({ path }: { path: string }) => Object.values(READ_PATHS).includes(path);
+    for (const branch of ['HOU', 'unknown']) {
+      const replies = (await readAll(username, IDS.CHI, { branch })).filter(isErpRead);
+      expect(replies.filter(({ status }) => status !== 403)).toEqual([]);
+    }
+    const unknownIds = Object.fromEntries(Object.keys(IDS.HOU).map((name) => [name, 'unknown']));
+    expect(await readAll(username, IDS.HOU)).toEqual(await readAll(username, unknownIds));
+    expect((await server.as(username).get('/customers/C2')).status).toBe(403);
+  },
+);

@@ -6,7 +6,7 @@ import { savePasswordHash, withAccount } from '../auth/accounts';
 import { hashPassword, passwordProblem } from '../auth/secrets';
 import { readErpUsers } from '../erp';
 import { pickSettings } from '../settings';
-import { withStore } from '../store/open';
+import { storeName, withStore } from '../store/open';
 
 import { askForPassword } from './passwordPrompt';
 import { printTable } from './table';
@@ -24,7 +24,7 @@ async function setPassword(username: string): Promise<void> {
   if (problem) throw new Error(problem);
   const hash = await hashPassword(password);
   await withStore(settings, (store) => withAccount(store, userId, (db) => savePasswordHash(db, userId, hash)));
-  console.log(`The password of ${userId} is set, and their sessions are ended.`);
+  console.log(`The password of ${userId} is saved in ${storeName(settings)}, and their sessions are ended.`);
 }
 
 async function listUsers(): Promise<void> {

@@ -40,7 +40,7 @@ export async function backUpStore(store: Store, file: string): Promise<void> {
     const copy = connectSqlite(unfinished);
     try {
       await migrate(copy);
-      const reading = store.db.transaction().setIsolationLevel('repeatable read');
+      const reading = store.db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
       await reading.execute((from) => copy.exclusive('backup', (to) => copyTables(from, to)));
       await sql`PRAGMA journal_mode = DELETE`.execute(copy.db);
     } finally {

@@ -10,6 +10,7 @@ import {
   sql,
   SqliteDialect,
   SqliteDriver,
+  type TransactionSettings,
 } from 'kysely';
 import pg from 'pg';
 
@@ -24,8 +25,10 @@ const POSTGRES_WAIT_MS = 10_000;
 
 /** Takes the write lock at the start, so that a command and the server wait for each other instead of failing. */
 class ImmediateSqliteDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('BEGIN IMMEDIATE'));
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
+    await connection.executeQuery(
+      CompiledQuery.raw(settings?.accessMode === 'read only' ? 'BEGIN' : 'BEGIN IMMEDIATE'),
+    );
   }
 }
 
@@ -62,7 +65,12 @@ function connectPostgres(connectionString: string): Store {
 
 export const storeFile = (dataDir: string): string => path.join(dataDir, 'store.sqlite');
 
-export async function openStore({ dataDir, storeUrl }: StoreSettings): Promise<Store> {
+/** Never the address itself, which may hold a password. */
+export const storeName = ({ dataDir, storeUrl }: StoreSettings): string =>
+  storeUrl ? 'the database of MSD_STORE_URL' : storeFile(dataDir);
+
+export async function openStore(settings: StoreSettings): Promise<Store> {
+  const { dataDir, storeUrl } = settings;
   let store: Store | undefined;
   try {
     if (!storeUrl) fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -72,7 +80,7 @@ export async function openStore({ dataDir, storeUrl }: StoreSettings): Promise<S
   } catch (cause) {
     await store?.close();
     const { message, code } = cause as NodeJS.ErrnoException;
-    throw new Error(`Cannot open the store at ${storeUrl ? 'MSD_STORE_URL' : storeFile(dataDir)}: ${message || code}`);
+    throw new Error(`Cannot open the store in ${storeName(settings)}: ${message || code}`);
   }
 }
 

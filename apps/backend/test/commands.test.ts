@@ -1,0 +1,125 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+
+import { PASSWORD, startTestServer, temporaryFolder, type TestServer } from './harness';
+import { runProgram, whileServing } from './program';
+import { minutesOn, note, NOW, SMALL_COMPANY, target } from './smallCompany';
+
+let server: TestServer;
+let cwd: string;
+
+beforeAll(async () => {
+  server = await startTestServer({ erp: SMALL_COMPANY, now: NOW });
+});
+afterAll(() => server.close());
+beforeEach(() => void (cwd = temporaryFolder()));
+afterEach(() => fs.rmSync(cwd, { recursive: true }));
+
+/** Beside the running server, on its data. */
+const run = (args: string[], input?: string, env = {}) =>
+  runProgram(args, { cwd, input, env: { ...server.env, ...env } });
+const failure = (cause: RegExp) => ({ status: 1, stderr: expect.stringMatching(cause) });
+
+describe('user', () => {
+  it('lists passwords and reset requests, and sets a password while the server runs', async () => {
+    const token = await server.as('tia').token();
+    await server.request('POST', '/auth/reset', { body: { username: 'tia' } });
+    await server.backend.store.db.deleteFrom('accounts').where('user_id', '=', 'hal').execute();
+    const { stdout } = await run(['user', 'list']);
+    expect(stdout).toMatch(/^hal +hal Lee +manager +none$/m);
+    expect(stdout).toMatch(new RegExp(`^tia +tia Lee +salesperson +set +${NOW}$`, 'm'));
+
+    expect(await run(['user', 'set-password', ' Tia'], ' with spaces \r\nsecond line\n')).toMatchObject({ status: 0 });
+    expect((await server.request('GET', '/session', { token })).status).toBe(401);
+    expect((await server.signIn('tia', ' with spaces ')).status).toBe(200);
+    expect(await server.backend.store.db.selectFrom('reset_requests').selectAll().execute()).toEqual([]);
+  });
+
+  it.each([
+    ['nobody', 'long enough', /no user "nobody"/],
+    ['sam', 'short', /at least 8/],
+    ['sam', '', /No password/],
+  ])('refuses to give %s the password %j', async (username, input, cause) => {
+    expect(await run(['user', 'set-password', username], input)).toMatchObject(failure(cause));
+  });
+});
+
+describe('backup', () => {
+  it('is restored with passwords, records and delete markers, but no session', async () => {
+    const mia = server.as('mia');
+    await mia.put('/notes/kept', note('Größe 4x8'));
+    await mia.put('/targets/t', target(5000));
+    await mia.delete('/notes/gone', { updatedAt: minutesOn(1) });
+    expect(await run(['backup', 'copies/monday.sqlite'])).toMatchObject({ status: 0 });
+    expect(fs.readdirSync(path.join(cwd, 'copies'))).toEqual(['monday.sqlite']);
+    expect(await run(['backup', 'copies/monday.sqlite'])).toMatchObject(failure(/exists already/));
+    expect(await run(['restore', 'copies/monday.sqlite'])).toMatchObject(failure(/not empty/));
+
+    const env = { ...server.env, MSD_DATA_DIR: 'restored', MSD_LOG_LEVEL: 'info' };
+    expect(await run(['restore', 'copies/monday.sqlite'], '', env)).toMatchObject({ status: 0 });
+    const ended = await whileServing('serve', { cwd, env }, async (request) => {
+      expect((await request('GET', '/notes', { token: await mia.token() })).status).toBe(401);
+      const body = { serverId: server.serverId, username: 'mia', password: PASSWORD };
+      const { token } = (await request('POST', '/auth/sign-in', { body })).body;
+      for (const list of ['/notes?markers=true', '/targets']) {
+        expect((await request('GET', list, { token })).body).toEqual((await mia.get(list)).body);
+      }
+    });
+    expect(ended).toMatchObject({ status: 0, stdout: expect.stringContaining('Stopped'), stderr: '' });
+  });
+
+  it('refuses a folder without a store, and a file that is no backup', async () => {
+    expect(await run(['backup', 'copy'], '', { MSD_DATA_DIR: 'typo' })).toMatchObject(failure(/no store in/));
+    fs.writeFileSync(path.join(cwd, 'notes.txt'), 'not a database');
+    expect(await run(['restore', 'notes.txt'])).toMatchObject(failure(/notes.txt is not a backup/));
+  });
+});
+
+describe('serve', () => {
+  it('names a missing setting, and a mistyped one in .env', async () => {
+    expect(await runProgram(['serve'], { cwd })).toMatchObject(failure(/MSD_ERP_URL is not set/));
+    fs.writeFileSync(path.join(cwd, '.env'), 'MSD_STORE_ULR=postgres://127.0.0.1/store\n');
+    expect(await runProgram(['serve'], { cwd })).toMatchObject(failure(/MSD_STORE_ULR, which is not a setting/));
+  });
+
+  it('names a port that is taken', async () => {
+    const env = { MSD_DATA_DIR: 'data', MSD_PORT: new URL(server.url).port };
+    expect(await run(['serve'], '', env)).toMatchObject(failure(/another program is using it/));
+  });
+
+  it('refuses a store from a newer release', async () => {
+    await run(['backup', 'store.sqlite']);
+    new Sqlite(path.join(cwd, 'store.sqlite')).exec("UPDATE counters SET value = 99 WHERE name = 'format'").close();
+    expect(await run(['serve'], '', { MSD_DATA_DIR: '.' })).toMatchObject(failure(/newer release/));
+  });
+});
+
+it('runs the demo apart from what .env names, and keeps edited targets across a restart', async () => {
+  const real = ['MSD_DATA_DIR=real', 'MSD_ERP_URL=sqlite:real.sqlite', 'MSD_STORE_URL=not-even-valid'];
+  fs.writeFileSync(path.join(cwd, '.env'), [...real, 'MSD_DEMO_FACTS=5000'].join('\r\n'));
+  let token: string;
+  let targets: unknown;
+
+  const first = await whileServing('demo', { cwd }, async (request) => {
+    const { signIns } = (await request('GET', '/demo')).body;
+    expect(signIns.map(({ role }: any) => role)).toEqual(['salesperson', 'manager', 'management']);
+    token = (await request('POST', '/auth/sign-in', { body: signIns[2] })).body.token;
+    const { rows } = (await request('GET', '/targets', { token })).body;
+    const [edited, deleted] = rows.sort((a: any, b: any) => b.month.localeCompare(a.month));
+    const body = { ...edited, amount: 123, updatedAt: new Date().toISOString() };
+    await request('PUT', `/targets/${edited.id}`, { token, body });
+    await request('DELETE', `/targets/${deleted.id}`, { token });
+    targets = (await request('GET', '/targets', { token })).body.rows;
+    expect(targets).toHaveLength(rows.length - 1);
+    expect(targets).toContainEqual(expect.objectContaining({ amount: 123 }));
+  });
+  expect(first).toMatchObject({ status: 0, stderr: '' });
+
+  await whileServing('demo', { cwd }, async (request) => {
+    const { rows } = (await request('GET', '/targets', { token })).body;
+    expect(rows.slice(0, (targets as []).length)).toEqual(targets);
+  });
+  expect(fs.readdirSync(cwd).sort()).toEqual(['.demo', '.env']);
+});
