@@ -1,0 +1,1 @@
+SELECT 'Northwind Traders' AS name, 'sample' AS erp_version, 0 AS supports_password_reset
