@@ -59,12 +59,12 @@ export interface PagedReadOptions extends ReadOptions {
 
 export type PagedReadName = { [Name in ReadName]: ReadAnswer<Name> extends Page<unknown> ? Name : never }[ReadName];
 
-function statusOf(held: HeldRead | undefined, online: boolean, fetching: boolean): ReadStatus {
+function statusOf(held: HeldRead | undefined, online: boolean, isSettled: boolean): ReadStatus {
   if (!held) return 'loading';
   const problem = held.problem?.kind;
   if (problem === 'forbidden') return problem;
   if (!online || problem === 'offline') return held.entry ? 'offline' : 'notCached';
-  if (problem && !fetching) return problem;
+  if (problem && isSettled) return problem;
   return held.entry ? 'ready' : 'loading';
 }
 
@@ -96,16 +96,29 @@ function useHeldRead<Answer>(key: string, active: boolean): ReadResult<Answer> &
   const fetching = isRestored && isLoading;
 
   const send = useCallback<Fetch>(
-    (fetch) =>
-      dispatch(readsApi.endpoints.read.initiate({ epoch, key, fetch }, { subscribe: false, forceRefetch: true })),
+    async (fetch) => {
+      const args = { epoch, key, fetch };
+      // A request made while another is under way is answered by that one, which brings no new page.
+      if (fetch === 'more') await dispatch(readsApi.util.getRunningQueryThunk('read', args));
+      await dispatch(readsApi.endpoints.read.initiate(args, { subscribe: false, forceRefetch: true }));
+    },
     [dispatch, epoch, key],
   );
 
   useEffect(() => dispatch(readsApi.endpoints.read.initiate({ epoch, key })).unsubscribe, [dispatch, epoch, key]);
 
+  // A time-out or error from an earlier visit is not reported: the request that this visit makes will tell.
+  const id = `${epoch}/${key}`;
+  const [triedId, setTriedId] = useState<string | null>(null);
   useEffect(() => {
-    if (isWatched && isRestored) void send('refresh');
-  }, [isWatched, isRestored, send]);
+    if (!isWatched || !isRestored) return;
+    let isCurrent = true;
+    void send('refresh').then(() => isCurrent && setTriedId(id));
+    return () => {
+      isCurrent = false;
+      setTriedId(null);
+    };
+  }, [isWatched, isRestored, id, send]);
 
   // A request that left before the revision went up may have missed the change, so another follows it.
   const isBehind = isRestored && held.revision !== revision;
@@ -116,10 +129,9 @@ function useHeldRead<Answer>(key: string, active: boolean): ReadResult<Answer> &
     return () => clearTimeout(timer);
   }, [isWatched, isRestored, isBehind, fetching, requestId, send]);
 
-  const id = `${epoch}/${key}`;
   const [refreshing, track] = useBusy(id);
   const refresh = useCallback(() => track(() => send('refresh')), [track, send]);
-  const status = statusOf(held, online, fetching);
+  const status = statusOf(held, online, triedId === id && !fetching);
   return {
     data: held?.entry?.payload as Answer | undefined,
     fetchedAt: held?.entry?.fetchedAt,
@@ -150,18 +162,13 @@ export function usePagedRead<Name extends PagedReadName>(
 ): PagedReadResult<ReadAnswer<Name>> {
   const request = { name, params } as ReadRequest;
   const { id, send, ...result } = useHeldRead<ReadAnswer<Name>>(readKey(request), active);
-  const { data, fetchedAt, status, fetching } = result;
+  const { data, fetchedAt, status } = result;
   const hasMore = isPage(data) && firstPageOf(request).offset + data.rows.length < data.rowCount;
 
   const [loadingMore, track] = useBusy(id);
   const loadMore = useCallback(() => {
-    if (!hasMore || loadingMore) return;
-    void track(async () => {
-      // While a request is under way, another is answered by it.
-      if (fetching) await send('refresh');
-      await send('more');
-    });
-  }, [hasMore, loadingMore, fetching, send, track]);
+    if (hasMore && !loadingMore) void track(() => send('more'));
+  }, [hasMore, loadingMore, send, track]);
 
   const epoch = useAppSelector(({ sync }) => sync.epoch);
   const family = `${epoch}/${readKey({ name, params: { ...params, q: undefined, sort: undefined } } as ReadRequest)}`;

@@ -72,7 +72,9 @@ async function replay(context: Context, account: Account, edit: Edit): Promise<v
     [subjectOf(edit)]: { record: answer.record, updatedAt: answer.updatedAt },
   });
   const message = `It was ${answer.record ? 'changed' : 'deleted'} elsewhere after you made this edit.`;
-  const isLost = isSuperseded && !saysTheSame(edit, answer.record);
+  // Another device can send the same id with the very same time, and the server takes the second for a replay.
+  const isTied = answer.outcome === 'replayed' && answer.updatedAt === record.updatedAt;
+  const isLost = (isSuperseded || isTied) && !saysTheSame(edit, answer.record);
   await settle(context, account, edit, isLost ? { reason: 'lost', message } : undefined);
   if (kind === 'targets') {
     account.targetsChangedAt = serverTime(context);

@@ -106,8 +106,8 @@ export async function saveForOffline(context: Context, account: Account): Promis
   const freshSince = Date.parse(startedAt) - FRESH_MS;
   dispatch(savingChanged({ saving: true }));
   try {
-    await account.cache.protect(dashboards.map(readKey), RANK.dashboard);
     await round.saveAll(dashboards, RANK.dashboard, Math.max(freshSince, Date.parse(targetsChangedAt ?? '') || 0));
+    await account.cache.protect(dashboards.map(readKey), RANK.dashboard);
     await round.saveAll(favorites, RANK.account, freshSince);
 
     const range = lastTwelveMonths(companyToday(context));
@@ -118,8 +118,8 @@ export async function saveForOffline(context: Context, account: Account): Promis
     const list = (await round.save(ranking, RANK.viewed, freshSince))?.payload as
       Partial<CustomerListAnswer> | undefined;
     const largest = (list?.rows ?? []).flatMap(({ id }) => accountReads(filter, id));
-    if (list) await account.cache.protect([...favorites, ...largest].map(readKey), RANK.account);
     await round.saveAll(largest, RANK.account, freshSince);
+    if (list) await account.cache.protect([...favorites, ...largest].map(readKey), RANK.account);
 
     if (round.failures > 0 || round.isCutShort) return;
     const payload: LastRound = { plan, scopeKey: state.session.session?.scopeKey };

@@ -1,0 +1,312 @@
+import {
+  useFailedEdits,
+  useFavorites,
+  useFilters,
+  useNotes,
+  usePrefs,
+  useRead,
+  useSignOut,
+  useSyncStatus,
+  useTargets,
+} from '../src';
+
+import { type Device, MINUTE, NOW, perform, setUpWorld, wait } from './device';
+
+const world = setUpWorld();
+
+const MARCH = { scope: 'salesperson', scopeId: 'S1', month: '2025-03' } as const;
+
+const open = (device: Device) =>
+  world.show(device, () => ({
+    notes: useNotes(),
+    targets: useTargets(),
+    favorites: useFavorites(),
+    prefs: usePrefs(),
+    filters: useFilters(),
+    failed: useFailedEdits(),
+    sync: useSyncStatus(),
+    signOut: useSignOut(),
+  }));
+type Screen = Awaited<ReturnType<typeof open>>;
+
+async function start(username: string): Promise<[Device, Screen]> {
+  const device = await world.device(username);
+  return [device, await open(device)];
+}
+
+async function restart(device: Device, screen: Screen): Promise<Screen> {
+  await screen.close();
+  await perform(() => device.launch());
+  await perform(() => device.unlock());
+  return open(device);
+}
+
+const addNote = (screen: Screen, text: string, customerId = 'C1') =>
+  perform(() => screen.now.notes.save({ customerId, text }));
+const editNote = (screen: Screen, text: string) =>
+  perform(() => screen.now.notes.save({ ...screen.now.notes.rows[0]!, text }));
+const texts = (screen: Screen) => screen.now.notes.rows.map(({ text }) => text);
+const sync = (device: Device) => perform(() => device.store.syncNow());
+const writes = ({ link }: Device) =>
+  link.calls.filter(({ method }) => method === 'putRecord').map(({ args }) => args[1] as any);
+
+describe('an edit', () => {
+  test('shows at once, is stored before it is acknowledged, and reaches a second device', async () => {
+    const [[, tablet], [, phone]] = [await start('sam'), await start('sam')];
+    await addNote(tablet, 'Call about the plate');
+    await editNote(tablet, 'Called');
+    await wait(MINUTE);
+    expect(phone.now.notes.rows).toMatchObject([
+      { text: 'Called', unsent: false, id: expect.stringMatching(/^[\da-f]{8}-[\da-f]{4}-4/) },
+    ]);
+    await perform(() => tablet.now.notes.remove(tablet.now.notes.rows[0]!));
+    await wait(MINUTE);
+    expect([texts(tablet), texts(phone)]).toEqual([[], []]);
+  });
+
+  test('that breaks a rule is refused before it is queued', async () => {
+    const [, screen] = await start('mia');
+    await expect(addNote(screen, ' \n')).rejects.toThrow('A note cannot be empty.');
+    await expect(screen.now.targets.save({ ...MARCH, amount: 0 })).rejects.toThrow('greater than 0');
+    await expect(screen.now.targets.save({ ...MARCH, month: '2023-02', amount: 1 })).rejects.toThrow('24 months');
+    expect(screen.renders.map(({ sync }) => sync.editsWaiting)).not.toContain(1);
+  });
+
+  test('that cannot be stored is taken back, with an error, and never sent', async () => {
+    const [device, screen] = await start('sam');
+    device.storage.capacity = 0;
+    await expect(addNote(screen, 'No room')).rejects.toThrow('could not be saved');
+    await sync(device);
+    expect([texts(screen), writes(device)]).toEqual([[], []]);
+  });
+
+  test('that the server refuses leaves the queue, and is kept with its text until dismissed', async () => {
+    const [device, first] = await start('sam');
+    device.goOffline();
+    await addNote(first, 'Not my account', 'C2');
+    await addNote(first, 'Mine');
+    await perform(() => device.reconnect());
+    const screen = await restart(device, first);
+    expect([texts(screen), screen.now.sync.editsWaiting]).toEqual([['Mine'], 0]);
+    expect(screen.now.failed.rows).toMatchObject([
+      {
+        record: { text: 'Not my account' },
+        problem: { reason: 'refused', message: "You don't have access to this data." },
+      },
+    ]);
+    await perform(() => screen.now.failed.dismiss(screen.now.failed.rows[0]!.id));
+    expect((await restart(device, screen)).now.failed.rows).toEqual([]);
+  });
+
+  test('of a target refreshes the figures on show, even if a request was already under way', async () => {
+    const [device, screen] = await start('mia');
+    device.link.trouble = ({ method }) => (method === 'read' ? { delaySeconds: 3 } : null);
+    await world.show(device, () => useRead('salesAnalysis', {}));
+    await perform(() => screen.now.targets.save({ ...MARCH, amount: 500 }));
+    await wait(3000);
+    expect(device.reads('salesAnalysis')).toHaveLength(2);
+  });
+
+  test('that moves a target to another month leaves one target', async () => {
+    const [device, screen] = await start('mia');
+    await perform(() => screen.now.targets.save({ ...MARCH, amount: 500 }));
+    await perform(() =>
+      screen.now.targets.save({ ...MARCH, month: '2025-04', amount: 600 }, screen.now.targets.find(MARCH)),
+    );
+    await sync(device);
+    expect(screen.now.targets.rows).toMatchObject([{ month: '2025-04', amount: 600, unsent: false }]);
+  });
+});
+
+describe('unsent edits', () => {
+  test('survive a restart, "clear cached data", a full storage and a 401, and replay in order', async () => {
+    const [device, first] = await start('sam');
+    await wait(2000);
+    device.goOffline();
+    await addNote(first, 'one');
+    await wait(1000);
+    device.storage.capacity = device.storage.size;
+    await addNote(first, 'two');
+    await perform(() => first.now.sync.clearCachedData());
+    device.clockSkew = -10 * MINUTE;
+    const screen = await restart(device, first);
+    await addNote(screen, 'three');
+    expect(screen.now.sync).toMatchObject({ online: false, editsWaiting: 3 });
+
+    device.storage.capacity = Infinity;
+    world.backend.sessions.clear();
+    await perform(() => device.reconnect());
+    expect(device.phase).toBe('signedOut');
+    device.link.calls.length = 0;
+    await perform(() => device.signIn('sam'));
+    expect(writes(device).map(({ text }) => text)).toEqual(['one', 'two', 'three']);
+    expect(screen.now.sync.editsWaiting).toBe(0);
+  });
+
+  test('are retried with back-off, and kept through server errors', async () => {
+    const [device, screen] = await start('sam');
+    const times: number[] = [];
+    device.link.trouble = ({ method }) =>
+      method === 'putRecord' && times.push((Date.now() - NOW) / 1000) ? { fail: 500 } : null;
+    await addNote(screen, 'Patient');
+    await wait(100_000);
+    expect(times).toEqual([0, 2, 6, 14, 30, 60, 90]);
+    expect(screen.now).toMatchObject({ sync: { online: true, editsWaiting: 1 }, failed: { rows: [] } });
+  });
+
+  test('NetInfo says unreachable and our backend answers: online, and the queue drains', async () => {
+    const [device, screen] = await start('sam');
+    device.goOffline();
+    await addNote(screen, 'Over the VPN');
+    device.link.trouble = null;
+    await perform(() => device.store.networkChanged());
+    expect(screen.now.sync).toMatchObject({ online: true, editsWaiting: 0 });
+  });
+
+  test("a manager signs out; a salesperson signs in and goes offline: none of the manager's figures or edits", async () => {
+    const [device, screen] = await start('owen');
+    const home = await world.show(device, () =>
+      useRead('salesAnalysis', {}, { active: useSyncStatus().editsWaiting > 0 }),
+    );
+    await addNote(screen, 'Sent');
+    device.goOffline();
+    await addNote(screen, 'Unsent');
+    await perform(() => screen.now.signOut());
+    expect(device.storage.text).not.toMatch(/msd\/cache|Sent/);
+
+    await perform(() => device.reconnect());
+    device.link.calls.length = 0;
+    await perform(() => device.signIn('sam'));
+    device.goOffline();
+    await sync(device);
+    expect([home.now.data, texts(screen), writes(device), screen.now.sync.editsWaiting]).toEqual([
+      undefined,
+      [],
+      [],
+      0,
+    ]);
+
+    await perform(() => screen.now.signOut());
+    device.link.trouble = null;
+    await perform(() => device.signIn('owen'));
+    expect(texts(screen).sort()).toEqual(['Sent', 'Unsent']);
+  });
+
+  test('of two browser tabs are both kept', async () => {
+    const [first, firstTab] = await start('sam');
+    const second = await world.device('sam', { storage: first.storage });
+    const secondTab = await open(second);
+    first.goOffline();
+    second.goOffline();
+    await addNote(firstTab, 'one');
+    await addNote(secondTab, 'two');
+    expect(texts(await restart(first, firstTab)).sort()).toEqual(['one', 'two']);
+  });
+});
+
+describe('conflicts', () => {
+  test('offline edit at 10:00, deleted elsewhere at 10:05, reconnect: stays deleted, and the text is shown', async () => {
+    const [[tablet, onTablet], [phone, onPhone]] = [await start('sam'), await start('sam')];
+    await addNote(onTablet, 'First');
+    await sync(phone);
+    tablet.goOffline();
+    await editNote(onTablet, 'Edited at 10:00');
+    await wait(5 * MINUTE);
+    await perform(() => onPhone.now.notes.remove(onPhone.now.notes.rows[0]!));
+    await perform(() => tablet.reconnect());
+    expect(texts(onTablet)).toEqual([]);
+    expect(onTablet.now.failed.rows).toMatchObject([
+      { record: { text: 'Edited at 10:00' }, problem: { reason: 'lost' } },
+    ]);
+  });
+
+  test.each(['earlier', 'later'])(
+    'two devices save one rep and month offline, the %s syncing first: one target, the later',
+    async (order) => {
+      const sides = [await start('mia'), await start('owen')];
+      for (const [index, [device, screen]] of sides.entries()) {
+        device.goOffline();
+        await perform(() => screen.now.targets.save({ ...MARCH, amount: 100 + index }));
+        await wait(1000);
+      }
+      for (const [device] of order === 'earlier' ? sides : [...sides].reverse())
+        await perform(() => device.reconnect());
+      for (const [device, screen] of sides) {
+        await sync(device);
+        expect(screen.now.targets.rows).toMatchObject([{ amount: 101 }]);
+      }
+    },
+  );
+
+  test("an edit is dated by the server's clock, offline and after a restart too", async () => {
+    const [device, first] = await start('sam');
+    device.clockSkew = -3 * 60 * MINUTE;
+    await sync(device);
+    device.goOffline();
+    await addNote(await restart(device, first), 'Slow clock');
+    expect(writes(device).at(-1).updatedAt).toBe(new Date(NOW).toISOString());
+  });
+
+  test('an edit is later than the version it edits, a delete marker included', async () => {
+    const [[tablet, onTablet], [phone, onPhone]] = [await start('sam'), await start('sam')];
+    await perform(() => onTablet.now.favorites.set('part', '007', true));
+    tablet.clockSkew = 4 * MINUTE;
+    await perform(() => onTablet.now.favorites.set('part', '007', false));
+    await sync(phone);
+    await perform(() => onPhone.now.favorites.set('part', '007', true));
+    await sync(tablet);
+    expect([onTablet.now.favorites.has('part', '007'), onPhone.now.failed.rows]).toEqual([true, []]);
+  });
+
+  test('edits made under a clock that jumped ahead do not lose to each other', async () => {
+    const [device, screen] = await start('sam');
+    device.goOffline();
+    device.clockSkew = 60 * MINUTE;
+    await addNote(screen, 'Draft');
+    await editNote(screen, 'Final');
+    await perform(() => device.reconnect());
+    expect([texts(screen), screen.now.failed.rows]).toEqual([['Final'], []]);
+  });
+
+  test('of two edits with one id and one time, the one that the server ignores is shown as lost', async () => {
+    const [[, onTablet], [phone, onPhone]] = [await start('sam'), await start('sam')];
+    await addNote(onTablet, 'First');
+    await sync(phone);
+    await editNote(onTablet, 'Tablet');
+    await editNote(onPhone, 'Phone');
+    expect(texts(onPhone)).toEqual(['Tablet']);
+    expect(onPhone.now.failed.rows).toMatchObject([{ record: { text: 'Phone' } }]);
+  });
+});
+
+test('more notes than fit in one entry are all there offline', async () => {
+  const [device, screen] = await start('sam');
+  const api = device.link.createApi(device.store.context.account!.secrets);
+  const time = new Date(NOW).toISOString();
+  for (let index = 0; index < 200; index += 1) {
+    await api.putRecord('notes', {
+      id: `n${index}`,
+      customerId: 'C1',
+      text: '€'.repeat(2000),
+      createdAt: time,
+      updatedAt: time,
+    });
+  }
+  await sync(device);
+  device.goOffline();
+  expect(texts(await restart(device, screen))).toHaveLength(200);
+});
+
+test("filters start from the prefs, and never leave the session's branches", async () => {
+  const [, settings] = await start('owen');
+  await perform(() => settings.now.prefs.save({ defaultBranchId: 'HOU' }));
+  await perform(() => settings.now.prefs.save({ defaultPeriod: 'qtd' }));
+  const [, screen] = await start('owen');
+  expect(screen.now.filters.filter).toEqual({ branch: 'HOU', period: 'qtd' });
+  await perform(() => screen.now.filters.setBranch('DAL'));
+  await perform(() => screen.now.filters.setRange({ from: '2025-01-01', to: '2025-01-31' }));
+  expect(screen.now.filters.filter).toEqual({ period: 'custom', from: '2025-01-01', to: '2025-01-31' });
+  expect(() => screen.now.filters.setRange({ from: '2025-02-01', to: '2025-01-31' })).toThrow('after the end date');
+  await perform(() => screen.now.filters.setPeriod('mtd'));
+  expect(screen.now.filters.filter).toEqual({});
+});
