@@ -1,4 +1,4 @@
-import { calendarIn, type IsoDate } from '@msd/domain';
+import { calendarIn, type IsoDate, type IsoMonth } from '@msd/domain';
 
 /** Whole days since 1970-01-01 on the company's calendar. */
 export type Day = number;
@@ -41,7 +41,7 @@ export const staffing = perDay((date) =>
 );
 
 /** Construction peaks in spring, and plants shut down in July and December. */
-export const season = perDay((date) => JANUARY_TO_DECEMBER[date.getUTCMonth()] ?? 1);
+export const seasonOf = (month: IsoMonth): number => JANUARY_TO_DECEMBER[Number(month.slice(5)) - 1] ?? 1;
 
 /** The day on which `effort` full days of work, begun the day after `start`, are done. */
 export function afterWork(start: Moment, effort: number): Day {

@@ -2,7 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 /** One SELECT per entity, as a company would write them for its own ERP. */
-export const MAPPING = {
+const MAPPING = {
   company: `
 SELECT co_name AS name, release_no AS erp_version, self_reset_flag = 'Y' AS supports_password_reset
 FROM sy_company`,

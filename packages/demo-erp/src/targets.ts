@@ -1,17 +1,17 @@
 import type { Database } from 'better-sqlite3';
 
 import {
+  addMonths,
   earliestTargetMonth,
   type IsoDate,
   type IsoMonth,
   monthOf,
-  monthStart,
   monthsTouched,
   type Target,
   targetShare,
 } from '@msd/domain';
 
-import { season } from './calendar';
+import { seasonOf } from './calendar';
 import type { Company } from './company';
 import { Random, Stream } from './random';
 
@@ -24,47 +24,56 @@ interface MonthSales {
   sales: number;
 }
 
-const seasonOf = (month: IsoMonth) => season(Date.parse(`${month}-15`) / 86_400_000);
+/** The sales of an average month, and how a given month runs against that. */
+interface Trend {
+  usual: number;
+  /** Null for a month with no working day behind it. */
+  runRate(month: IsoMonth): number | null;
+}
+
 const clamp = (value: number, low: number, high: number) => Math.min(high, Math.max(low, value));
 
-/** Round figures near what was sold, or for months to come near what is usually sold. */
-function targetsFor(sold: Map<IsoMonth, number>, months: IsoMonth[], today: IsoDate, random: Random): number[] {
-  const thisMonth = monthOf(today);
-  const lastYear = months.filter((month) => month < thisMonth).slice(-12);
-  const usual = lastYear.reduce((total, month) => total + (sold.get(month) ?? 0), 0) / 12;
-  const elapsed = targetShare({ from: monthStart(today), to: today }, thisMonth);
-  const step = usual > 100_000 ? 5000 : 500;
-  return months.map((month) => {
-    const expected = usual * seasonOf(month);
-    const share = month === thisMonth ? elapsed : Number(month < thisMonth);
-    const outcome = share > 0 ? clamp((sold.get(month) ?? 0) / share, 0.6 * expected, 1.4 * expected) : expected;
-    const amount = (0.75 * outcome + 0.25 * expected) * random.between(0.94, 1.08);
-    return Math.max(1, Math.round(amount / step)) * step;
-  });
+function trendOf(rows: MonthSales[], today: IsoDate): Trend {
+  const soldIn = (from: IsoMonth, to: IsoMonth) =>
+    rows.reduce((total, { month, sales }) => (month >= from && month <= to ? total + sales : total), 0);
+  const usual = Math.max(1, soldIn(monthOf(addMonths(today, -12)), monthOf(addMonths(today, -1))) / 12);
+  return {
+    usual,
+    runRate(month) {
+      const elapsed = targetShare({ from: `${month}-01`, to: today }, month);
+      return elapsed > 0 ? soldIn(month, month) / elapsed / usual : null;
+    },
+  };
+}
+
+/** A round figure between what was sold and what the company's month would lead one to expect. */
+function targetFor(month: IsoMonth, own: Trend, company: Trend, random: Random): number {
+  const expected = clamp(company.runRate(month) ?? seasonOf(month), 0.6, 1.2);
+  const outcome = clamp(own.runRate(month) ?? expected, 0.6 * expected, 1.4 * expected);
+  const amount = own.usual * (0.7 * outcome + 0.3 * expected) * random.between(0.94, 1.08);
+  const step = own.usual > 100_000 ? 5000 : 500;
+  return Math.max(1, Math.round(amount / step)) * step;
 }
 
 /** For each salesperson and branch, from 24 months back to the end of this year. */
-export function monthlyTargets(
-  db: Database,
-  { seed, salespeople, branches }: Company,
-  today: IsoDate,
-): MonthlyTarget[] {
+export function monthlyTargets(db: Database, company: Company, today: IsoDate): MonthlyTarget[] {
   const from = `${earliestTargetMonth(today)}-01`;
   const months = monthsTouched({ from, to: `${today.slice(0, 4)}-12-31` });
+  // Most of the table is wanted, which a scan reads faster than the index does.
   const rows = db
     .prepare<[IsoDate], MonthSales>(
       `SELECT substr(tran_date, 1, 7) AS month, slsp_no AS salesperson, whse AS branch, sum(sales_amt) AS sales
        FROM sa_history NOT INDEXED WHERE tran_date >= ? AND tran_type IN ('IN', 'CM') GROUP BY 1, 2, 3`,
     )
     .all(from);
+  const companyTrend = trendOf(rows, today);
   const subjects = [
-    ...salespeople.map(({ id }) => ({ scope: 'salesperson' as const, scopeId: id })),
-    ...branches.map(({ id }) => ({ scope: 'branch' as const, scopeId: id })),
+    ...company.salespeople.map(({ id }) => ({ scope: 'salesperson' as const, scopeId: id })),
+    ...company.branches.map(({ id }) => ({ scope: 'branch' as const, scopeId: id })),
   ];
   return subjects.flatMap(({ scope, scopeId }, index) => {
-    const sold = new Map<IsoMonth, number>();
-    for (const row of rows) if (row[scope] === scopeId) sold.set(row.month, (sold.get(row.month) ?? 0) + row.sales);
-    const amounts = targetsFor(sold, months, today, new Random(seed, Stream.Targets, index));
-    return months.map((month, at) => ({ scope, scopeId, month, amount: amounts[at] ?? 0 }));
+    const ownRows = rows.filter((row) => row[scope] === scopeId);
+    const [trend, random] = [trendOf(ownRows, today), new Random(company.seed, Stream.Targets, index)];
+    return months.map((month) => ({ scope, scopeId, month, amount: targetFor(month, trend, companyTrend, random) }));
   });
 }

@@ -31,6 +31,8 @@ export interface Customer {
 const SLUMP_CYCLE_DAYS = 2 * YEAR;
 const SLUMP_SHARE_OF_CYCLE = 0.25;
 const HOUSE_ACCOUNT_EVERY = 29;
+/** Some salespeople hold their price and some give it away. */
+const PRICING_HABITS = [1.04, 0.88, 1.14, 0.97, 0.8, 1.08, 1.2];
 
 /** The share of its usual orders that the customer places at that time. */
 export const appetite = ({ slumpPhase }: Customer, day: Day): number =>
@@ -82,7 +84,8 @@ export function makeCustomers(count: number, { salespeople }: Staff, seed: numbe
         : null,
       frequency: standing ** 1.1,
       lineValue: (1500 + 3600 * standing) * random.between(0.8, 1.2),
-      priceLevel: (1.2 - 0.45 * standing) * random.between(0.8, 1.2),
+      priceLevel:
+        (1.2 - 0.45 * standing) * itemAt(PRICING_HABITS, salespeople.indexOf(seller)) * random.between(0.8, 1.2),
       termsDays: standing > 0.5 ? random.pick([30, 30, 45, 60]) : 30,
       usualDaysLate: daysLate(random, standing > 0.3),
       slumpPhase: random.chance(0.4) ? random.next() : null,

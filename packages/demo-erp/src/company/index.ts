@@ -1,4 +1,6 @@
-import { type Day, season, staffing, YEAR } from '../calendar';
+import { monthOf } from '@msd/domain';
+
+import { dateOf, type Day, seasonOf, staffing, YEAR } from '../calendar';
 import { type Picker, Random, Stream, weighted } from '../random';
 
 import { type Customer, makeCustomers } from './customers';
@@ -47,7 +49,8 @@ export function makeCompany({ seed, facts, firstDay }: Blueprint): Company {
   const partsById = new Map(parts.map((part) => [part.id, part]));
   const assortments = new Map<Branch, Assortment>();
 
-  const activity = (day: Day) => staffing(day) * season(day) * (1 + (YEARLY_GROWTH * (day - firstDay)) / YEAR);
+  const activity = (day: Day) =>
+    staffing(day) * seasonOf(monthOf(dateOf(day))) * (1 + (YEARLY_GROWTH * (day - firstDay)) / YEAR);
   const history = Array.from({ length: HISTORY_DAYS }, (_, offset) => activity(firstDay + offset));
   const usualActivity = history.reduce((total, value) => total + value) / HISTORY_DAYS;
 
