@@ -29,11 +29,11 @@ export interface ChartProps {
 }
 
 export interface Plot {
-  /** The middle of a point's slot. */
   x: (index: number) => number;
   y: (value: number) => number;
   secondY: (value: number) => number;
   slot: number;
+  left: number;
   top: number;
   bottom: number;
   picked: number | null;
@@ -50,15 +50,29 @@ interface ChartFrameProps extends ChartProps {
   series: DrawnSeries[];
   axis: Axis;
   secondAxis?: Axis;
+  /** Where each point lies, from 0 to 1. Without them each has an equal slot. */
+  positions?: readonly number[];
   children: (plot: Plot) => ReactNode;
 }
 
 const TOP = 8;
 const AXIS_GAP = 8;
+const END_ROOM = 5;
 
 /** What charts share: the legend, the axes and reading a point. */
 export function ChartFrame(props: ChartFrameProps): ReactElement {
-  const { title, caption, height: minHeight = 190, summary, points, series, axis, secondAxis, children } = props;
+  const {
+    title,
+    caption,
+    height: minHeight = 190,
+    summary,
+    points,
+    series,
+    axis,
+    secondAxis,
+    positions,
+    children,
+  } = props;
   const colors = useColors();
   const [width, onWidth] = useMeasuredWidth(SPACE.lg + CARD_PADDING);
   const [grownHeight, setGrownHeight] = useState(0);
@@ -73,13 +87,16 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
   const gutter = (ticks: number[], { format }: Axis): number =>
     Math.max(...ticks.map((tick) => textWidth(format(tick), fontSize))) + AXIS_GAP;
   const left = gutter(scale.ticks, axis);
-  const right = width - (second ? gutter(second.ticks, secondAxis) : 0);
+  const right = width - (second ? gutter(second.ticks, secondAxis) : END_ROOM);
   const slot = Math.max(0, right - left) / Math.max(1, points.length);
-  const x = (index: number): number => left + (index + 0.5) * slot;
+  const x = (index: number): number => left + (positions?.[index] ?? (index + 0.5) / points.length) * (right - left);
   const y = (value: number): number => yAt(scale.share(value));
   const secondY = (value: number): number => yAt(second?.share(value) ?? 0);
 
-  const [picked, pickerProps] = usePointPicker(points.length, (at) => Math.floor((at - left) / slot));
+  const [picked, pickerProps] = usePointPicker(points.length, (at) => {
+    const distances = points.map((_, index) => Math.abs(x(index) - at));
+    return distances.indexOf(Math.min(...distances));
+  });
   const point = picked === null ? undefined : points[picked];
   const reading =
     point && picked !== null
@@ -143,7 +160,7 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
                 {points[label.index]?.label}
               </SvgText>
             ))}
-            {children({ x, y, secondY, slot, top: TOP, bottom, picked })}
+            {children({ x, y, secondY, slot, left, top: TOP, bottom, picked })}
           </Svg>
         </View>
         {point && picked !== null && (

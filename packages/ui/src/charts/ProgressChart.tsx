@@ -1,38 +1,24 @@
 import type { ReactElement } from 'react';
 import { Circle, Line, Path } from 'react-native-svg';
 
-import { daysBetween, monthOf, type ProgressPoint } from '@msd/domain';
+import { daysBetween, type IsoDate, type ProgressPoint } from '@msd/domain';
 
-import { type Formatter, useFormat } from '../format/FormatProvider';
+import { useFormat } from '../format/FormatProvider';
 import { useColors } from '../theme/themes';
 
-import { ChartFrame, type ChartPoint, type ChartProps } from './ChartFrame';
+import { ChartFrame, type ChartProps } from './ChartFrame';
 import type { DrawnSeries } from './keys';
 import { known, linePath } from './scale';
 
 export interface ProgressChartProps extends ChartProps {
   /** An answer's `progress`. */
   points: readonly ProgressPoint[];
-}
-
-const LABEL_MONTHS_AFTER_DAYS = 100;
-
-/** Long ranges are labelled by month, at each month's first point. */
-function axisPoints(format: Formatter, points: readonly ProgressPoint[]): ChartPoint[] {
-  const [first, last] = [points[0]?.date, points.at(-1)?.date];
-  const days = first && last ? daysBetween(first, last) : 0;
-  return points.map(({ date }, index) => {
-    const startsMonth = monthOf(date) !== monthOf(points[index - 1]?.date ?? '');
-    const month = startsMonth ? format.monthShort(date, days > 366) : '';
-    return {
-      label: days > LABEL_MONTHS_AFTER_DAYS ? month : format.monthDay(date),
-      title: `By ${format.weekdayDate(date)}`,
-    };
-  });
+  /** The period's first day, where the totals start from nothing. */
+  from: IsoDate;
 }
 
 /** Sales adding up day by day, against the target's dashed line where there is one. */
-export function ProgressChart({ points, ...frame }: ProgressChartProps): ReactElement {
+export function ProgressChart({ points, from, ...frame }: ProgressChartProps): ReactElement {
   const format = useFormat();
   const colors = useColors();
   const sales = points.map((point) => point.sales);
@@ -44,6 +30,8 @@ export function ProgressChart({ points, ...frame }: ProgressChartProps): ReactEl
       ? [{ name: 'Target', color: colors.muted, mark: 'dashes' as const, values: target, format: format.moneyWhole }]
       : []),
   ];
+  const daysTo = (date: IsoDate): number => daysBetween(from, date) + 1;
+  const allDays = daysTo(points.at(-1)?.date ?? from);
   const latest = known(sales).length - 1;
   const now = points[latest];
   const summary = [
@@ -57,14 +45,17 @@ export function ProgressChart({ points, ...frame }: ProgressChartProps): ReactEl
     <ChartFrame
       {...frame}
       summary={summary}
-      points={axisPoints(format, points)}
+      points={points.map(({ date }) => ({
+        label: allDays > 366 ? format.monthShort(date, true) : format.monthDay(date),
+        title: `By ${format.weekdayDate(date)}`,
+      }))}
+      positions={points.map(({ date }) => daysTo(date) / allDays)}
       series={series}
       axis={{ values: [...sales, ...target], format: format.moneyCompact }}
     >
-      {({ x, y, top, bottom, picked }) => {
-        // Running totals start from nothing, just before the first point.
+      {({ x, y, left, top, bottom, picked }) => {
         const fromZero = (values: (number | null)[]): string =>
-          linePath([0, ...values], (index) => x(Math.max(-0.5, index - 1)), y);
+          linePath([0, ...values], (index) => (index === 0 ? left : x(index - 1)), y);
         const marked = picked ?? latest;
         const markedSales = sales[marked] ?? null;
         return (

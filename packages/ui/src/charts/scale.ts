@@ -11,7 +11,7 @@ export const known = (values: readonly (number | null)[]): number[] => values.fi
 
 function* roundSteps(): Generator<number> {
   for (let power = 1; ; power *= 10) {
-    for (const factor of power === 1 ? [1, 2, 5] : [1, 2, 2.5, 5]) yield factor * power;
+    for (const factor of power === 1 ? [1, 2, 5] : [1, 2, 2.5, 4, 5]) yield factor * power;
   }
 }
 

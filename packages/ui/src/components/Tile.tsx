@@ -75,7 +75,7 @@ export function Tile({ title, icon, accent, headline, time, compact, onPress, te
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 6 },
+  tile: { flexGrow: 1, gap: 6 },
   compact: { padding: SPACE.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   grow: { flex: 1 },

@@ -42,7 +42,6 @@ export interface DateSettings {
 const MONTH_DAY = { month: 'short', day: 'numeric' } as const;
 const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
 const PATTERNS = {
-  day: { day: 'numeric' },
   monthDay: MONTH_DAY,
   full: { ...MONTH_DAY, year: 'numeric' },
   weekday: { weekday: 'short' },
@@ -81,18 +80,14 @@ export function dateFormatter({ locale, timeZone }: DateSettings): DateFormatter
     if (from === to) return date(from);
     if (yearOf(from) !== yearOf(to)) return `${day('full', from)} – ${day('full', to)}`;
     const [start, end] = [day('monthDay', from), date(to)];
+    // One month is named once: `1. – 18. März`, `Mar 1 – 18`.
     if (monthOf(from) === monthOf(to)) {
-      // The month is named once, on the side where the locale puts it.
-      const [firstDay, lastDay] = [day('day', from), day('day', to)];
-      const isWordy = /\s/.test(start);
-      if (isWordy && start.startsWith(firstDay)) return `${firstDay} – ${end}`;
-      if (isWordy && start.endsWith(firstDay) && end.startsWith(day('monthDay', to))) {
-        return `${start} – ${end.slice(day('monthDay', to).length - lastDay.length)}`;
-      }
+      const leadingDay = /^\d+\.?(?=\s)/.exec(start)?.[0];
+      const leadingMonth = /^\D+\s(?=\d+$)/.exec(start)?.[0];
+      if (leadingDay && /^\d\d?\D/.test(end)) return `${leadingDay} – ${end}`;
+      if (leadingMonth && end.startsWith(leadingMonth)) return `${start} – ${end.slice(leadingMonth.length)}`;
     }
-    return isThisYear(to) || !end.startsWith(yearOf(to))
-      ? `${start} – ${end}`
-      : `${date(from)} – ${day('monthDay', to)}`;
+    return end.startsWith(yearOf(to)) ? `${date(from)} – ${day('monthDay', to)}` : `${start} – ${end}`;
   }
 
   return {

@@ -10,7 +10,7 @@ export interface NumberFormatter {
   money(amount: Amount): string;
   /** `$1,235` */
   moneyWhole(amount: Amount): string;
-  /** `$4.82M`, `$312K`, `$950`: for headlines and axes. */
+  /** `$4.82M`, `$312K`, `$950`, in three digits: for headlines and axes. */
   moneyCompact(amount: Amount): string;
   /** `+$1,234.50`, `−$20.00` */
   moneyChange(amount: Amount): string;
@@ -89,11 +89,12 @@ export function numberFormatter({ locale, currency, usesPounds }: NumberSettings
     (roundTo(value, digits) > 0 ? '+' : '') + write(style, value, digits);
 
   function compact(amount: number): string {
-    const rounded = Number(roundTo(amount, 0).toPrecision(3));
-    const magnitude = MAGNITUDES.find(({ size }) => Math.abs(rounded) >= size);
+    // 999,500 already rounds to the next magnitude.
+    const magnitude = MAGNITUDES.find(({ size }) => Math.abs(amount) >= size - size / 2000);
     if (!magnitude) return write('currency', amount, 0);
-    const scaled = Number((amount / magnitude.size).toPrecision(3));
-    return write('currency', scaled, 2, 0).replace(LAST_DIGIT, `$&${magnitude.suffix}`);
+    const scaled = amount / magnitude.size;
+    const digits = Math.abs(scaled) < 10 ? 2 : Math.abs(scaled) < 100 ? 1 : 0;
+    return write('currency', scaled, digits, 0).replace(LAST_DIGIT, `$&${magnitude.suffix}`);
   }
 
   const { weightUnit, priceUnit, perPound, perTon, ton } = usesPounds
