@@ -4,9 +4,9 @@ import type { DemoInfo } from '@msd/domain';
 
 import type { ResetMailer } from './auth/resetMail';
 import type { ReplicaReader } from './replica/types';
-import type { TargetSource } from './scope/types';
 import type { Settings } from './settings';
 import type { Store } from './store/schema';
+import type { TargetSlots } from './store/targets';
 
 /** What the routes of one running server work with. */
 export interface Backend {
@@ -14,7 +14,7 @@ export interface Backend {
   logger: Logger;
   store: Store;
   replica: ReplicaReader;
-  targets: TargetSource;
+  targetSlots: TargetSlots;
   /** Absent when no mail server is set. */
   mailer?: ResetMailer;
   demo: DemoInfo;

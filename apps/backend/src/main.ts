@@ -5,12 +5,14 @@ import { description, name, version } from '../../../package.json';
 import { addBackupCommands } from './cli/backup';
 import { addDemoCommand } from './cli/demo';
 import { loadEnvFile } from './cli/environment';
+import { addErpCommands } from './cli/erp';
 import { addServeCommand } from './cli/serve';
 import { addUserCommands } from './cli/user';
 
 const program = new Command(name).description(description).version(version).hook('preAction', loadEnvFile);
 addDemoCommand(program);
 addServeCommand(program);
+addErpCommands(program);
 addUserCommands(program);
 addBackupCommands(program);
 

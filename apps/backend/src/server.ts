@@ -15,7 +15,7 @@ import { startReplica } from './erp';
 import { createLogger } from './logger';
 import type { Settings } from './settings';
 import { openStore } from './store/open';
-import { createTargetSource } from './store/targets';
+import { cacheTargets } from './store/targets';
 
 const TIDY_EVERY_MS = 3_600_000;
 const FINISH_REQUESTS_MS = 5000;
@@ -84,8 +84,8 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     const mailer = createResetMailer(settings, logger);
     opened.push(() => mailer?.whenSent());
 
-    const targets = createTargetSource(store);
-    const backend: Backend = { settings, logger, store, replica: replica.reader, targets, mailer, demo, now };
+    const targetSlots = cacheTargets(store);
+    const backend: Backend = { settings, logger, store, replica: replica.reader, targetSlots, mailer, demo, now };
     const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(backend).callback());
     const url = await listen(http, settings);
     opened.push(() => stopListening(http));

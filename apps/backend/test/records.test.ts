@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { noteTargetChange } from '../src/store/counters';
+
 import { startTestServer, type TestServer } from './harness';
 import { minutesOn, note, NOW, SMALL_COMPANY, target } from './smallCompany';
 
@@ -13,6 +15,7 @@ async function removeRecords() {
   for (const table of ['records', 'record_ids', 'record_writes'] as const) {
     await server.backend.store.db.deleteFrom(table).execute();
   }
+  await noteTargetChange(server.backend.store.db);
 }
 
 beforeAll(async () => {

@@ -23,7 +23,17 @@ export function passwordProblem(password: string): string | null {
   return isTooLong(password) ? `A password can be at most ${MAX_PASSWORD_BYTES} bytes long.` : null;
 }
 
-export const hashPassword = (password: string): Promise<string> => bcrypt.hash(canonical(password), BCRYPT_COST);
+const lanes: Promise<unknown>[] = [Promise.resolve(), Promise.resolve()];
+
+/** Two at a time: bcrypt shares Node's four threads with the replica, and a rush of sign-ins must not stall reads. */
+function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  const result = Promise.resolve(lanes.shift()).then(work);
+  lanes.push(result.catch(() => {}));
+  return result;
+}
+
+export const hashPassword = (password: string): Promise<string> =>
+  inTurn(() => bcrypt.hash(canonical(password), BCRYPT_COST));
 
 export const passwordMatches = async (password: string, hash = NO_ACCOUNT_HASH): Promise<boolean> =>
-  (await bcrypt.compare(canonical(password), hash)) && !isTooLong(password);
+  (await inTurn(() => bcrypt.compare(canonical(password), hash))) && !isTooLong(password);

@@ -12,7 +12,7 @@ import {
 import type { Backend } from '../backend';
 import { badRequest, forbidden } from '../errors';
 import type { ScopedReader, TargetScope } from '../scope/types';
-import { placeOf, readSlots, writeRecord } from '../store/records';
+import { placeOf, readSlots, type Slot, writeRecord } from '../store/records';
 
 type Body = RecordBody<RecordKind>;
 
@@ -38,19 +38,22 @@ async function subjectGuard(reader: ScopedReader, kind: RecordKind): Promise<(su
   };
 }
 
+async function visibleTargets({ targetSlots }: Backend, reader: ScopedReader): Promise<Slot[]> {
+  const { mayRead } = await reader.targetAccess();
+  return (await targetSlots()).filter(({ record, subject }) => {
+    const target = record ?? targetOf(subject);
+    return target && mayRead(target);
+  });
+}
+
 export async function listRecords(
-  { store }: Backend,
+  backend: Backend,
   reader: ScopedReader,
   kind: RecordKind,
 ): Promise<Required<RecordList<RecordKind>>> {
-  let slots = await readSlots(store.db, placeOf(kind, reader.viewer.userId));
-  if (kind === 'targets') {
-    const { mayRead } = await reader.targetAccess();
-    slots = slots.filter(({ subject }) => {
-      const target = targetOf(subject);
-      return target && mayRead(target);
-    });
-  }
+  const slots = await (kind === 'targets'
+    ? visibleTargets(backend, reader)
+    : readSlots(backend.store.db, placeOf(kind, reader.viewer.userId)));
   return {
     rows: slots.flatMap(({ record }) => record ?? []),
     markers: slots.filter(({ record }) => !record).map(({ subject, updatedAt }) => ({ subject, updatedAt })),

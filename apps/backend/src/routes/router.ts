@@ -1,6 +1,6 @@
 import { Router, type RouterContext } from '@koa/router';
 
-import { calendarIn, READ_PATHS, type ReadName } from '@msd/domain';
+import { calendarIn, READ_PATHS, type ReadName, type Target } from '@msd/domain';
 
 import { readErp } from '../auth/profile';
 import { findSession } from '../auth/sessions';
@@ -8,6 +8,7 @@ import type { Backend } from '../backend';
 import { HttpError } from '../errors';
 import { findViewer } from '../scope/directory';
 import { openScope } from '../scope/reader';
+import type { TargetSource } from '../scope/types';
 
 import { AUTH_ROUTES } from './authRoutes';
 import type { ReadRoute } from './readRoute';
@@ -33,8 +34,12 @@ const ROUTES: Route[] = [
 const signedOut = (): HttpError => new HttpError(401, 'unauthorized', 'Your session has ended. Sign in again.');
 
 export function createRouter(backend: Backend): Router {
-  const { store, targets, settings } = backend;
+  const { store, targetSlots, settings } = backend;
   const dateOf = calendarIn(settings.timeZone);
+  const targets: TargetSource = async (first, last) =>
+    (await targetSlots())
+      .map(({ record }) => record)
+      .filter((target): target is Target => !!target && target.month >= first && target.month <= last);
 
   async function answer(route: Route, ctx: RouterContext): Promise<unknown> {
     if (route.public) return route.handle(ctx, backend);

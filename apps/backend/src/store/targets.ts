@@ -1,25 +1,21 @@
 import type { Target } from '@msd/domain';
 
-import type { MonthlyTarget, TargetSource } from '../scope/types';
-
 import { readCounter } from './counters';
-import { placeOf, readSlots } from './records';
+import { placeOf, readSlots, type Slot } from './records';
 import type { Store } from './schema';
 
-/** Keeps the targets in memory. Each read checks a counter, so a write through any server shows at once. */
-export function createTargetSource({ db }: Store): TargetSource {
-  let loaded: { revision: number; targets: MonthlyTarget[] } | undefined;
+/** All of the company's targets and their markers, unfiltered. */
+export type TargetSlots = () => Promise<Slot<Target>[]>;
 
-  return async (first, last) => {
+/** Keeps the targets in memory. Each read checks a counter, so a write through any server shows at once. */
+export function cacheTargets({ db }: Store): TargetSlots {
+  let loaded: { revision: number; slots: Slot<Target>[] } | undefined;
+
+  return async () => {
     const revision = await readCounter(db, 'targets');
-    let current = loaded;
-    if (current?.revision !== revision) {
-      const slots = await readSlots<Target>(db, placeOf('targets', ''));
-      const targets = slots
-        .flatMap(({ record }) => record ?? [])
-        .map(({ scope, scopeId, month, amount }) => ({ scope, scopeId, month, amount }));
-      current = loaded = { revision, targets };
-    }
-    return current.targets.filter(({ month }) => month >= first && month <= last);
+    if (loaded?.revision === revision) return loaded.slots;
+    const slots = await readSlots<Target>(db, placeOf('targets', ''));
+    loaded = { revision, slots };
+    return slots;
   };
 }
