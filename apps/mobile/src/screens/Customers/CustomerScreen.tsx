@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+
+import { Screen, useScreenRead } from '../../frame';
+import type { ScreenProps } from '../../navigation/routes';
+
+import { CustomerProfile } from './components/CustomerProfile';
+
+export function CustomerScreen({ route }: ScreenProps<'Customer'>): ReactElement {
+  const read = useScreenRead('customer', { id: route.params.id });
+  return (
+    <Screen title={read.data?.name ?? 'Customer 360'} read={read}>
+      {(customer) => <CustomerProfile key={customer.id} customer={customer} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,156 @@
+import { type ReactElement, useMemo } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import {
+  CUSTOMER_FLAGS,
+  CUSTOMER_SORTS,
+  type CustomerFlag,
+  type CustomerListParams,
+  type ReadAnswer,
+} from '@msd/domain';
+import {
+  EmptyState,
+  FilterChip,
+  NotConnected,
+  SearchBox,
+  SPACE,
+  Stack,
+  Table,
+  Text,
+  useContentWidth,
+  useFormat,
+  useIsNarrow,
+} from '@msd/ui';
+
+import { oneOf, ReadPane, Screen, sortOf, useOpen, useScreenPages, useScreenRead, useViewParams } from '../../frame';
+import { SumsNotes } from '../shared/salesFigures';
+import { SLIPPING_RULE } from '../shared/slipping';
+import { type Paging, usePaging } from '../shared/usePaging';
+
+import { customerColumns } from './components/customerColumns';
+import { CustomerProfile } from './components/CustomerProfile';
+
+/** Below this the profile would lose its two columns to the list, so it gets a screen of its own. */
+const SIDE_BY_SIDE_WIDTH = 1100;
+
+const FILTERS = {
+  slipping: { label: 'Slipping', sort: '-salesLost', meaning: `${SLIPPING_RULE}.` },
+  overdue: { label: 'Overdue', sort: '-overdue', meaning: 'Have invoices past their due date.' },
+  overLimit: { label: 'Over limit', sort: 'creditLeft', meaning: 'Balance and open orders exceed the credit limit.' },
+} satisfies Record<CustomerFlag, { label: string; sort: CustomerListParams['sort']; meaning: string }>;
+
+type Answer = ReadAnswer<'customers'>;
+
+export function CustomersScreen(): ReactElement {
+  const [view, setView] = useViewParams();
+  const open = useOpen();
+  const only = oneOf(view.only, CUSTOMER_FLAGS);
+  const usualSort = only ? FILTERS[only].sort : '-sales';
+  const sort = sortOf(view.sort, CUSTOMER_SORTS);
+  const read = useScreenPages('customers', { q: view.q, only, sort });
+  const paging = usePaging(read);
+  const fitsBoth = useContentWidth() >= SIDE_BY_SIDE_WIDTH;
+  const openId = fitsBoth ? view.open : undefined;
+  const counts = read.data?.counts;
+  const lacksInvoices = read.data?.missing.includes('invoices');
+
+  const controls = (
+    <Stack gap="sm">
+      <SearchBox
+        label="Search customers"
+        placeholder="Customer name or number"
+        value={view.q ?? ''}
+        onSearch={(q) => setView({ q })}
+      />
+      <ScrollView
+        horizontal
+        contentContainerStyle={styles.chips}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        {CUSTOMER_FLAGS.map((flag) => (
+          <FilterChip
+            key={flag}
+            label={FILTERS[flag].label}
+            count={flag === 'overdue' && lacksInvoices ? undefined : counts?.[flag]}
+            selected={only === flag}
+            onPress={() => setView({ only: only === flag ? undefined : flag, sort: undefined })}
+          />
+        ))}
+      </ScrollView>
+    </Stack>
+  );
+
+  return (
+    <Screen
+      title="Customer 360"
+      read={read}
+      above={controls}
+      aside={openId && <ProfilePane key={openId} id={openId} />}
+      fill
+    >
+      {(answer) => (
+        <CustomerTable
+          {...{ answer, paging, only, openId }}
+          sort={sort ?? usualSort}
+          onSort={(next) => setView({ sort: next === usualSort ? undefined : next })}
+          onOpen={(id) => (fitsBoth ? setView({ open: id === openId ? undefined : id }) : open.customer(id))}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function ProfilePane({ id }: { id: string }): ReactElement {
+  const read = useScreenRead('customer', { id });
+  return <ReadPane read={read}>{(customer) => <CustomerProfile customer={customer} showsName />}</ReadPane>;
+}
+
+interface CustomerTableProps {
+  answer: Answer;
+  paging: Paging;
+  only: CustomerFlag | undefined;
+  openId: string | undefined;
+  sort: CustomerListParams['sort'];
+  onSort: (sort: string) => void;
+  onOpen: (id: string) => void;
+}
+
+function CustomerTable({ answer, paging, only, openId, sort, onSort, onOpen }: CustomerTableProps): ReactElement {
+  const format = useFormat();
+  const isNarrow = useIsNarrow();
+  const { total, rows, rowCount, missing } = answer;
+  const hasInvoices = !missing.includes('invoices');
+  const columns = useMemo(
+    () => customerColumns(format, { total, only, isNarrow, hasInvoices }),
+    [format, total, only, isNarrow, hasInvoices],
+  );
+  const meaning = only ? FILTERS[only].meaning : "Sales are each account's whole history, whoever sold.";
+  return (
+    <Table
+      label="Customers"
+      columns={columns}
+      rows={rows}
+      rowKey={({ id }) => id}
+      rowName={({ name }) => name}
+      selectedKey={openId}
+      sort={sort}
+      onSort={onSort}
+      onRowPress={({ id }) => onOpen(id)}
+      above={rowCount > 0 && <Text variant="caption">{`${format.count(rowCount, 'customer')}. ${meaning}`}</Text>}
+      below={<SumsNotes sums={total} />}
+      empty={
+        only === 'overdue' && !hasInvoices ? (
+          <NotConnected what="invoices" />
+        ) : (
+          <EmptyState message="Try part of the name or the account number, or another filter." />
+        )
+      }
+      {...paging}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { gap: SPACE.sm },
+});

@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from 'react';
+import { Linking } from 'react-native';
+
+import type { ReadAnswer } from '@msd/domain';
+import { Banner, Button, RecordHeader, StatusChip, useFormat } from '@msd/ui';
+
+import { SalespersonLink } from '../../../frame';
+import { AddNoteButton, FavoriteButton } from '../../Favorites';
+import { dialLink } from '../dialLink';
+
+interface CustomerHeaderProps {
+  customer: ReadAnswer<'customer'>;
+  /** Beside the list, where the top bar does not name the customer. */
+  showsName?: boolean;
+}
+
+export function CustomerHeader({ customer, showsName }: CustomerHeaderProps): ReactElement {
+  const format = useFormat();
+  const [cannotCall, setCannotCall] = useState(false);
+  const { id, name, phone, salesperson, lastInvoiceDate, today } = customer;
+  const link = phone && dialLink(phone);
+  return (
+    <>
+      <RecordHeader
+        accent="plum"
+        title={showsName ? name : undefined}
+        facts={[
+          { label: 'Account', value: id },
+          { label: 'Branch', value: customer.branch?.name },
+          { label: 'Salesperson', value: salesperson && <SalespersonLink salesperson={salesperson} /> },
+          { label: 'Last invoice', value: lastInvoiceDate ? format.relativeDay(lastInvoiceDate, today) : 'Never' },
+          { label: 'Phone', value: phone },
+          { label: 'Credit', value: customer.creditHold ? <StatusChip label="Credit hold" tone="bad" /> : null },
+        ]}
+        actions={
+          <>
+            {link ? (
+              <Button
+                label="Call"
+                icon="phone-outline"
+                onPress={() => void Linking.openURL(link).catch(() => setCannotCall(true))}
+              />
+            ) : null}
+            <FavoriteButton kind="customer" refId={id} />
+            <AddNoteButton customer={{ id, name }} />
+          </>
+        }
+      />
+      {cannotCall && <Banner icon="phone-off-outline">{`This device can't make calls. Dial ${phone}.`}</Banner>}
+    </>
+  );
+}

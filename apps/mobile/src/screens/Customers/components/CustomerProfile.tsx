@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import type { ReadAnswer } from '@msd/domain';
+import { Columns, Grid, Text } from '@msd/ui';
+
+import { CustomerNotes } from '../../Favorites';
+import { CreditFigure } from '../../shared/credit';
+import { OpenOrdersCard, OpenOrdersFigure, OpenQuotesCard } from '../../shared/openWork';
+import { MarginFigure, SalesFigure, SumsNotes } from '../../shared/salesFigures';
+
+import { CustomerHeader } from './CustomerHeader';
+import { TopProductsCard, TrendCard } from './historyCards';
+import { ReceivablesCard } from './ReceivablesCard';
+
+const WIDE_AND_NARROW = [5, 3];
+
+interface CustomerProfileProps {
+  customer: ReadAnswer<'customer'>;
+  showsName?: boolean;
+}
+
+export function CustomerProfile({ customer, showsName }: CustomerProfileProps): ReactElement {
+  const { id, name, current, openOrders, openQuotes, today } = customer;
+  const comparison = { current, prior: customer.priorYear, priorRange: customer.priorYearRange };
+  return (
+    <>
+      <CustomerHeader customer={customer} showsName={showsName} />
+      <Grid>
+        <SalesFigure {...comparison} />
+        <MarginFigure {...comparison} withProfit />
+        <OpenOrdersFigure orders={openOrders} />
+        <CreditFigure credit={customer} />
+      </Grid>
+      <SumsNotes sums={current} />
+      <Columns weights={WIDE_AND_NARROW}>
+        <TrendCard customer={customer} />
+        <ReceivablesCard customer={customer} />
+      </Columns>
+      <Columns weights={WIDE_AND_NARROW}>
+        <TopProductsCard customer={customer} />
+        <OpenOrdersCard orders={openOrders} today={today} />
+      </Columns>
+      <Columns weights={WIDE_AND_NARROW}>
+        <CustomerNotes customer={{ id, name }} />
+        <OpenQuotesCard quotes={openQuotes} />
+      </Columns>
+      <Text variant="caption">
+        Sales are the account&apos;s whole history, whoever sold. Credit left counts every branch.
+      </Text>
+    </>
+  );
+}

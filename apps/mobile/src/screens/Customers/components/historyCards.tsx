@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+
+import { type CustomerAnswer, type DateRange, marginPercent, monthEnd, type TopProduct } from '@msd/domain';
+import { BarChart, Card, type Column, DASH, EmptyState, useFormat } from '@msd/ui';
+
+import { PartLink } from '../../../frame';
+import { ShortTable } from '../../shared/ShortTable';
+import { connectedColumns, sumsColumns } from '../../shared/sumsColumns';
+
+type Props = { customer: CustomerAnswer };
+
+const trendRange = ({ trend, range }: CustomerAnswer): DateRange => ({
+  from: trend[0]?.from ?? range.from,
+  to: range.to,
+});
+
+export function TrendCard({ customer }: Props): ReactElement {
+  const format = useFormat();
+  const { trend } = customer;
+  if (trend.every(({ sales, priorYear }) => sales === 0 && priorYear.sales === 0)) {
+    return (
+      <Card title="Sales and margin">
+        <EmptyState compact title="No sales" message={`${format.range(trendRange(customer))}, or in the year before`} />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <BarChart
+        title="Sales and margin"
+        caption={format.range(trendRange(customer))}
+        label="Sales and margin by month"
+        points={trend.map((month) => ({
+          label: format.monthShort(month.from),
+          title: month.to === monthEnd(month.to) ? format.month(month.from) : format.range(month),
+        }))}
+        bars={[
+          { name: 'Year before', color: 'prior', values: trend.map(({ priorYear }) => priorYear.sales) },
+          { name: 'Sales', color: 'current', values: trend.map(({ sales }) => sales) },
+        ]}
+        line={{ name: 'Margin', values: trend.map(marginPercent) }}
+      />
+    </Card>
+  );
+}
+
+export function TopProductsCard({ customer }: Props): ReactElement {
+  const format = useFormat();
+  const { sales, margin } = sumsColumns(format);
+  const columns: Column<TopProduct>[] = [
+    {
+      title: 'Product',
+      cell: ({ partId, name }) =>
+        partId === null ? name : <PartLink partId={partId} name={name} variant="body" numberOfLines={3} />,
+      width: 170,
+      grow: 8,
+    },
+    {
+      title: 'Last price',
+      cell: ({ lastSale }) => (lastSale ? format.pricePerWeight(lastSale) : DASH),
+      caption: ({ lastSale }) => lastSale && format.date(lastSale.date),
+      numeric: true,
+    },
+    { ...sales, strong: false },
+    margin,
+  ];
+  return (
+    <Card title="Top products" caption={format.range(trendRange(customer))}>
+      <ShortTable
+        label="Top products"
+        columns={connectedColumns(columns, customer.current)}
+        rows={customer.topProducts}
+        rowKey={(_product, index) => String(index)}
+        empty={<EmptyState compact title="Nothing bought in these months" />}
+      />
+    </Card>
+  );
+}

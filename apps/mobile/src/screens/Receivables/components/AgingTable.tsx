@@ -1,0 +1,100 @@
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+
+import {
+  ageReceivables,
+  type Aging,
+  AGING_BUCKETS,
+  type AgingBucketId,
+  overdueShare,
+  type ReadAnswer,
+  type RECEIVABLES_SORTS,
+  type ReceivablesParams,
+  type ReceivablesRow,
+} from '@msd/domain';
+import { type Column, DASH, EmptyState, type Formatter, Table, useFormat } from '@msd/ui';
+
+import { creditWarnings } from '../../shared/credit';
+import { DrillName } from '../../shared/DrillName';
+import type { Paging } from '../../shared/usePaging';
+
+type AgedRow = ReceivablesRow & { aging: Aging };
+type SortKey = (typeof RECEIVABLES_SORTS)[number];
+type AgingColumn = Column<AgedRow, SortKey>;
+
+const NAME_COLUMNS: Record<NonNullable<ReceivablesParams['by']>, AgingColumn> = {
+  branch: { title: 'Branch', sortKey: 'name', strong: true, cell: ({ name }) => name },
+  customer: {
+    title: 'Customer',
+    sortKey: 'name',
+    width: 180,
+    grow: 12,
+    cell: (row) => (
+      <DrillName kind="customer" record={row} warning={row.credit && creditWarnings(row.credit).join(' · ')} />
+    ),
+  },
+};
+
+function amountColumns(format: Formatter, total: Aging, bucket: AgingBucketId | undefined): AgingColumn[] {
+  const column = (sortKey: SortKey, title: string, write: (aging: Aging) => string): AgingColumn => ({
+    title,
+    sortKey,
+    numeric: true,
+    strong: sortKey === (bucket ?? 'total'),
+    cell: ({ aging }) => write(aging),
+    tone: ({ aging }) => (write(aging) === DASH ? 'neutral' : undefined),
+    total: write(total),
+  });
+  return [
+    column('total', 'Total', (aging) => format.money(aging.total)),
+    ...AGING_BUCKETS.map(({ id, label }) => column(id, label, ({ buckets }) => format.money(buckets[id] || null))),
+    column('overdueShare', 'Overdue', (aging) => format.percent(overdueShare(aging), 0)),
+  ];
+}
+
+interface AgingTableProps extends Required<Pick<ReceivablesParams, 'by' | 'sort'>> {
+  answer: ReadAnswer<'receivables'>;
+  paging: Paging;
+  bucket: AgingBucketId | undefined;
+  /** A narrow screen has the chosen bucket next to the name, where it is seen without scrolling. */
+  leadsWithBucket: boolean;
+  above: ReactNode;
+  onSort: (sort: string) => void;
+  onOpen: (row: ReceivablesRow) => void;
+}
+
+export function AgingTable({
+  answer,
+  paging,
+  by,
+  bucket,
+  leadsWithBucket,
+  onOpen,
+  ...table
+}: AgingTableProps): ReactElement {
+  const format = useFormat();
+  const { rows, total, today } = answer;
+  const aged = useMemo(() => rows.map((row) => ({ ...row, aging: ageReceivables(row.due, today) })), [rows, today]);
+  const columns = useMemo(() => {
+    const leads = ({ sortKey }: AgingColumn): number => Number(leadsWithBucket && sortKey === bucket);
+    const amounts = amountColumns(format, ageReceivables(total.due, today), bucket);
+    return [NAME_COLUMNS[by], ...amounts.sort((a, b) => leads(b) - leads(a))];
+  }, [format, total, today, by, bucket, leadsWithBucket]);
+  return (
+    <Table
+      {...table}
+      label={`Receivables by ${by}`}
+      columns={columns}
+      rows={aged}
+      rowKey={({ id }) => id}
+      rowName={({ name }) => name}
+      onRowPress={onOpen}
+      canPress={({ credit }) => by === 'branch' || credit !== undefined}
+      empty={
+        <EmptyState
+          message={answer.overall.due.length > 0 ? 'Take off a filter to see more.' : 'There are no open invoices.'}
+        />
+      }
+      {...paging}
+    />
+  );
+}

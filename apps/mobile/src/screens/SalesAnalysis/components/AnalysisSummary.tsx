@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import {
+  type DateRange,
+  type Grain,
+  grossProfit,
+  marginPercent,
+  monthRange,
+  monthOf,
+  type SalesAnalysisAnswer,
+} from '@msd/domain';
+import { BarChart, Card, Columns, type Formatter, Grid, useFormat } from '@msd/ui';
+
+import { ComparedFigure, MarginFigure, SalesFigure } from '../../shared/salesFigures';
+
+function pointOf(
+  format: Formatter,
+  grain: Grain,
+  step: DateRange,
+  withYear: boolean,
+): { label: string; title: string } {
+  if (grain === 'day') return { label: format.monthDay(step.from), title: format.weekdayDate(step.from) };
+  if (grain === 'week') return { label: format.monthDay(step.from), title: format.range(step) };
+  const month = monthRange(monthOf(step.from));
+  const isWhole = month.from === step.from && month.to === step.to;
+  return {
+    label: format.monthShort(step.from, withYear),
+    title: isWhole ? format.month(step.from) : format.range(step),
+  };
+}
+
+export function AnalysisSummary({ answer }: { answer: SalesAnalysisAnswer }): ReactElement {
+  const format = useFormat();
+  const { total, range, priorRange, grain, series } = answer;
+  const comparison = { current: total, prior: total.prior, priorRange };
+  return (
+    <Columns weights={[2, 3]}>
+      <Grid minItemWidth={140}>
+        <SalesFigure {...comparison} />
+        <MarginFigure {...comparison} />
+        <ComparedFigure {...comparison} label="Gross profit" measure={grossProfit} write={format.moneyWhole} />
+        <ComparedFigure {...comparison} label="Weight" measure={({ weightLb }) => weightLb} write={format.tons} />
+      </Grid>
+      <Card>
+        <BarChart
+          title={`Sales by ${grain}`}
+          label={`Sales by ${grain}`}
+          height={160}
+          points={series.map((step) => pointOf(format, grain, step, series.length > 12))}
+          bars={[
+            { name: format.range(priorRange), color: 'prior', values: series.map(({ prior }) => prior.sales) },
+            { name: format.range(range), color: 'current', values: series.map(({ sales }) => sales) },
+          ]}
+          line={{ name: 'Margin', values: series.map(marginPercent) }}
+        />
+      </Card>
+    </Columns>
+  );
+}

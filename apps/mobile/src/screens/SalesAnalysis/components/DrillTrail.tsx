@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import type { Breadcrumb } from '@msd/domain';
+import { Breadcrumbs, Toolbar } from '@msd/ui';
+
+import { useViewParams } from '../../../frame';
+import { ProfileButton } from '../../shared/DrillName';
+import { useDrillDown } from '../../shared/useDrillDown';
+import { stepsOf, widenTo } from '../drillPath';
+
+export function DrillTrail({ narrowedTo }: { narrowedTo: Breadcrumb[] }): ReactElement | null {
+  const [view] = useViewParams();
+  const drill = useDrillDown();
+  const crumbs = stepsOf(view).flatMap((step) => narrowedTo.filter(({ dimension }) => dimension === step));
+  if (crumbs.length === 0) return null;
+
+  const steps = ['All sales', ...crumbs.map(({ name }) => name)].map((label, count) => ({
+    label,
+    onPress: () => drill.up(widenTo(view, count), (earlier) => stepsOf(earlier).length === count),
+  }));
+  const profiles = crumbs.flatMap(({ dimension, ...record }) =>
+    dimension === 'customer' || dimension === 'salesperson' ? (
+      <ProfileButton key={dimension} kind={dimension} record={record} />
+    ) : (
+      []
+    ),
+  );
+  return (
+    <Toolbar end={profiles.at(-1)}>
+      <Breadcrumbs steps={steps} />
+    </Toolbar>
+  );
+}

@@ -1,0 +1,104 @@
+import { type ReactElement, useMemo } from 'react';
+
+import {
+  type Breadcrumb,
+  type ReadAnswer,
+  SALES_LINE_SORTS,
+  type SalesDimension,
+  type SalesLine,
+  type Sums,
+} from '@msd/domain';
+import { type Column, EmptyState, type Formatter, Table, Text, useFormat } from '@msd/ui';
+
+import { CustomerLink, PartLink, SalespersonLink, sortOf, useViewParams } from '../../../frame';
+import { SumsNotes } from '../../shared/salesFigures';
+import { connectedColumns, sumsColumns } from '../../shared/sumsColumns';
+import type { Paging } from '../../shared/usePaging';
+
+import { DrillTrail } from './DrillTrail';
+
+const USUAL_LINE_SORT = '-date';
+
+type LineColumn = Column<SalesLine, (typeof SALES_LINE_SORTS)[number]>;
+
+function ProductName({ line: { partId, partName, productGroup } }: { line: SalesLine }): ReactElement {
+  return partId !== null && partName !== null ? (
+    <PartLink partId={partId} name={partName} variant="body" numberOfLines={3} />
+  ) : (
+    <Text numberOfLines={3}>{partId ?? productGroup.name}</Text>
+  );
+}
+
+/** What the breadcrumbs already say is the same on every line, and is left out. */
+function lineColumns(format: Formatter, total: Sums, narrowedTo: Breadcrumb[]): LineColumn[] {
+  const varies = (wanted: SalesDimension): boolean => narrowedTo.every(({ dimension }) => dimension !== wanted);
+  const { sales, profit, margin, weight } = sumsColumns(format, total);
+  const columns: (LineColumn | false)[] = [
+    {
+      title: 'Invoiced',
+      sortKey: 'date',
+      strong: true,
+      grow: 1,
+      cell: ({ date }) => format.date(date),
+      caption: ({ documentNo }) => documentNo,
+    },
+    varies('customer') && {
+      title: 'Customer',
+      width: 150,
+      grow: 6,
+      cell: ({ customer }) => <CustomerLink customer={customer} variant="body" numberOfLines={3} />,
+    },
+    { title: 'Product', width: 150, grow: 8, cell: (line) => <ProductName line={line} /> },
+    sales,
+    profit,
+    margin,
+    { ...weight, caption: (line) => (line.weightLb ? format.pricePerWeight(line) : null) },
+    varies('salesperson')
+      ? {
+          title: 'Salesperson',
+          width: 130,
+          cell: ({ salesperson }) => <SalespersonLink salesperson={salesperson} variant="body" numberOfLines={2} />,
+          caption: ({ branch }) => (varies('branch') ? branch.name : null),
+        }
+      : varies('branch') && { title: 'Branch', cell: ({ branch }) => branch.name },
+  ];
+  return connectedColumns(
+    columns.filter((column) => column !== false),
+    total,
+  );
+}
+
+interface InvoiceLinesProps {
+  answer: ReadAnswer<'salesLines'>;
+  paging: Paging;
+}
+
+export function InvoiceLines({ answer, paging }: InvoiceLinesProps): ReactElement {
+  const format = useFormat();
+  const [view, setView] = useViewParams();
+  const { total, narrowedTo, range, rows, rowCount } = answer;
+  const columns = useMemo(() => lineColumns(format, total, narrowedTo), [format, total, narrowedTo]);
+  return (
+    <Table
+      label="Invoice lines"
+      columns={columns}
+      rows={rows}
+      rowKey={(_line, index) => String(index)}
+      sort={sortOf(view.sort, SALES_LINE_SORTS) ?? USUAL_LINE_SORT}
+      onSort={(sort) => setView({ sort: sort === USUAL_LINE_SORT ? undefined : sort })}
+      above={
+        <>
+          <DrillTrail narrowedTo={narrowedTo} />
+          {rowCount > 0 && (
+            <Text variant="heading" role="heading" aria-level={2}>
+              {format.count(rowCount, 'invoice line')}
+            </Text>
+          )}
+          <SumsNotes sums={total} />
+        </>
+      }
+      empty={<EmptyState message={`Nothing was invoiced on ${format.range(range)}. Try a longer period.`} />}
+      {...paging}
+    />
+  );
+}

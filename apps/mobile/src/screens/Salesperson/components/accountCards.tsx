@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+
+import {
+  type Named,
+  percentChange,
+  type SalespersonProfile,
+  SLIPPING_DAYS,
+  type SlippingCustomer,
+  subtractAmounts,
+} from '@msd/domain';
+import { Card, type Column, EmptyState, useFormat } from '@msd/ui';
+
+import { CustomerLink } from '../../../frame';
+import { ShortTable } from '../../shared/ShortTable';
+import { SLIPPING_RULE } from '../../shared/slipping';
+import { connectedColumns, sumsColumns } from '../../shared/sumsColumns';
+
+type Props = { salesperson: SalespersonProfile };
+
+const NAME: Column<Named> = {
+  title: 'Customer',
+  cell: (customer) => <CustomerLink customer={customer} numberOfLines={2} />,
+  grow: 8,
+};
+
+export function TopCustomersCard({ salesperson: { topCustomers, current } }: Props): ReactElement {
+  const { sales, margin } = sumsColumns(useFormat());
+  return (
+    <Card title="Top customers" caption="By the sales credited to this salesperson in the period">
+      <ShortTable<(typeof topCustomers.rows)[number]>
+        label="Top customers"
+        columns={connectedColumns([NAME, { ...sales, strong: false }, margin], current)}
+        {...topCustomers}
+        rowKey={({ id }) => id}
+        empty={<EmptyState compact title="No sales in this period" />}
+      />
+    </Card>
+  );
+}
+
+export function SlippingCard({ salesperson: { slipping } }: Props): ReactElement {
+  const format = useFormat();
+  const columns: Column<SlippingCustomer>[] = [
+    NAME,
+    { title: `Last ${SLIPPING_DAYS} days`, cell: ({ recentSales }) => format.money(recentSales), numeric: true },
+    {
+      title: 'Sales lost',
+      cell: ({ recentSales, earlierSales }) => format.money(subtractAmounts(earlierSales, recentSales)),
+      caption: ({ recentSales, earlierSales }) => format.change(percentChange(recentSales, earlierSales)),
+      tone: () => 'watch',
+      numeric: true,
+    },
+  ];
+  return (
+    <Card title="Slipping customers" caption={SLIPPING_RULE}>
+      <ShortTable
+        label="Slipping customers"
+        columns={columns}
+        {...slipping}
+        rowKey={({ id }) => id}
+        empty={<EmptyState compact title="No account is slipping" />}
+      />
+    </Card>
+  );
+}
