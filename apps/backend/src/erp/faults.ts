@@ -12,9 +12,11 @@ export interface Fault {
   example?: string;
 }
 
+export const count = (rows: number): string => rows.toLocaleString('en-US');
+
 export function describeFault({ entity, column, value, problem, rows = 1, example }: Fault): string {
   const subject = value == null ? '' : `${JSON.stringify(value)} `;
-  const where = [rows > 1 && `${rows.toLocaleString('en-US')} rows`, example].filter(Boolean).join(', such as ');
+  const where = [rows > 1 && `${count(rows)} rows`, example].filter(Boolean).join(', such as ');
   return `${entity}${column ? `, column ${column}` : ''}: ${subject}${problem}${where && ` (${where})`}`;
 }
 

@@ -21,8 +21,8 @@ export interface ReplicaOptions extends ErpAddress {
 
 export interface RunningReplica {
   reader: ReplicaReader;
-  /** A full sync. It resolves even if the ERP is down or faulty, which the log and `stale` then show. */
-  syncNow(): Promise<void>;
+  /** A full sync, unless told otherwise. It resolves even if the ERP is down or faulty, which the log and `stale` then show. */
+  syncNow(depth?: 'full' | 'recent'): Promise<void>;
   /** Waits for as long as a required entity has never been loaded. */
   whenReady(): Promise<void>;
   close(): Promise<void>;
@@ -38,7 +38,7 @@ export interface ErpUser {
 /** Serves what an earlier run left at once, and keeps it in step with the ERP. Throws for a bad URL or mapping file. */
 export async function startReplica(options: ReplicaOptions): Promise<RunningReplica> {
   const { erpUrl, mappingDir, dataDir, timeZone, logger, now = () => new Date() } = options;
-  const source = openSource(erpUrl, timeZone);
+  const source = await openSource(erpUrl, timeZone);
   const mapping = await readMapping(mappingDir, source.dialect);
   refuseFaults("The ERP mapping can't be used:", mapping.faults);
 
@@ -48,7 +48,7 @@ export async function startReplica(options: ReplicaOptions): Promise<RunningRepl
   void scheduler.request(true);
   return {
     reader: replica,
-    syncNow: () => scheduler.request(true),
+    syncNow: (depth = 'full') => scheduler.request(depth === 'full'),
     whenReady: () => replica.whenReady(),
     async close() {
       await scheduler.stop();

@@ -40,15 +40,15 @@ async function readSelect(path: string, dialect: Dialect): Promise<Subquery | un
   return parseSelect(new TextDecoder().decode(bytes), dialect);
 }
 
-const entityOf = (file: string): Entity | undefined =>
-  ENTITIES.find(({ name }) => looseName(name) === looseName(file.slice(0, -'.sql'.length)));
+export const entityOfFile = (file: string): Entity | undefined =>
+  ENTITIES.find(({ name }) => looseName(`${name}.sql`) === looseName(file));
 
 async function readFolder(folder: string, dialect: Dialect): Promise<Mapping> {
   const names = await readdir(folder).catch((error: unknown) => {
     throw new Error(`The mapping folder (MSD_MAPPING_DIR) can't be read: ${messageOf(error)}`);
   });
   const files = names.filter((name) => /^[^.].*\.sql$/i.test(name));
-  const stray = files.find((file) => !entityOf(file));
+  const stray = files.find((file) => !entityOfFile(file));
   if (stray) {
     const expected = ENTITIES.map(({ name }) => `${name}.sql`).join(', ');
     throw new Error(`${join(folder, stray)} is named after no entity. The names are ${expected}.`);
@@ -56,7 +56,7 @@ async function readFolder(folder: string, dialect: Dialect): Promise<Mapping> {
 
   const mapping: Mapping = { selects: new Map(), faults: [] };
   for (const entity of ENTITIES) {
-    const [file, twin] = files.filter((name) => entityOf(name) === entity);
+    const [file, twin] = files.filter((name) => entityOfFile(name) === entity);
     const path = join(folder, file ?? `${entity.name}.sql`);
     try {
       if (twin) throw new Error(`and ${twin} map the same entity; keep one`);

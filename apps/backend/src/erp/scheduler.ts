@@ -1,14 +1,12 @@
 import { addDays, calendarIn } from '@msd/domain';
 
 import type { Replica } from '../replica/replica';
-import type { EntityName } from '../replica/types';
 
-import { describeFault, messageOf } from './faults';
+import { count, describeFault, messageOf } from './faults';
 import { ErpUnavailable, Sync, type SyncSetup } from './sync';
 
 /** The 45 days that are compared at every sync, and one for instants that fall on another day in the ERP's zone. */
 const RECENT_DAYS = 46;
-const PROGRESS_MS = 2000;
 /** A sync that takes longer than this, and than two intervals, marks the figures as stale. */
 const OVERDUE_MS = 30_000;
 
@@ -21,8 +19,6 @@ export interface Timing {
   now(): Date;
 }
 
-const count = (rows: number): string => rows.toLocaleString('en-US');
-
 /** Runs syncs one after another, and tells the log and the replica how they went. */
 export class Scheduler {
   private sync: Sync;
@@ -30,7 +26,6 @@ export class Scheduler {
   private timer?: NodeJS.Timeout;
   private stopped = false;
   private fullSyncDue = 0;
-  private lastProgress = 0;
   private problems: string[] = [];
   /** The source's revision at the last pass that read everything without trouble. */
   private cleanRevision?: string;
@@ -51,21 +46,20 @@ export class Scheduler {
   async stop(): Promise<void> {
     this.stopped = true;
     clearTimeout(this.timer);
-    this.replica.interrupt();
+    this.replica.halt();
     await this.setup.source.close();
     await this.queue;
-    await this.setup.source.close();
   }
 
   private newSync(): Sync {
-    return new Sync(this.replica, { ...this.setup, onProgress: (...progress) => this.showProgress(...progress) });
+    return new Sync(this.replica, { ...this.setup, onProgress: (message) => this.timing.logger.info(message) });
   }
 
   private async pass(full: boolean): Promise<void> {
     if (this.stopped) return;
     clearTimeout(this.timer);
     const interval = this.timing.syncSeconds * 1000;
-    const started = (this.lastProgress = performance.now());
+    const started = performance.now();
     const overdue = setTimeout(() => (this.replica.unreachable = true), Math.max(OVERDUE_MS, 2 * interval));
     try {
       await this.syncOnce(full || started >= this.fullSyncDue, started);
@@ -92,6 +86,7 @@ export class Scheduler {
     const wasReady = replica.ready;
     const now = timing.now();
     const revision = await setup.source.revision?.();
+    if (this.stopped) return;
     if (!full && wasReady && revision && revision === this.cleanRevision) {
       return replica.commit({ loads: [], dropped: [], heldBack: [], readAt: now.toISOString() });
     }
@@ -114,11 +109,5 @@ export class Scheduler {
     for (const problem of problems) if (!this.problems.includes(problem)) logger.error(problem);
     if (problems.length === 0 && this.problems.length > 0) logger.info('The ERP is read without faults again.');
     this.problems = problems;
-  }
-
-  private showProgress(entity: EntityName, rows: number, total: number): void {
-    if (performance.now() - this.lastProgress < PROGRESS_MS || this.replica.states.has(entity)) return;
-    this.lastProgress = performance.now();
-    this.timing.logger.info(`Loading ${entity}: ${count(rows)} of ${count(total)} rows`);
   }
 }

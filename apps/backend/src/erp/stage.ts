@@ -53,7 +53,7 @@ function parsed({ fields }: Entity, { file, columns }: Extract, timeZone: string
     const text = kind ? cleanText(`"${field.name}"`, field, kind === 'decimal' || kind === 'float') : 'NULL::VARCHAR';
     return `${text} AS ${textOf(field.name)}`;
   });
-  const stray = fault('NULL', 'NULL', `a value holds the control character ${FIELD_SEPARATOR}`);
+  const stray = fault('NULL', 'NULL', 'a value holds the control character U+001F');
   return `
     SELECT ${fields.map(({ name }) => `"${name}"`).join()}, coalesce(TRY_CAST(sync_bucket AS INTEGER), 0) AS sync_bucket,
       CASE WHEN overflow IS NOT NULL THEN ${stray} ${fields.flatMap((field) => checksOf(field, timeZone)).join(' ')} END AS fault
@@ -61,7 +61,7 @@ function parsed({ fields }: Entity, { file, columns }: Extract, timeZone: string
       SELECT *, ${fields.map((field) => `${valueOf(field, timeZone)} AS "${field.name}"`).join()}
       FROM (
         SELECT sync_bucket, overflow, ${texts.join()}
-        FROM read_csv(${literal(file)}, columns = {${layout.join()}}, delim = '${String.fromCharCode(FIELD_SEPARATOR)}',
+        FROM read_csv(${literal(file)}, columns = {${layout.join()}}, delim = '${FIELD_SEPARATOR}',
           quote = '', escape = '', new_line = '\\n', header = false, auto_detect = false, null_padding = true,
           strict_mode = false, buffer_size = 4194304, hive_partitioning = false)
       )

@@ -1,4 +1,5 @@
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdirSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { Replica } from '../replica/replica';
@@ -7,17 +8,20 @@ import type { Load } from '../replica/writer';
 
 import { type Entity, USERS } from './entities';
 import { type Extract, extractChanges, type Reading, type Refusal } from './extract';
-import { type Fault, messageOf } from './faults';
+import { count, type Fault, messageOf } from './faults';
 import type { Mapping } from './mapping';
 import type { Session, Source } from './sources/types';
 import { stage } from './stage';
+
+const PROGRESS_MS = 2000;
 
 export interface SyncSetup {
   source: Source;
   mapping: Mapping;
   entities: readonly Entity[];
   timeZone: string;
-  onProgress?(entity: EntityName, rows: number, total: number): void;
+  /** Told every few seconds how an entity's first load is going. */
+  onProgress?(message: string): void;
 }
 
 export interface SyncResult {
@@ -37,6 +41,7 @@ export class Sync {
   /** Faulty users are left out rather than held back, so their faults outlast the pass that found them. */
   private userFaults?: Fault[];
   private lastHeldBack: EntityName[] = [];
+  private lastTold = performance.now();
 
   constructor(
     private readonly replica: Replica,
@@ -46,7 +51,7 @@ export class Sync {
   /** Facts before the day `recentFrom` (YYYYMMDD) are only counted; without it, everything is compared in depth. */
   async run(readAt: string, recentFrom?: number): Promise<SyncResult> {
     const folder = this.replica.stagingFolder;
-    await mkdir(folder, { recursive: true });
+    mkdirSync(folder, { recursive: true });
     try {
       const result = await this.apply(await this.readErp(folder, recentFrom), readAt);
       this.lastHeldBack = result.heldBack;
@@ -71,7 +76,7 @@ export class Sync {
   }
 
   private async readEntity(session: Session, entity: Entity, folder: string, recentFrom?: number): Promise<Reading> {
-    const { source, mapping, onProgress } = this.setup;
+    const { source, mapping } = this.setup;
     const { name } = entity;
     try {
       return await extractChanges(session, source.dialect, {
@@ -81,7 +86,7 @@ export class Sync {
         refusal: this.refusals.get(name),
         recentFrom: this.lastHeldBack.includes(name) ? undefined : recentFrom,
         file: join(folder, name),
-        onProgress: (rows, total) => onProgress?.(name, rows, total),
+        onProgress: (rows, total) => this.tell(name, `Reading ${name}: ${count(rows)} of ${count(total)} rows`),
       });
     } catch (error) {
       await session.recover().catch(() => Promise.reject(error));
@@ -106,9 +111,16 @@ export class Sync {
       if (outcome.outcome === 'staged') loads.push(outcome.load);
       if (reading.outcome === 'changed') result.loaded.set(name, reading.rows);
     }
+    if (loads.some(({ name }) => name === 'sales_facts')) this.tell('sales_facts', 'Sorting and summing the sales');
     await this.replica.commit({ loads, dropped, heldBack: result.heldBack, readAt });
     result.faults.push(...(this.userFaults ?? []));
     return result;
+  }
+
+  private tell(name: EntityName, message: string): void {
+    if (this.replica.states.has(name) || performance.now() - this.lastTold < PROGRESS_MS) return;
+    this.lastTold = performance.now();
+    this.setup.onProgress?.(message);
   }
 
   private async prepare(
@@ -117,6 +129,7 @@ export class Sync {
   ): Promise<{ outcome: 'staged'; load: Load } | { outcome: 'faulty'; faults: Fault[] }> {
     const { name, fields } = entity;
     const { state, buckets } = extract;
+    this.tell(name, `Checking ${name}`);
     const { rows, faults, faultyBuckets } = await stage(this.replica.writer, entity, extract, this.setup.timeZone);
     if (entity === USERS) this.userFaults = faults;
     if (entity === USERS || faults.length === 0) {

@@ -10,6 +10,8 @@ import { readMapping } from './mapping';
 import { openSource } from './sources';
 import { Sync, type SyncResult, type SyncSetup } from './sync';
 
+export type Progress = SyncSetup['onProgress'];
+
 export interface ErpAddress {
   erpUrl: string;
   mappingDir?: string;
@@ -20,9 +22,9 @@ export interface ErpAddress {
 export async function withTrialLoad<Result>(
   { erpUrl, mappingDir, timeZone, onProgress }: ErpAddress & Pick<SyncSetup, 'onProgress'>,
   entities: readonly Entity[],
-  work: (database: Queryable, result: SyncResult) => Promise<Result>,
+  work: (database: Queryable, result: SyncResult, states: Replica['states']) => Promise<Result>,
 ): Promise<Result> {
-  const source = openSource(erpUrl, timeZone);
+  const source = await openSource(erpUrl, timeZone);
   const mapping = await readMapping(mappingDir, source.dialect);
   const folder = await mkdtemp(join(tmpdir(), 'metal-sales-'));
   const replica = await Replica.open(folder, '');
@@ -30,11 +32,15 @@ export async function withTrialLoad<Result>(
     const sync = new Sync(replica, { source, mapping, entities, timeZone, onProgress });
     const { faults, heldBack, loaded } = await sync.run(new Date().toISOString());
     const unusable = mapping.faults.filter((fault) => entities.some(({ name }) => name === fault.entity));
-    return await work(replica.writer, {
-      faults: [...unusable, ...faults],
-      heldBack: [...unusable.map(({ entity }) => entity), ...heldBack],
-      loaded,
-    });
+    return await work(
+      replica.writer,
+      {
+        faults: [...unusable, ...faults],
+        heldBack: [...unusable.map(({ entity }) => entity), ...heldBack],
+        loaded,
+      },
+      replica.states,
+    );
   } finally {
     await source.close();
     await replica.close();

@@ -30,6 +30,7 @@ export class Replica implements ReplicaReader {
   unreachable = false;
   /** The error that showed the file to be damaged. Nothing is served until `rebuild`. */
   damage?: string;
+  private halted = false;
   private database!: Database;
   private generation?: Generation;
   /** Entities written since readers were last given a generation. */
@@ -56,7 +57,10 @@ export class Replica implements ReplicaReader {
   }
 
   get writer(): Queryable {
-    return this.database.writer;
+    return {
+      query: (sql, params) =>
+        this.halted ? Promise.reject(new Error('The replica is closing')) : this.database.writer.query(sql, params),
+    };
   }
 
   get states(): ReadonlyMap<EntityName, EntityState> {
@@ -105,8 +109,9 @@ export class Replica implements ReplicaReader {
     this.damage = undefined;
   }
 
-  /** Ends the writer's running statement, so that closing need not wait for a long load. */
-  interrupt(): void {
+  /** Ends the writer's work for good, so that closing need not wait for a long load. */
+  halt(): void {
+    this.halted = true;
     if (!this.damage) this.database.connection.interrupt();
   }
 

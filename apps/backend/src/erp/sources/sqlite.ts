@@ -1,19 +1,18 @@
 import { type ChildProcess, spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
 import { SQLITE_PROGRAM } from './sqliteProgram';
-import { type Dialect, FIELD_SEPARATOR, type Session, type Source, type TextRow } from './types';
+import { type Dialect, doubleQuoted, FIELD_SEPARATOR, type Session, type Source, type TextRow } from './types';
 
 /** A file's time can be this coarse, so a newer one may yet hide another write. */
 const FILE_CLOCK_MS = 2000;
 
-const line = (texts: string[]): string => `concat(${texts.join(`, '${String.fromCharCode(FIELD_SEPARATOR)}', `)})`;
+const line = (texts: string[]): string => `concat(${texts.join(`, '${FIELD_SEPARATOR}', `)})`;
 
 const dialect: Dialect = {
   opaque: /--.*|\/\*[^]*?\*\/|'[^']*'|"[^"]*"|`[^`]*`|\[[^\]]*\]/g,
-  quote: (name) => `"${name.replaceAll('"', '""')}"`,
+  quote: doubleQuoted,
   // The id 1001 must not turn into "1001.0" for being stored as a real.
   text: ({ sql }) =>
     `iif(typeof(${sql}) = 'real' AND ${sql} = CAST(${sql} AS INTEGER), CAST(${sql} AS INTEGER), ${sql})`,
@@ -56,7 +55,9 @@ class ReaderProcess {
   }
 
   async stop(): Promise<void> {
-    if (this.running && this.child.kill('SIGKILL')) await once(this.child, 'exit');
+    if (!this.running) return;
+    this.fail();
+    if (this.child.kill('SIGKILL')) await new Promise((resolve) => this.child.once('exit', resolve));
   }
 
   private fail(): void {

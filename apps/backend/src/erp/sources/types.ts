@@ -1,7 +1,9 @@
 import type { IsoDate } from '@msd/domain';
 
 /** Separates the values of an exported row. */
-export const FIELD_SEPARATOR = 31;
+export const FIELD_SEPARATOR = '\x1f';
+
+export const doubleQuoted = (name: string): string => `"${name.replaceAll('"', '""')}"`;
 
 /** `timestamp` has no zone and `instant` has one. SQLite's columns are `other`: each value has a type of its own. */
 export type ColumnKind = 'text' | 'integer' | 'decimal' | 'float' | 'date' | 'timestamp' | 'instant' | 'other';

@@ -1,0 +1,92 @@
+import { Socket } from 'node:net';
+
+import { PostgresDialect } from 'kysely';
+import { Pool, type PoolClient, types } from 'pg';
+import Cursor from 'pg-cursor';
+
+import { CONNECT_TIMEOUT_MS, type Engine, LOCK_TIMEOUT_MS } from './server';
+import { type ColumnKind, type Dialect, doubleQuoted, FIELD_SEPARATOR, isCalendarKind, type Operand } from './types';
+
+const { builtins } = types;
+const KINDS: Record<number, ColumnKind> = {
+  [builtins.INT2]: 'integer',
+  [builtins.INT4]: 'integer',
+  [builtins.INT8]: 'integer',
+  [builtins.NUMERIC]: 'decimal',
+  [builtins.MONEY]: 'decimal',
+  [builtins.FLOAT4]: 'float',
+  [builtins.FLOAT8]: 'float',
+  [builtins.DATE]: 'date',
+  [builtins.TIMESTAMP]: 'timestamp',
+  [builtins.TIMESTAMPTZ]: 'instant',
+};
+
+/** The session is in the company's zone, so an instant's date is the company's. */
+function text({ sql, kind }: Operand): string {
+  if (isCalendarKind(kind)) return `${sql}::date`;
+  return kind === 'decimal' ? `${sql}::numeric` : sql;
+}
+
+const line = (texts: string[]): string => `concat(${texts.join(`, '${FIELD_SEPARATOR}', `)})`;
+
+/** Each value seeds the hash of the next. Numbers go as text, since PostgreSQL's own hash of a numeric has no sign. */
+const hash = (values: Operand[]): string =>
+  values.reduce((seed, value) => `hashtextextended(coalesce(${text(value)}::text, '') COLLATE "C", ${seed})`, '1');
+
+const dialect: Dialect = {
+  opaque: /--.*|\/\*[^]*?\*\/|\b[Ee]'(?:[^'\\]|\\[^])*'|'[^']*'|"[^"]*"|\$(\w*)\$[^]*?\$\1\$/g,
+  quote: doubleQuoted,
+  text,
+  line,
+  hash,
+  tally: (amount) => (['integer', 'decimal'].includes(amount.kind) ? text(amount) : hash([amount])),
+  day: (date) =>
+    isCalendarKind(date.kind)
+      ? { sql: text(date), kind: 'date' }
+      : { sql: `left(ltrim(${date.sql}::text), 10) COLLATE "C"`, kind: 'text' },
+  dayNumber({ sql, kind }) {
+    const digits = `left(replace(${sql}::text, '-', ''), 8)`;
+    const isDay = kind === 'date' ? `${sql} BETWEEN '1000-01-01' AND '9999-12-31'` : `${digits} ~ '^[0-9]{8}$'`;
+    return `CASE WHEN ${isDay} THEN ${digits}::integer ELSE 0 END`;
+  },
+  since: ({ sql, kind }, day) => (isCalendarKind(kind) ? `(${sql} >= '${day}' OR ${sql} IS NULL)` : undefined),
+};
+
+export const POSTGRES: Engine = {
+  dialect,
+  options: ['host', 'options'],
+  link({ host, port, database, user, password, timeoutMs, tls, options }, onLost) {
+    let socket: Socket | undefined;
+    let client: PoolClient;
+    const pool = new Pool({
+      ...{ host, port, database, user, password, ssl: tls ?? false, options: options.get('options') ?? undefined },
+      max: 1,
+      idleTimeoutMillis: 0,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
+      application_name: 'metal-sales',
+      stream: () => (socket = new Socket()),
+    });
+    pool.on('error', onLost).on('connect', (connected) => (client = connected.on('error', onLost)));
+    return {
+      driver: new PostgresDialect({ pool, cursor: Cursor }).createDriver(),
+      async begin(run, timeZone) {
+        await run(`BEGIN ISOLATION LEVEL REPEATABLE READ, READ ONLY;
+          SET LOCAL TimeZone = '${timeZone}'; SET LOCAL DateStyle = ISO; SET LOCAL extra_float_digits = 3;
+          SET LOCAL statement_timeout = ${timeoutMs}; SET LOCAL lock_timeout = ${LOCK_TIMEOUT_MS};
+          SET LOCAL idle_in_transaction_session_timeout = ${timeoutMs};
+          SET LOCAL jit = off; SET LOCAL cursor_tuple_fraction = 1; SAVEPOINT clean`);
+        return true;
+      },
+      end: (run) => run('ROLLBACK'),
+      async columns({ body }) {
+        const { fields } = await client.query(`SELECT * FROM (\n${body}\n) m LIMIT 0`);
+        return fields.map(({ name, dataTypeID }) => ({ name, kind: KINDS[dataTypeID] ?? 'text' }));
+      },
+      cut: () => socket?.destroy(),
+    };
+  },
+  findTable: (name) => `SELECT 1 WHERE to_regclass('${name}') IS NOT NULL`,
+  recover: 'ROLLBACK TO SAVEPOINT clean',
+};

@@ -1,0 +1,136 @@
+import { CompiledQuery, type DatabaseConnection, type Driver } from 'kysely';
+
+import { messageOf } from '../faults';
+
+import type { ServerAddress } from './address';
+import type { Dialect, Session, Source, SourceColumn, Subquery, TextRow } from './types';
+
+const BATCH_ROWS = 10_000;
+/** The server's own time-out comes first, since it spares the connection and so the other entities. */
+const GRACE_MS = 2000;
+const TLS_HINT =
+  'Add sslrootcert=<file> to trust its certificate, or sslmode=require or sslmode=disable to do without.';
+
+export const CONNECT_TIMEOUT_MS = 15_000;
+/** How long to wait for a table that the ERP has locked. */
+export const LOCK_TIMEOUT_MS = 10_000;
+
+export type Run = (sql: string) => Promise<TextRow[]>;
+
+/** A pool of one connection, with what Kysely's driver doesn't offer. */
+export interface Link {
+  driver: Driver;
+  /** Starts reading, and answers whether all queries will see a single moment. */
+  begin(run: Run, timeZone: string): Promise<boolean>;
+  end(run: Run): Promise<unknown>;
+  columns(select: Subquery, run: Run): Promise<SourceColumn[]>;
+  /** Drops the socket without a goodbye, which a server that hangs would never answer. */
+  cut(): void;
+}
+
+export interface Engine {
+  dialect: Dialect;
+  /** URL options of its own. */
+  options: readonly string[];
+  link(address: ServerAddress, onLost: (error: unknown) => void): Link;
+  /** Gives a row if the table or view exists. */
+  findTable(name: string): string;
+  recover: string;
+}
+
+async function* batches(connection: DatabaseConnection, sql: string): AsyncGenerator<string[]> {
+  let lines: string[] = [];
+  for await (const { rows } of connection.streamQuery<{ line: string }>(CompiledQuery.raw(sql), BATCH_ROWS)) {
+    for (const { line } of rows) lines.push(line);
+    if (lines.length < BATCH_ROWS) continue;
+    yield lines;
+    lines = [];
+  }
+  if (lines.length > 0) yield lines;
+}
+
+/** A link that fails every wait, now and later, once it has been lost, timed out or closed. */
+class GuardedLink {
+  readonly link: Link;
+  failure?: Error;
+  private readonly started: Promise<void>;
+  private readonly waits = new Set<(error: Error) => void>();
+
+  constructor(
+    private readonly engine: Engine,
+    private readonly address: ServerAddress,
+  ) {
+    this.link = engine.link(address, (error) => this.fail(messageOf(error)));
+    this.started = this.link.driver.init();
+  }
+
+  async read<Result>(timeZone: string, work: (session: Session) => Promise<Result>): Promise<Result> {
+    const { engine, link } = this;
+    await this.started;
+    const connection = await this.guard(() => link.driver.acquireConnection());
+    const run: Run = async (sql) =>
+      (await this.guard(() => connection.executeQuery<TextRow>(CompiledQuery.raw(sql)))).rows;
+    const result = await work({
+      isolated: await this.guard(() => link.begin(run, timeZone)),
+      rows: run,
+      hasTable: async (name) => (await run(engine.findTable(name))).length > 0,
+      columns: (select) => this.guard(() => link.columns(select, run)),
+      lines: (sql) => this.guardEach(batches(connection, sql)),
+      recover: async () => void (await run(engine.recover)),
+    });
+    await this.guard(() => link.end(run));
+    await link.driver.releaseConnection(connection);
+    return result;
+  }
+
+  fail(reason: string): void {
+    if (this.failure) return;
+    this.failure = new Error(reason);
+    for (const reject of this.waits) reject(this.failure);
+    this.link.cut();
+  }
+
+  private async *guardEach(stream: AsyncGenerator<string[]>): AsyncGenerator<string[]> {
+    try {
+      for (let next; !(next = await this.guard(() => stream.next())).done;) yield next.value;
+    } finally {
+      await this.guard(() => stream.return(undefined));
+    }
+  }
+
+  private guard<Result>(start: () => Promise<Result>): Promise<Result> {
+    const { timeoutMs } = this.address;
+    return new Promise((resolve, reject) => {
+      if (this.failure) return reject(this.failure);
+      const timer = setTimeout(() => this.fail(`no answer within ${timeoutMs / 1000} s`), timeoutMs + GRACE_MS).unref();
+      this.waits.add(reject);
+      void start()
+        .then(resolve, reject)
+        .finally(() => {
+          clearTimeout(timer);
+          this.waits.delete(reject);
+        });
+    });
+  }
+}
+
+/** An ERP on a database server. It holds one connection, and starts with a new one after any failure. */
+export function openServer(engine: Engine, address: ServerAddress, timeZone: string): Source {
+  let guarded: GuardedLink | undefined;
+  return {
+    dialect: engine.dialect,
+    label: address.label,
+    async read(work) {
+      const current = (guarded = guarded && !guarded.failure ? guarded : new GuardedLink(engine, address));
+      try {
+        return await current.read(timeZone, work);
+      } catch (error) {
+        const message = messageOf(error);
+        current.fail(message);
+        const isTls = address.tls && /certificate|ssl|tls|secure connection/i.test(message);
+        throw new Error(isTls ? `${message}. ${TLS_HINT}` : message);
+      }
+    },
+    close: async () => guarded?.fail('the connection was closed'),
+  };
+}

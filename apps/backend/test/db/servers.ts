@@ -1,0 +1,138 @@
+import { type ChildProcess, spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import fs from 'node:fs';
+import { type AddressInfo, createServer } from 'node:net';
+import os from 'node:os';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { connectTo } from './databases';
+
+const START_TIMEOUT_MS = 120_000;
+/** PostgreSQL refuses to run as root. */
+const NOBODY = process.getuid?.() === 0 ? { uid: 65534, gid: 65534 } : undefined;
+
+export interface ThrowawayServer {
+  /** For an administrator, with no password, on loopback. */
+  url: string;
+  /** Ends the server without a shutdown, as a power cut would. Its data stays. */
+  crash(): Promise<void>;
+  restart(): Promise<void>;
+  /** Ends the server and removes its data. */
+  stop(): Promise<void>;
+}
+
+interface Recipe {
+  url: string;
+  install: string[];
+  run: string[];
+  crashSignal: NodeJS.Signals;
+}
+
+/** Debian keeps the servers' programs off an ordinary user's PATH. */
+function findProgram(name: string): string {
+  const postgres = '/usr/lib/postgresql';
+  const versions = fs.existsSync(postgres) ? fs.readdirSync(postgres).sort((a, b) => Number(b) - Number(a)) : [];
+  const folders = [
+    ...versions.map((version) => path.join(postgres, version, 'bin')),
+    ...(process.env.PATH ?? '').split(path.delimiter),
+    '/usr/sbin',
+  ];
+  const program = folders.map((folder) => path.join(folder, name)).find((file) => fs.existsSync(file));
+  if (!program) throw new Error(`${name} was not found. On Debian: apt-get install postgresql mariadb-server`);
+  return program;
+}
+
+export async function freePort(): Promise<number> {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+async function startServer(recipeFor: (folder: string, port: number) => Recipe): Promise<ThrowawayServer> {
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'msd-db-'));
+  if (NOBODY) fs.chownSync(folder, NOBODY.uid, NOBODY.gid);
+  const { url, install, run, crashSignal } = recipeFor(folder, await freePort());
+  const logFile = path.join(folder, 'server.log');
+  const log = fs.openSync(logFile, 'a');
+  const options = { ...NOBODY, cwd: folder, stdio: ['ignore', log, log] as ['ignore', number, number] };
+  const failure = (program: string) => new Error(`${program} failed:\n${fs.readFileSync(logFile, 'utf8')}`);
+  let child: ChildProcess | undefined;
+  const isRunning = () => child?.exitCode === null && child.signalCode === null;
+  const kill = () => child?.kill(crashSignal);
+
+  async function restart() {
+    child = spawn(findProgram(run[0]!), run.slice(1), options);
+    for (const deadline = Date.now() + START_TIMEOUT_MS; isRunning() && Date.now() < deadline; await sleep(100)) {
+      const client = await connectTo(url).catch(() => undefined);
+      if (client) return client.close();
+    }
+    throw failure(run[0]!);
+  }
+
+  async function crash() {
+    if (isRunning() && kill()) await once(child!, 'exit');
+  }
+
+  async function stop() {
+    await crash();
+    process.off('exit', kill);
+    fs.closeSync(log);
+    fs.rmSync(folder, { recursive: true, force: true, maxRetries: 5 });
+  }
+
+  process.on('exit', kill);
+  try {
+    if (spawnSync(findProgram(install[0]!), install.slice(1), options).status !== 0) throw failure(install[0]!);
+    await restart();
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { url, crash, restart, stop };
+}
+
+/** In a zone far from the company's, so that a date that passes through it shows. `settings` are postgresql.conf's. */
+export const startPostgres = (settings: Record<string, string> = {}) =>
+  startServer((folder, port) => {
+    const all = { listen_addresses: '127.0.0.1', unix_socket_directories: '', fsync: 'off', timezone: 'Asia/Tokyo' };
+    const flags = Object.entries({ ...all, ...settings }).map(([name, value]) => `--${name}=${value}`);
+    return {
+      url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+      install: [
+        'initdb',
+        `--pgdata=${folder}/data`,
+        '-U',
+        'postgres',
+        '-A',
+        'trust',
+        '-E',
+        'UTF8',
+        '--no-locale',
+        '-N',
+      ],
+      run: ['postgres', '-D', `${folder}/data`, '-p', String(port), ...flags],
+      crashSignal: 'SIGQUIT',
+    };
+  });
+
+export const startMariaDb = (extraFlags: string[] = []) =>
+  startServer((folder, port) => {
+    const common = ['--no-defaults', `--datadir=${folder}/data`, '--innodb-log-file-size=16M'];
+    const network = ['--bind-address=127.0.0.1', `--port=${port}`, `--socket=${folder}/socket`];
+    return {
+      url: `mysql://root@127.0.0.1:${port}/mysql`,
+      install: ['mariadb-install-db', ...common, '--auth-root-authentication-method=normal', '--skip-test-db'],
+      run: [
+        'mariadbd',
+        ...common,
+        ...network,
+        '--default-time-zone=+09:00',
+        '--character-set-server=utf8mb4',
+        ...extraFlags,
+      ],
+      crashSignal: 'SIGKILL',
+    };
+  });

@@ -1,0 +1,125 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import type { Derivation, Snapshot } from '../../src/replica/types';
+
+import { createErp, eventually, fact, mappingWith, NOW, openReplica, scratchFolder } from './fixture';
+
+const salesIn = async (snapshot: Snapshot) =>
+  (await snapshot.query<{ total: number }>('SELECT sum(sales) AS total FROM erp.sales_facts'))[0]!.total;
+
+describe('a snapshot', () => {
+  it('stays as it was while syncs commit, also after a failed query', async () => {
+    const erp = await createErp('sqlite');
+    const replica = await openReplica(erp.url);
+    const total: Derivation<number> = { entities: ['sales_facts'], build: salesIn };
+    await replica.reader.read(async (snapshot) => {
+      await erp.insert('sales_facts', [fact()]);
+      await replica.syncNow();
+      expect(await replica.sales()).toBe(200);
+      await expect(snapshot.query('SELECT name::INTEGER FROM erp.branches')).rejects.toThrow(/convert/);
+      expect(await Promise.all(Array.from({ length: 8 }, () => salesIn(snapshot)))).toEqual(Array(8).fill(100));
+      expect(await snapshot.derive(total)).toBe(100);
+    });
+    expect(await replica.reader.read((snapshot) => snapshot.derive(total))).toBe(200);
+  });
+
+  it('outlives any number of failed queries, and refuses to write', async () => {
+    const replica = await openReplica((await createErp('sqlite')).url);
+    const failing = Array.from({ length: 12 }, () => replica.rows('DELETE FROM erp.sales_facts').catch(String));
+    for (const error of await Promise.all(failing)) expect(error).toMatch(/read-only/);
+    expect(await replica.sales()).toBe(100);
+  });
+
+  it('binds values as data, and answers with plain ones', async () => {
+    const replica = await openReplica((await createErp('sqlite')).url);
+    const sql = `SELECT $text AS text, len($none) AS none, $half + $whole AS number, count(*) AS count,
+      [{'day': max(date), 'amount': sum(sales) / 8, 'exact': 0.1 + 0.2, 'nothing': NULL}] AS nested
+      FROM erp.sales_facts WHERE date >= $from AND list_contains($branches, branch_id)`;
+    const params = {
+      text: "'; --",
+      none: [],
+      half: 0.5,
+      whole: 2 ** 40,
+      from: '2025-01-01',
+      branches: ['CHI'],
+      spare: 1,
+    };
+    const nested = [{ day: '2025-03-18', amount: 12.5, exact: 0.3, nothing: null }];
+    expect(await replica.reader.read((snapshot) => snapshot.query(sql, params))).toEqual([
+      { text: "'; --", none: 0, number: 2 ** 40 + 0.5, count: 1, nested },
+    ]);
+  });
+
+  it('has its derivations rebuilt by the sync, and only when their entities change', async () => {
+    const erp = await createErp('sqlite');
+    const replica = await openReplica(erp.url);
+    const build = jest.fn(async (snapshot: Snapshot, previous: number[] = []) => [
+      ...previous,
+      await salesIn(snapshot),
+    ]);
+    const history: Derivation<number[]> = { entities: ['sales_facts'], build };
+    const derive = () => replica.reader.read((snapshot) => snapshot.derive(history));
+    await Promise.all([derive(), derive()]);
+    await erp.run("UPDATE msd_branches SET name = 'Renamed'");
+    await replica.syncNow();
+    expect(build).toHaveBeenCalledTimes(1);
+
+    await erp.insert('sales_facts', [fact()]);
+    await replica.syncNow();
+    expect(build).toHaveBeenCalledTimes(2);
+    expect(await derive()).toEqual([100, 200]);
+  });
+});
+
+describe('a restart', () => {
+  async function stoppedReplica() {
+    const erp = await createErp('sqlite', { sales_facts: Array.from({ length: 5000 }, (_, sales) => fact({ sales })) });
+    const dataDir = scratchFolder();
+    await (await openReplica(erp.url, { dataDir })).close();
+    return { erp, dataDir, file: path.join(dataDir, 'replica', 'replica.duckdb'), total: (4999 * 5000) / 2 };
+  }
+
+  it('serves the old replica at once, dated as it was, even with the ERP gone', async () => {
+    const { erp, dataDir, total } = await stoppedReplica();
+    fs.rmSync(erp.url.slice('sqlite:'.length));
+    const replica = await openReplica(erp.url, { dataDir, now: () => new Date('2025-04-01') }, false);
+    expect(await replica.sales()).toBe(total);
+    await replica.syncNow();
+    expect(await replica.status()).toMatchObject({ stale: true, refreshedAt: NOW });
+  });
+
+  it('does not read unchanged facts again', async () => {
+    const { erp, dataDir } = await stoppedReplica();
+    const { log } = await openReplica(erp.url, { dataDir });
+    expect(log.join()).not.toContain('sales_facts');
+  });
+
+  it('never serves the figures of another mapping or ERP', async () => {
+    const { erp, dataDir } = await stoppedReplica();
+    const mappingDir = mappingWith({ 'sales_facts.sql': 'SELECT * FROM msd_sales_facts WHERE sales < 4' });
+    const remapped = await openReplica(erp.url, { dataDir, mappingDir }, false);
+    await remapped.whenReady();
+    expect(await remapped.sales()).toBe(6);
+    await remapped.close();
+
+    const elsewhere = await openReplica(`${erp.url}.other`, { dataDir, mappingDir });
+    expect(elsewhere.reader.ready).toBe(false);
+    await expect(elsewhere.sales()).rejects.toMatchObject({ status: 503 });
+  });
+
+  it.each<[string, (bytes: Buffer) => Buffer]>([
+    ['emptied', () => Buffer.alloc(0)],
+    ['overwritten', (bytes) => bytes.fill('x')],
+    ['cut short', (bytes) => bytes.subarray(0, bytes.length / 2)],
+    ['damaged in its last blocks', (bytes) => bytes.fill('x', bytes.length / 2)],
+  ])('rebuilds a replica that is %s', async (_name, damage) => {
+    const { erp, dataDir, file, total } = await stoppedReplica();
+    fs.writeFileSync(file, damage(fs.readFileSync(file)));
+    const replica = await openReplica(erp.url, { dataDir, syncSeconds: 0.1 });
+    await eventually(async () => {
+      await replica.rows('FROM erp.sales_facts, erp.day_sales');
+      expect(await replica.sales()).toBe(total);
+    });
+  });
+});
