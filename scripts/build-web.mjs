@@ -49,7 +49,9 @@ if (!(isCurrent && process.argv.includes('--if-changed'))) {
   console.log('Building the web app.');
   const unfinished = `${OUTPUT}.unfinished`;
   // Metro's cache holds the server address that it was built with.
-  runExpo(['export', '--platform', 'web', '--output-dir', unfinished, ...(sameServer ? [] : ['--clear'])]);
+  const clear = sameServer ? [] : ['--clear'];
+  // The address in apps/mobile/.env is for devices. The web app calls the server that it came from.
+  runExpo(['export', '--platform', 'web', '--output-dir', unfinished, ...clear], { EXPO_NO_DOTENV: '1' });
   precompress(unfinished);
   fs.rmSync(OUTPUT, { recursive: true, force: true });
   fs.renameSync(unfinished, OUTPUT);

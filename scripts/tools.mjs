@@ -22,4 +22,4 @@ export function runNpm(args, options) {
   runNode([process.env.npm_execpath, ...args], options);
 }
 
-export const runExpo = (args) => runNode([expoCli(), ...args], { cwd: MOBILE, env: EXPO_ENV });
+export const runExpo = (args, env) => runNode([expoCli(), ...args], { cwd: MOBILE, env: { ...EXPO_ENV, ...env } });

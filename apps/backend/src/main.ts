@@ -9,6 +9,11 @@ import { addErpCommands } from './cli/erp';
 import { addServeCommand } from './cli/serve';
 import { addUserCommands } from './cli/user';
 
+// A reader that has left, as `head` does, is no reason to fail.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 const program = new Command(name).description(description).version(version).hook('preAction', loadEnvFile);
 addDemoCommand(program);
 addServeCommand(program);
