@@ -1,6 +1,15 @@
 import { subtractAmounts } from './amounts';
 import { daysBetween, type IsoDate } from './dates';
 
+export interface Part {
+  partId: string;
+  name: string;
+  form: string | null;
+  grade: string | null;
+  size: string | null;
+  description: string | null;
+}
+
 export const AGED_AFTER_DAYS = 180;
 
 export const STOCK_AGE_BANDS = [
@@ -11,6 +20,12 @@ export const STOCK_AGE_BANDS = [
   { id: '365+', label: 'Over 365', lastDay: Infinity },
 ] as const;
 export type StockAgeBandId = (typeof STOCK_AGE_BANDS)[number]['id'];
+
+/** `Plate A36 .250 × 48 × 96`. Where the ERP keeps no size, its description says more. */
+export function partName({ partId, form, grade, size, description }: Omit<Part, 'name'>): string {
+  const name = [form, grade, size?.replace(/([\d"' ]) ?x ?(?=[\d.])/gi, '$1 × ')].filter(Boolean).join(' ');
+  return ((size ? name : description) || name || partId).replace(/ +/g, ' ');
+}
 
 /** Negative when more is promised than is there. */
 export const availableQty = ({ onHand, reserved }: { onHand: number; reserved: number }): number =>
@@ -23,5 +38,5 @@ export const isAged = (receivedDate: IsoDate, today: IsoDate): boolean =>
   stockAge(receivedDate, today) > AGED_AFTER_DAYS;
 
 /** The last 12 months' cost of sales over the current value. */
-export const inventoryTurns = (costOfSales: number | null, value: number): number | null =>
-  costOfSales !== null && value > 0 ? costOfSales / value : null;
+export const inventoryTurns = (costOfSales: number | null, value: number | null): number | null =>
+  costOfSales !== null && value !== null && value > 0 ? costOfSales / value : null;

@@ -1,18 +1,8 @@
 import type { DateRange, IsoDate } from '../dates';
-import type { StockAgeBandId } from '../stock';
+import type { Part, StockAgeBandId } from '../stock';
 
 import type { BranchFilter, Named, Page, PageParams } from './common';
 import type { InventoryHeadline, StockHeadline } from './home';
-
-export interface Part {
-  partId: string;
-  /** Form, grade and size; failing those the description, or else the part number. */
-  name: string;
-  form: string | null;
-  grade: string | null;
-  size: string | null;
-  description: string | null;
-}
 
 export interface BranchStock {
   branchId: string;
@@ -32,9 +22,14 @@ export interface PartStock extends Part {
   branches: BranchStock[];
 }
 
+export interface LotNumber {
+  kind: 'heat' | 'tag';
+  number: string;
+}
+
 export interface StockRow extends PartStock {
   /** The first few heat and tag numbers by which the search found the part. */
-  foundBy: { kind: 'heat' | 'tag'; number: string }[];
+  foundBy: LotNumber[];
 }
 
 export const STOCK_SORTS = ['name', 'partId'] as const;
@@ -86,10 +81,10 @@ export interface LotsAnswer extends Page<Lot> {
 }
 
 export interface InventorySums {
-  value: number;
-  /** Null if the ERP gives no weights. */
+  /** Null if the ERP gives no costs for this stock, and the weight likewise. */
+  value: number | null;
   weightLb: number | null;
-  agedValue: number;
+  agedValue: number | null;
 }
 
 export interface InventoryRow extends Named, InventorySums {
@@ -102,18 +97,18 @@ export interface AgedPart extends Pick<Part, 'partId' | 'name'> {
   /** Quantity, value and weight are of the aged stock alone. */
   qty: number;
   uom: string | null;
-  value: number;
+  value: number | null;
   weightLb: number | null;
   oldestDate: IsoDate;
 }
 
-export const AGED_SORTS = ['value', 'name', 'branchName', 'weightLb', 'oldestDate'] as const;
+export const AGED_SORTS = ['value', 'partId', 'branchName', 'weightLb', 'oldestDate'] as const;
 
 /** The page is of the aged stock, by default the most valuable first. */
 export type InventoryParams = BranchFilter & PageParams<(typeof AGED_SORTS)[number]>;
 
 export interface InventoryAnswer extends Page<AgedPart> {
-  total: InventorySums & InventoryHeadline;
+  total: InventorySums & Pick<InventoryHeadline, 'turns'>;
   /** Parts on hand that the ERP gives no cost or no weight for, and that those totals leave out. */
   partsWithoutCost: number;
   partsWithoutWeight: number;
@@ -121,7 +116,9 @@ export interface InventoryAnswer extends Page<AgedPart> {
   costOfSales: (DateRange & { cost: number }) | null;
   byBranch: InventoryRow[];
   byProductGroup: InventoryRow[];
-  /** Every band, youngest first. */
+  /** The ERP gives stock no product groups, so forms stand in for them. */
+  groupedByForm: boolean;
+  /** Every band, youngest first. Empty without costs. */
   ageProfile: { band: StockAgeBandId; value: number }[];
   /** Stock with no received date, which is in no band. */
   undatedValue: number;

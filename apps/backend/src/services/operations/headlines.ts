@@ -19,5 +19,5 @@ export const scheduleHeadline = async (reader: ScopedReader): Promise<ScheduleHe
 export async function inventoryHeadline(reader: ScopedReader): Promise<InventoryHeadline | null> {
   if (!reader.has('stock_items')) return null;
   const { value, agedValue, turns } = (await loadInventoryTotal(reader)).total;
-  return { value, agedValue, turns };
+  return value === null ? null : { value, agedValue: agedValue ?? 0, turns };
 }

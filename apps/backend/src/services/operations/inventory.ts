@@ -56,11 +56,13 @@ const isWeighed = (reader: ScopedReader, holdings: Holding[]): boolean =>
     sumOf(holdings, ({ withoutWeight }) => withoutWeight),
   );
 
-const sumsOf = (holdings: Holding[], weighed: boolean): InventorySums => ({
-  value: sumOf(holdings, ({ value }) => value),
-  weightLb: weighed && holdings.some(({ weightLb }) => weightLb !== null) ? sumOf(holdings, (h) => h.weightLb) : null,
-  agedValue: sumOf(holdings, ({ agedValue }) => agedValue),
-});
+function sumsOf(holdings: Holding[], weighed: boolean): InventorySums {
+  const known = (field: keyof InventorySums): number | null =>
+    holdings.length > 0 && holdings.every((each) => each[field] === null)
+      ? null
+      : sumOf(holdings, (each) => each[field]);
+  return { value: known('value'), weightLb: weighed ? known('weightLb') : null, agedValue: known('agedValue') };
+}
 
 /** The last 12 months' cost of sales by row id, or in all under null. Null for those who see no turns. */
 async function loadCosts(
@@ -104,7 +106,7 @@ async function loadRows(
       const sums = sumsOf(group, weighed);
       return { ...rowOf(group[0]), ...sums, turns: inventoryTurns(costs?.get(id) ?? unsold, sums.value) };
     })
-    .sort((a, b) => b.value - a.value || a.name.localeCompare(b.name));
+    .sort((a, b) => (b.value ?? 0) - (a.value ?? 0) || a.name.localeCompare(b.name));
 }
 
 const AGED_ORDER = {
@@ -130,7 +132,7 @@ async function loadAgedParts(reader: ScopedReader, params: InventoryParams): Pro
     reader,
     {
       sql: `SELECT part_id AS "partId", ${BRANCH_COLUMNS}, min(uom) AS uom, ${sumShare('on_hand', 'aged')} AS qty,
-          coalesce(${sumShare('value', 'aged')}, 0) AS value, ${sumShare('weight_lb', 'aged')} AS "weightLb",
+          ${sumShare('value', 'aged')} AS value, ${sumShare('weight_lb', 'aged')} AS "weightLb",
           min(oldest_date) AS "oldestDate"
         FROM (${AGED_STOCK}) LEFT JOIN branches ON branches.id = branch_id WHERE aged_share > 0
         GROUP BY part_id, branches.id, branches.name, lower(uom)`,
@@ -153,14 +155,16 @@ export async function inventory(reader: ScopedReader, params: InventoryParams): 
     const name = groupedByForm ? form : productGroup;
     return name === null ? UNASSIGNED : { id: name, name };
   }
+  const totals = await loadInventoryTotal(reader);
+  const bands = totals.total.value === null ? [] : STOCK_AGE_BANDS;
   return {
     ...(await loadAgedParts(reader, params)),
-    ...(await loadInventoryTotal(reader)),
+    ...totals,
     ...(await loadGaps(reader)),
     byBranch: await loadRows(reader, 'branch', ({ branchId }) => branchOf(reader, branchId)),
     byProductGroup: await loadRows(reader, 'productGroup', groupOf),
     groupedByForm,
-    ageProfile: STOCK_AGE_BANDS.map(({ id }, at) => ({ band: id, value: sumOf(holdings, (h) => h.bandValues[at]) })),
+    ageProfile: bands.map(({ id }, at) => ({ band: id, value: sumOf(holdings, (each) => each.bandValues[at]) })),
     undatedValue: sumOf(holdings, ({ undatedValue }) => undatedValue),
   };
 }

@@ -27,11 +27,6 @@ export async function partLots(reader: ScopedReader, params: LotsParams): Promis
     },
     params,
   );
-
-  // A lot is counted in its branch's unit, which is unknown if the branch has several.
-  function unitAt(branchId: string): string | null {
-    const [stock, another] = part?.branches.filter((each) => each.branchId === branchId) ?? [];
-    return (stock && !another ? stock.uom : part?.uom) ?? null;
-  }
-  return { part, rows: rows.map((lot) => ({ ...lot, uom: unitAt(lot.branchId) })), rowCount };
+  const units = new Map(part?.branches.map(({ branchId, uom }) => [branchId, uom]));
+  return { part, rows: rows.map((lot) => ({ ...lot, uom: units.get(lot.branchId) ?? part?.uom ?? null })), rowCount };
 }

@@ -30,7 +30,9 @@ export async function orderSearch(reader: ScopedReader, query: string): Promise<
   for (const [at, word] of searchWords(text).entries()) {
     const { all } = await searchCustomers(reader, word);
     Object.assign(params, { [`word${at}`]: keyOf(word), [`customers${at}`]: all });
-    const inNumbers = ['order_no', 'customer_po'].map((column) => `contains(${keySql(column)}, $word${at})`);
+    const inNumbers = ['order_no', 'customer_po'].map(
+      (column) => `contains(${/^[-']+$/.test(word) ? column : keySql(column)}, $word${at})`,
+    );
     tests.push(
       `(${[...inNumbers, ...(all.length > 0 ? [`customer_id IN (SELECT unnest($customers${at}))`] : [])].join(' OR ')})`,
     );

@@ -21,8 +21,7 @@ import { LACKS_WEIGHT, mayTotalWeight, weightOf } from './stockSql';
 
 const LOT_NUMBERS_SHOWN = 3;
 
-const AVAILABLE_PARTS = `SELECT DISTINCT part_id FROM (
-  SELECT part_id FROM stock_items GROUP BY part_id, branch_id, lower(uom) HAVING sum(on_hand - reserved) > 0)`;
+const AVAILABLE_PARTS = 'SELECT DISTINCT part_id FROM stock_items WHERE on_hand > reserved';
 
 export const loadStockTotals = remembered(['stock_items'], async (reader): Promise<StockHeadline> => {
   const [totals] = await reader.query<StockHeadline & { unweighed: number }>(

@@ -27,32 +27,26 @@ SHARES.push({ column: 'undated', test: 'received_date IS NULL' });
 export const ageParams = (today: IsoDate): SqlParams =>
   Object.fromEntries(BANDS.slice(1).map(({ afterDays }) => [`daysAgo${afterDays}`, addDays(today, -afterDays)]));
 
-const LOTS = `SELECT part_id, branch_id, sum(qty)::DOUBLE AS total, min(received_date) AS oldest,
+const DATED_LOTS = `SELECT part_id, branch_id, sum(qty)::DOUBLE AS total, min(received_date) AS oldest,
     ${SHARES.map(({ column, test }) => `sum(CASE WHEN ${test} THEN qty ELSE 0 END)::DOUBLE AS ${column}`)}
-  FROM stock_lots WHERE qty > 0 GROUP BY ALL`;
-
-const POSITIONS = `SELECT * REPLACE (total - undated AS total, 0 AS undated), greatest(total, held) AS base
-  FROM (${LOTS}) JOIN (
-    SELECT part_id, coalesce(branch_id, '') AS branch_key, sum(on_hand)::DOUBLE AS held FROM stock_items GROUP BY ALL
-  ) stocked USING (part_id) WHERE branch_key = coalesce(branch_id, '')`;
+  FROM stock_lots WHERE qty > 0 AND received_date IS NOT NULL GROUP BY ALL`;
 
 /**
  * Each stock row with its value and weight, and the share of it (0 to 1) that is `aged`, `undated` and in each band.
- * Dated lots age on their own dates and the rest on the row's, so the shares add up even where lots and stock disagree.
+ * Lots age on their own dates and the rest on the row's, so the shares add up even where lots and stock disagree.
  */
 export const AGED_STOCK = `SELECT item.part_id, item.branch_id, product_group, form, uom, on_hand,
-    ${times('on_hand', 'unit_cost')} AS value, ${weightOf('on_hand')} AS weight_lb,
-    ${LACKS_WEIGHT} AS lacks_weight,
-    coalesce(1 - lots.total / lots.base, 1) AS own_share,
+    ${times('on_hand', 'unit_cost')} AS value, ${weightOf('on_hand')} AS weight_lb, ${LACKS_WEIGHT} AS lacks_weight,
+    greatest(lots.total, on_hand::DOUBLE) AS base, coalesce(1 - lots.total / base, 1) AS own_share,
     least(lots.oldest, CASE WHEN own_share > 0 THEN received_date END) AS oldest_date,
     ${SHARES.map(
       ({ column, test }) =>
-        `coalesce(lots.${column} / lots.base, 0) + CASE WHEN ${test} THEN own_share ELSE 0 END AS ${column}_share`,
+        `coalesce(lots.${column} / base, 0) + CASE WHEN ${test} THEN own_share ELSE 0 END AS ${column}_share`,
     )}
   FROM stock_items item
-  LEFT JOIN (${POSITIONS}) lots ON lots.part_id = item.part_id AND lots.branch_key = coalesce(item.branch_id, '')
+  LEFT JOIN (${DATED_LOTS}) lots ON lots.part_id = item.part_id AND lots.branch_id IS NOT DISTINCT FROM item.branch_id
   WHERE on_hand <> 0`;
 
 /** The sum of `measure` over one of the shares above, back at four exact places. */
 export const sumShare = (measure: string, share: string): string =>
-  `round(sum((${measure} * ${share}_share)::DECIMAL(38,8)), 4)`;
+  `round(sum((${measure} * ${share}_share)::DECIMAL(18,6)), 4)`;
