@@ -1,0 +1,5 @@
+export { CardList } from './CardList';
+export { OptionMenu } from './OptionMenu';
+export { RecordCard } from './RecordCard';
+export { StatusFilter } from './StatusFilter';
+export { useLastAnswer } from './useLastAnswer';

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import type { InventoryAnswer, InventoryRow } from '@msd/domain';
+import { Card, type Column, EmptyState, SegmentedControl, Table, useFormat } from '@msd/ui';
+
+import { useViewParams } from '../../../frame';
+
+type Figures = InventoryAnswer['total'];
+
+export function Breakdown({ answer }: { answer: InventoryAnswer }): ReactElement {
+  const { total, costOfSales, groupedByForm } = answer;
+  const [view, setView] = useViewParams();
+  const format = useFormat();
+  const labels = { branch: 'Branch', productGroup: groupedByForm ? 'Form' : 'Product group' };
+  const by = view.by === 'productGroup' ? 'productGroup' : 'branch';
+  const figure = (title: string, write: (row: Figures) => string): Column<InventoryRow> => ({
+    title,
+    numeric: true,
+    cell: write,
+    total: write(total),
+  });
+  const columns: Column<InventoryRow>[] = [
+    { title: labels[by], cell: (row) => row.name },
+    figure('Value', (row) => format.moneyWhole(row.value)),
+    ...(total.weightLb === null ? [] : [figure('Weight', (row) => format.tons(row.weightLb))]),
+    figure('Aged', (row) => format.moneyWhole(row.agedValue)),
+    ...(costOfSales ? [figure('Turns', (row) => format.number(row.turns, 1))] : []),
+  ];
+  const options = (['branch', 'productGroup'] as const).map((value) => ({ value, label: labels[value] }));
+  return (
+    <Card
+      title="Value and weight"
+      aside={
+        <SegmentedControl
+          label="Group by"
+          options={options}
+          value={by}
+          onChange={(next) => setView({ by: next === 'branch' ? undefined : next })}
+        />
+      }
+    >
+      <Table
+        plain
+        label={`Inventory by ${labels[by].toLowerCase()}`}
+        columns={columns}
+        rows={by === 'branch' ? answer.byBranch : answer.byProductGroup}
+        rowKey={(row) => row.id}
+        empty={<EmptyState compact title="No stock on hand" />}
+      />
+    </Card>
+  );
+}

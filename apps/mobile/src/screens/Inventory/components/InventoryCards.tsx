@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { AGED_AFTER_DAYS, type InventoryAnswer, percentOf } from '@msd/domain';
+import { FigureCard, Grid, useFormat } from '@msd/ui';
+
+export function InventoryCards({ answer, seesTurns }: { answer: InventoryAnswer; seesTurns: boolean }): ReactElement {
+  const { total, costOfSales, partsWithoutCost, partsWithoutWeight } = answer;
+  const format = useFormat();
+  const leftOut = (parts: number, lack: string) =>
+    parts > 0 && ({ text: `Without ${format.count(parts, 'part')} with no ${lack}`, tone: 'watch' } as const);
+  const money = (amount: number | null): string | null => (amount === null ? null : format.moneyWhole(amount));
+  const agedShare = percentOf(total.agedValue ?? 0, total.value ?? 0);
+  return (
+    <Grid>
+      <FigureCard
+        label="Inventory value"
+        value={money(total.value)}
+        remark={leftOut(partsWithoutCost, 'cost') || 'On hand, at cost'}
+      />
+      <FigureCard
+        label="Weight on hand"
+        value={total.weightLb === null ? null : format.tons(total.weightLb)}
+        remark={leftOut(partsWithoutWeight, 'weight') || format.weight(total.weightLb)}
+      />
+      {seesTurns && (
+        <FigureCard
+          label="Turns"
+          value={costOfSales && total.value !== null ? format.number(total.turns, 1) : null}
+          remark={`${format.moneyCompact(costOfSales?.cost)} cost of sales in 12 months, over value now`}
+        />
+      )}
+      <FigureCard
+        label={`Aged over ${AGED_AFTER_DAYS} days`}
+        value={money(total.agedValue)}
+        remark={agedShare ? { text: `${format.percent(agedShare)} of value`, tone: 'watch' } : null}
+      />
+    </Grid>
+  );
+}

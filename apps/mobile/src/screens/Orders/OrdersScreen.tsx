@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+
+import { ORDER_STATUSES, type OrdersAnswer } from '@msd/domain';
+import { IconButton, useFitsListDetail, useFormat } from '@msd/ui';
+
+import { oneOf, ReadPane, Screen, useOpen, useScreenPages, useScreenRead, useViewParams } from '../../frame';
+import { CardList, useLastAnswer } from '../../frame/lists';
+
+import { OrderCard } from './components/OrderCard';
+import { OrderDetail } from './components/OrderDetail';
+import { OrderFilters } from './components/OrderFilters';
+import { groupIntoOrders } from './lines';
+
+function OrderPane({ orderNo, onClose }: { orderNo: string; onClose: () => void }): ReactElement {
+  const close = <IconButton icon="close" label="Close order" onPress={onClose} />;
+  return (
+    <ReadPane read={useScreenRead('order', { orderNo })}>
+      {(order) => <OrderDetail order={order} close={close} />}
+    </ReadPane>
+  );
+}
+
+export function OrdersScreen(): ReactElement {
+  const [view, setView] = useViewParams();
+  const params = { q: view.q, status: oneOf(view.status, ORDER_STATUSES), late: view.late === 'yes' || undefined };
+  const read = useScreenPages('orders', params);
+  const latest = useLastAnswer(read);
+  const format = useFormat();
+  const open = useOpen();
+  const fitsBoth = useFitsListDetail();
+  const openOrder = fitsBoth ? view.order : undefined;
+
+  const summaryOf = ({ total, rowCount }: OrdersAnswer): string =>
+    `${format.count(rowCount, 'line')} · ${format.moneyWhole(total.openValue)} open${params.q ? ' in this search' : ' in all'}`;
+
+  return (
+    <Screen
+      title="Order Status"
+      read={read}
+      needs="order_lines"
+      isEmpty={({ rows }) => rows.length === 0}
+      above={!latest?.missing.includes('order_lines') && <OrderFilters params={params} answer={latest} />}
+      aside={openOrder && <OrderPane orderNo={openOrder} onClose={() => setView({ order: undefined })} />}
+      fill
+    >
+      {(answer) => (
+        <CardList
+          read={read}
+          search={params.q}
+          items={groupIntoOrders(answer.rows)}
+          keyOf={([{ orderNo }]) => orderNo}
+          summary={summaryOf(answer)}
+        >
+          {(lines) => (
+            <OrderCard
+              lines={lines}
+              today={answer.today}
+              isOpen={lines[0].orderNo === openOrder}
+              onOpen={() => (fitsBoth ? setView({ order: lines[0].orderNo }) : open.order(lines[0].orderNo))}
+            />
+          )}
+        </CardList>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IsoDate, OrderLine } from '@msd/domain';
+import { SPACE, Text, useColors, useContentWidth, useFormat } from '@msd/ui';
+
+import { RecordCard } from '../../../frame/lists';
+import { distinctText, itemName, orderedText, type OrderLines } from '../lines';
+
+import { LineChips } from './LineChips';
+
+const ONE_ROW_WIDTH = 780;
+
+function LineRow({ line, today }: { line: OrderLine; today: IsoDate }): ReactElement {
+  const format = useFormat();
+  const { border } = useColors();
+  const fitsOneRow = useContentWidth() >= ONE_ROW_WIDTH;
+  const promised = line.promiseDate ? `Promised ${format.date(line.promiseDate)}` : 'No promise date';
+  return (
+    <View accessible style={[styles.row, { borderColor: border }]}>
+      <Text style={fitsOneRow ? styles.item : styles.wholeRow}>{itemName(line)}</Text>
+      {fitsOneRow ? (
+        <>
+          <Text numeric style={styles.figure}>
+            {orderedText(format, line)}
+          </Text>
+          <Text numeric style={styles.figure}>
+            {format.money(line.value)}
+          </Text>
+          <Text tone="muted" numeric style={styles.promise}>
+            {promised}
+          </Text>
+        </>
+      ) : (
+        <Text variant="caption" style={styles.wholeRow}>
+          {orderedText(format, line)} · {format.money(line.value)} · {promised}
+        </Text>
+      )}
+      <View style={[styles.chips, fitsOneRow && styles.chipColumn]}>
+        <LineChips line={line} today={today} />
+      </View>
+    </View>
+  );
+}
+
+interface OrderCardProps {
+  lines: OrderLines;
+  today: IsoDate;
+  isOpen: boolean;
+  onOpen: () => void;
+}
+
+export function OrderCard({ lines, today, ...opening }: OrderCardProps): ReactElement {
+  const [{ orderNo, customerName, customerId }] = lines;
+  const po = distinctText(lines.map(({ customerPo }) => customerPo));
+  const details = (
+    <Text>
+      {customerName ?? (customerId ? `Account ${customerId}` : 'No customer')}
+      {po && <Text variant="caption">{`  PO\u00a0${po.replace(/^po[-# ]+/i, '')}`}</Text>}
+    </Text>
+  );
+  return (
+    <RecordCard title={orderNo} details={details} opens="Order details" {...opening}>
+      {lines.map((line, at) => (
+        <LineRow key={at} line={line} today={today} />
+      ))}
+    </RecordCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+    rowGap: SPACE.xs,
+    borderTopWidth: 1,
+    paddingVertical: 9,
+  },
+  item: { flex: 1, minWidth: 160 },
+  wholeRow: { width: '100%' },
+  figure: { minWidth: 84 },
+  promise: { minWidth: 156 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+  chipColumn: { minWidth: 190, justifyContent: 'flex-end' },
+});

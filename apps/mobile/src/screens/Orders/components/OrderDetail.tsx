@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type IsoDate, type OrderLine, type ReadAnswer, type ScheduleJob, sumAmounts } from '@msd/domain';
+import { Card, RecordHeader, SPACE, Text, Toolbar, useFormat } from '@msd/ui';
+
+import { CustomerLink, PartLink } from '../../../frame';
+import { distinctText, itemName } from '../lines';
+
+import { LineChips } from './LineChips';
+import { LineProgress } from './LineProgress';
+import { OrderJobs } from './OrderJobs';
+
+function LineCard({ line, jobs, today }: { line: OrderLine; jobs: ScheduleJob[]; today: IsoDate }): ReactElement {
+  const format = useFormat();
+  const { partId, partName, qty, shippedQty, uom } = line;
+  const ordered = format.quantity(qty, uom);
+  const facts = [
+    ['Promised', line.promiseDate ? format.weekdayDate(line.promiseDate) : 'No date'],
+    shippedQty === null ? ['Ordered', ordered] : ['Shipped', `${format.quantity(shippedQty, null)} of ${ordered}`],
+    ['Value', format.money(line.value)],
+  ];
+  return (
+    <Card testID={`line-${line.line}`}>
+      <Toolbar gap="xs">
+        <View style={styles.item}>
+          <Text variant="caption">Line {line.line}</Text>
+          {partId && partName ? (
+            <PartLink partId={partId} name={partName} variant="heading" />
+          ) : (
+            partId && <Text variant="heading">{itemName(line)}</Text>
+          )}
+        </View>
+        <LineChips line={line} today={today} />
+      </Toolbar>
+      <LineProgress status={line.status} />
+      <View style={styles.facts}>
+        {facts.map(([label, value]) => (
+          <View key={label} accessible style={styles.fact}>
+            <Text variant="caption">{label}</Text>
+            <Text variant="strong">{value}</Text>
+          </View>
+        ))}
+      </View>
+      <OrderJobs jobs={jobs} />
+    </Card>
+  );
+}
+
+/** `close` is given beside the list, where no top bar names the order. */
+export function OrderDetail({ order, close }: { order: ReadAnswer<'order'>; close?: ReactNode }): ReactElement {
+  const { orderNo, customer, rows, jobs, today } = order;
+  const format = useFormat();
+  const standing = rows.filter(({ status }) => status !== 'Cancelled');
+  const otherJobs = jobs.filter((job) => !rows.some(({ line }) => line === job.line));
+  return (
+    <>
+      <RecordHeader
+        accent="olive"
+        title={close ? `Order ${orderNo}` : undefined}
+        facts={[
+          { label: 'Customer', value: customer ? <CustomerLink customer={customer} /> : rows[0]?.customerId },
+          { label: 'Customer PO', value: distinctText(rows.map(({ customerPo }) => customerPo)) },
+          { label: 'Branch', value: distinctText(rows.map(({ branchName }) => branchName)) },
+          { label: 'Order value', value: format.money(sumAmounts(standing.map(({ value }) => value))) },
+          { label: 'Still open', value: format.money(sumAmounts(rows.map(({ openValue }) => openValue))) },
+        ]}
+        actions={close}
+      />
+      {rows.map((line, at) => (
+        <LineCard key={at} line={line} jobs={jobs.filter((job) => job.line === line.line)} today={today} />
+      ))}
+      {otherJobs.length > 0 && (
+        <Card title="Other jobs for this order">
+          <OrderJobs jobs={otherJobs} />
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, rowGap: SPACE.sm },
+  fact: { flexGrow: 1, flexBasis: 88, maxWidth: 200 },
+});

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../frame';
+import type { ScreenProps } from '../../navigation/routes';
+
+import { PartLots, useLots } from './components/PartLots';
+
+export function LotsScreen({ route }: ScreenProps<'Lots'>): ReactElement {
+  const lots = useLots(route.params.partId);
+  return (
+    <Screen title="Lots and tags" read={lots.read} needs="stock_items" fill>
+      {(answer) => <PartLots answer={answer} lots={lots} showsBranches />}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { IconButton, useFitsListDetail } from '@msd/ui';
+
+import { ReadPane, Screen, useOpen, useScreenPages, useViewParams } from '../../frame';
+import { CardList, useLastAnswer } from '../../frame/lists';
+
+import { PartCard } from './components/PartCard';
+import { PartLots, useLots } from './components/PartLots';
+import { StockFilters } from './components/StockFilters';
+
+function LotsPane({ partId, onClose }: { partId: string; onClose: () => void }): ReactElement {
+  const lots = useLots(partId);
+  const close = <IconButton icon="close" label="Close lots" onPress={onClose} />;
+  return (
+    <ReadPane read={lots.read} fill>
+      {(answer) => <PartLots answer={answer} lots={lots} close={close} />}
+    </ReadPane>
+  );
+}
+
+export function StockScreen(): ReactElement {
+  const [view, setView] = useViewParams();
+  const { q, form, grade } = view;
+  const availableOnly = view.available === 'yes' || undefined;
+  const read = useScreenPages('stock', { q, form, grade, availableOnly });
+  const open = useOpen();
+  const fitsBoth = useFitsListDetail();
+  const openPart = fitsBoth ? view.part : undefined;
+  const latest = useLastAnswer(read);
+
+  return (
+    <Screen
+      title="Stock Inquiry"
+      read={read}
+      needs="stock_items"
+      isEmpty={({ rows }) => rows.length === 0}
+      above={!latest?.missing.includes('stock_items') && <StockFilters answer={latest} />}
+      aside={openPart && <LotsPane key={openPart} partId={openPart} onClose={() => setView({ part: undefined })} />}
+      fill
+    >
+      {({ rows }) => (
+        <CardList read={read} search={q} items={rows} keyOf={({ partId }) => partId}>
+          {(part) => (
+            <PartCard
+              part={part}
+              isOpen={part.partId === openPart}
+              onOpen={() => (fitsBoth ? setView({ part: part.partId }) : open.part(part.partId))}
+            />
+          )}
+        </CardList>
+      )}
+    </Screen>
+  );
+}

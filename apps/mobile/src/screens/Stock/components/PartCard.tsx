@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import type { StockRow } from '@msd/domain';
+import { StatusChip, Text } from '@msd/ui';
+
+import { RecordCard } from '../../../frame/lists';
+import { FavoriteButton } from '../../Favorites';
+
+import { BranchStockRows } from './BranchStockRows';
+
+const NUMBER_KINDS = { heat: 'Heat', tag: 'Tag' };
+
+export function PartCard({ part, ...opening }: { part: StockRow; isOpen: boolean; onOpen: () => void }): ReactElement {
+  const details = (
+    <>
+      {part.partId !== part.name && <Text variant="caption">{part.partId}</Text>}
+      {part.foundBy.map(({ kind, number }) => (
+        <StatusChip key={kind + number} tone="info" label={`${NUMBER_KINDS[kind]} ${number}`} />
+      ))}
+    </>
+  );
+  return (
+    <RecordCard
+      title={part.name}
+      details={details}
+      opens="Lots and tags"
+      action={<FavoriteButton kind="part" refId={part.partId} compact />}
+      {...opening}
+    >
+      <BranchStockRows part={part} />
+    </RecordCard>
+  );
+}

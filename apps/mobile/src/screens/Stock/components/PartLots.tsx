@@ -1,0 +1,92 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ReadAnswer, Sort } from '@msd/domain';
+import { Card, EmptyState, NotConnected, RecordHeader, Table, useContentWidth, useFormat } from '@msd/ui';
+
+import { type ScreenPages, useRefreshControl, useScreenPages } from '../../../frame';
+import { FavoriteButton } from '../../Favorites';
+
+import { BranchStockRows } from './BranchStockRows';
+import { lotColumns, type LotSortKey } from './lotColumns';
+
+interface Lots {
+  partId: string;
+  read: ScreenPages<ReadAnswer<'lots'>>;
+  sort: Sort<LotSortKey>;
+  onSort: (sort: Sort<LotSortKey>) => void;
+}
+
+const OLDEST_FIRST = 'receivedDate';
+const ALL_COLUMNS_WIDTH = 800;
+
+export function useLots(partId: string): Lots {
+  const [sort, onSort] = useState<Sort<LotSortKey>>(OLDEST_FIRST);
+  const read = useScreenPages('lots', { partId, sort: sort === OLDEST_FIRST ? undefined : sort });
+  return { partId, read, sort, onSort };
+}
+
+interface PartLotsProps {
+  answer: ReadAnswer<'lots'>;
+  lots: Lots;
+  /** Not needed beside the list, which has them. */
+  showsBranches?: boolean;
+  close?: ReactNode;
+}
+
+export function PartLots({ answer, lots, showsBranches, close }: PartLotsProps): ReactElement {
+  const { part, rows, rowCount, today, missing } = answer;
+  const { partId, read, sort, onSort } = lots;
+  const format = useFormat();
+  const hasLots = !missing.includes('stock_lots');
+  const header = (
+    <RecordHeader
+      accent="brown"
+      title={part?.name ?? partId}
+      facts={[
+        { label: 'Part number', value: partId },
+        { label: 'Lots', value: hasLots ? format.number(rowCount) : null },
+        { label: 'Description', value: part?.description === part?.name ? null : part?.description },
+      ]}
+      actions={
+        <>
+          {part && <FavoriteButton kind="part" refId={partId} compact={!!close} />}
+          {close}
+        </>
+      }
+    />
+  );
+  const noLots = part ? (
+    <EmptyState icon="tag-off-outline" title="No lots on hand" message="The ERP lists no lots or tags for this part." />
+  ) : (
+    <EmptyState message="No branch in view stocks this part." />
+  );
+  return (
+    <Table
+      label="Lots and tags"
+      columns={lotColumns(format, today, useContentWidth() < ALL_COLUMNS_WIDTH)}
+      rows={rows}
+      rowKey={(_, at) => `${at}`}
+      sort={sort}
+      onSort={onSort}
+      above={
+        <>
+          {header}
+          {showsBranches && part && (
+            <Card title="By branch" style={styles.branches}>
+              <BranchStockRows part={part} />
+            </Card>
+          )}
+        </>
+      }
+      empty={hasLots ? noLots : <NotConnected what="stock lots" />}
+      onEndReached={read.loadMore}
+      loadingMore={read.loadingMore}
+      refreshControl={useRefreshControl(read)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  branches: { paddingBottom: 0 },
+});
