@@ -1,5 +1,6 @@
 import { READ_PATHS, type ReadName, type Session } from '@msd/domain';
 
+import { ApiError } from './errors';
 import { type HttpRequest, request } from './request';
 import type { ApiFactory } from './types';
 
@@ -8,6 +9,10 @@ function readRequest(name: ReadName, params: object): HttpRequest {
   const path = READ_PATHS[name].replace(/:(\w+)/g, (_, param: string) => {
     const value = String(query[param]);
     delete query[param];
+    // In a path these mean another address, whose answer would be taken for this one's.
+    if (/^\.{0,2}$/.test(value)) {
+      throw ApiError.refused(400, { code: 'bad_request', message: `"${value}" cannot be used as an ID.` });
+    }
     return encodeURIComponent(value);
   });
   return { method: 'GET', path, query };
@@ -22,7 +27,7 @@ export const createHttpApi: ApiFactory = (options) => {
     signOut: async () => void (await send({ method: 'POST', path: '/auth/sign-out' })),
     requestReset: async (account) => void (await send({ method: 'POST', path: '/auth/reset', body: account })),
     session: async () => (await send<{ session: Session }>({ method: 'GET', path: '/session' })).session,
-    read: (name, params) => send(readRequest(name, params)),
+    read: async (name, params) => send(readRequest(name, params)),
     listRecords: (kind) => send({ method: 'GET', path: `/${kind}`, query: { markers: true } }),
     putRecord: (kind, record) =>
       send({ method: 'PUT', path: `/${kind}/${encodeURIComponent(record.id)}`, body: record }),

@@ -63,3 +63,7 @@ test('sends the token, and keeps ids and search words as text', async () => {
   const { url } = (await api.read('stock', { q: 'a+b & 50% [x]=ü' })) as any;
   expect([...new URL(url, address).searchParams]).toEqual([['q', 'a+b & 50% [x]=ü']]);
 });
+
+test.each(['', '.', '..'])('refuses the id %j, which would lead to another address', async (id) => {
+  await expect(createHttpApi({ address }).read('customer', { id })).rejects.toThrow('cannot be used as an ID');
+});

@@ -32,6 +32,7 @@ export {
   usePagedRead,
   useRead,
 } from './reads/hooks';
+export { useSavedCustomers } from './reads/savedCustomers';
 
 // Records: a save or delete shows at once, resolves when it is stored on the device, and is sent when it can be.
 export type { NoteDraft, TargetDraft } from './records/edits';

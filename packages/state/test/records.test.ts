@@ -116,6 +116,17 @@ describe('an edit', () => {
     await sync(device);
     expect(screen.now.targets.rows).toMatchObject([{ month: '2025-04', amount: 600, unsent: false }]);
   });
+
+  test('that moves a target keeps the old one if the server refuses the new', async () => {
+    const [device, screen] = await start('mia');
+    await perform(() => screen.now.targets.save({ ...MARCH, amount: 500 }));
+    await perform(() =>
+      screen.now.targets.save({ ...MARCH, scopeId: 'S2', amount: 600 }, screen.now.targets.find(MARCH)),
+    );
+    await sync(device);
+    expect(screen.now.targets.rows).toMatchObject([{ scopeId: 'S1', amount: 500 }]);
+    expect(screen.now.failed.rows).toMatchObject([{ record: { amount: 600 }, problem: { reason: 'refused' } }]);
+  });
 });
 
 describe('unsent edits', () => {

@@ -139,8 +139,7 @@ async function simulate({ skews, clocksJump, steps }: Scenario, devices: Device[
       ? await edit(device, step, made.length + 1)
       : await disturb(device, step, clocksJump);
     if (result) made.push({ ...result, device: step.device });
-    // A reply that took 3 seconds leaves the corrected clock that far behind, so edits are kept further apart.
-    await pass(step.pause + (result && !clocksJump ? 3000 : 0));
+    await pass(step.pause);
   }
 
   // No hints now: the devices have to find their own way back.

@@ -14,7 +14,7 @@ import { type Context, serverNow, serverTime } from '../context';
 import { selectDefaultPeriod } from '../filters/selectors';
 import { filterChosen } from '../filters/slice';
 
-import { newRecordId, queueEdit } from './queue';
+import { makeEdit, newRecordId, queueEdit, queueEdits } from './queue';
 import { selectFavorites, selectNotes, selectPrefs, selectTargets } from './selectors';
 
 /** With `id`, it changes that note. */
@@ -45,8 +45,10 @@ export async function saveTarget(context: Context, draft: TargetDraft, editing?:
   const { scope, scopeId, month, amount } = draft;
   refuse(targetAmountProblem(amount) ?? targetMonthProblem(month, companyToday(context)));
   const id = findTarget(selectTargets(context.getState()), draft)?.id ?? newRecordId(context.platform);
-  await queueEdit(context, 'targets', 'save', { id, scope, scopeId, month, amount });
-  if (editing && !findTarget([editing], draft)) await queueEdit(context, 'targets', 'delete', editing);
+  const save = makeEdit(context, 'targets', 'save', { id, scope, scopeId, month, amount });
+  if (!editing || findTarget([editing], draft)) return queueEdits(context, save);
+  const removal = makeEdit(context, 'targets', 'delete', editing);
+  await queueEdits(context, save, { ...removal, order: save.order + 1, replacedBy: save.id });
 }
 
 export async function setFavorite(

@@ -23,39 +23,50 @@ export function newRecordId(platform: Platform): string {
   return bytesToHex(bytes).replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 }
 
-/** Shows an edit at once, and resolves when it is in storage. If it can't be stored it is taken back. */
-export async function queueEdit<Kind extends RecordKind>(
+/** What an edit sets. A listed row will do: the owner and the time are filled in. */
+type Fields<Kind extends RecordKind> = Omit<RecordTypes[Kind], 'ownerId' | 'updatedAt'> & { unsent?: boolean };
+
+export function makeEdit<Kind extends RecordKind>(
   context: Context,
   kind: Kind,
   action: Edit['action'],
-  fields: Omit<RecordTypes[Kind], 'ownerId' | 'updatedAt'> & { unsent?: boolean },
-): Promise<void> {
-  const { dispatch, platform } = context;
-  const account = requireAccount(context);
+  fields: Fields<Kind>,
+): Edit {
+  const { platform } = context;
   const state = context.getState();
   const record = { ...fields, ownerId: state.session.session?.userId, updatedAt: '' };
   delete record.unsent;
-  const edit = {
-    id: customRandom(urlAlphabet, EDIT_ID_LENGTH, (count) => platform.randomBytes(count))(),
-    order: Math.max(platform.now(), (state.records.edits.at(-1)?.order ?? 0) + 1),
-    kind,
-    action,
-    record,
-  } as unknown as Edit;
+  const id = customRandom(urlAlphabet, EDIT_ID_LENGTH, (count) => platform.randomBytes(count))();
+  const order = Math.max(platform.now(), (state.records.edits.at(-1)?.order ?? 0) + 1);
+  const edit = { id, order, kind, action, record } as unknown as Edit;
   const edited = currentVersion(state, kind, subjectOf(edit));
-  record.updatedAt = new Date(
-    Math.max(serverNow(context), edited ? Date.parse(edited.updatedAt) + 1 : 0),
-  ).toISOString();
-
-  const stored = account.editsInTurn(async () => {
-    if (await storeEdit(context, account, edit)) return;
-    dispatch(editRemoved(edit.id));
-    throw new Error("This change could not be saved: the device's storage is full.");
-  });
-  dispatch(editQueued(edit));
-  await stored;
-  dispatch(syncRequested());
+  const time = Math.max(serverNow(context), edited ? Date.parse(edited.updatedAt) + 1 : 0);
+  record.updatedAt = new Date(time).toISOString();
+  return edit;
 }
+
+/** Shows edits at once, and resolves when they are in storage. If one can't be stored, all are taken back. */
+export async function queueEdits(context: Context, ...edits: Edit[]): Promise<void> {
+  const account = requireAccount(context);
+  const stored = account.editsInTurn(async () => {
+    for (const edit of edits) {
+      if (await storeEdit(context, account, edit)) continue;
+      for (const { id } of edits) context.dispatch(editRemoved(id));
+      await Promise.all(edits.map(({ id }) => removeStoredEdit(context, account, id)));
+      throw new Error("This change could not be saved: the device's storage is full.");
+    }
+  });
+  for (const edit of edits) context.dispatch(editQueued(edit));
+  await stored;
+  context.dispatch(syncRequested());
+}
+
+export const queueEdit = <Kind extends RecordKind>(
+  context: Context,
+  kind: Kind,
+  action: Edit['action'],
+  fields: Fields<Kind>,
+): Promise<void> => queueEdits(context, makeEdit(context, kind, action, fields));
 
 export async function dismissEdit(context: Context, id: string): Promise<void> {
   const account = requireAccount(context);

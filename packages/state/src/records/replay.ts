@@ -53,6 +53,8 @@ async function replay(context: Context, account: Account, edit: Edit): Promise<v
     answer = await callServer(context, account, (api) => send(api, edit));
   } catch (error) {
     if (!isFinalRefusal(error)) throw error;
+    const removal = selectQueue(context.getState()).find(({ replacedBy }) => replacedBy === edit.id);
+    if (removal) await settle(context, account, removal);
     const isGoneAlready = edit.action === 'delete' && hasStatus(error, 404);
     return settle(context, account, edit, isGoneAlready ? undefined : { reason: 'refused', message: error.message });
   }

@@ -27,6 +27,8 @@ export type Edit<Kind extends RecordKind = RecordKind> = {
     action: 'save' | 'delete';
     /** As saved, or as it stood when deleted. `updatedAt` is the edit's time. */
     record: RecordTypes[Each];
+    /** The save that this delete makes way for. If that is refused, this is called off. */
+    replacedBy?: string;
     problem?: EditProblem;
   };
 }[Kind];

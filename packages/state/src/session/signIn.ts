@@ -5,6 +5,7 @@ import { type Account, type Context, requireAccount } from '../context';
 import { removeOtherCaches } from '../storage/cache';
 import { accountName } from '../storage/keys';
 import { watchConnection } from '../sync/callServer';
+import { timeRequest } from '../sync/clock';
 
 import { changeSecrets, openAccount, storeProfile, updateSession } from './account';
 import { reviewBiometrics } from './biometrics';
@@ -23,14 +24,14 @@ async function askServer(
   options: { address: string; timeoutMs?: number },
 ): Promise<SignInAnswer & { clockOffset: number }> {
   const { platform } = context;
-  let clockOffset = 0;
-  const api = platform.createApi({ ...options, onServerTime: (time) => (clockOffset = time - platform.now()) });
+  const correct = timeRequest(platform);
+  let clockOffset = context.account?.clockOffset ?? 0;
+  const api = platform.createApi({ ...options, onServerTime: (time) => (clockOffset = correct(time, clockOffset)) });
   try {
     const answer = await watchConnection(context, api.signIn(credentials));
     return { ...answer, clockOffset };
   } catch (error) {
-    if (hasStatus(error, 401) || (error instanceof ApiError && error.code === 'locked'))
-      await failAttempt(context, error);
+    if (hasStatus(error, 401) || hasStatus(error, 429)) return failAttempt(context, error);
     throw error;
   }
 }

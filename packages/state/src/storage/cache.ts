@@ -7,7 +7,7 @@ import { encode, readStored, takeTurns, tryToStore } from './stored';
 
 // Android's AsyncStorage fails on values of about 2 MB, and at 6 MB in all.
 export const MAX_ENTRY_BYTES = 1_000_000;
-export const MAX_CACHE_BYTES = 4_000_000;
+const MAX_CACHE_BYTES = 4_000_000;
 const INDEX_KEY = 'index';
 
 /** An entry never pushes out one of a higher rank. */
@@ -32,6 +32,7 @@ export class Cache {
   private readonly inTurn = takeTurns();
   /** Least recently used first. */
   private readonly slots = new Map<string, Slot>();
+  private storedIndex = '';
   private isIndexDue = false;
   private isClosed = false;
 
@@ -50,6 +51,10 @@ export class Cache {
     });
   }
 
+  keys(start: string): Promise<string[]> {
+    return this.inTurn(async () => [...this.slots.keys()].filter((key) => key.startsWith(start)));
+  }
+
   /** Notes that the user looked at an entry. */
   touch(key: string): Promise<boolean> {
     return this.change(async () => {
@@ -63,11 +68,7 @@ export class Cache {
     return this.change(async () => {
       const { key } = entry;
       const text = encode(entry);
-      // The key counts twice: it is stored with the value and in the index.
-      const slot = {
-        bytes: byteLength(text) + 2 * byteLength(this.prefix + key),
-        rank: rank ?? this.slots.get(key)?.rank ?? RANK.viewed,
-      };
+      const slot = this.slotFor(key, text, rank ?? this.slots.get(key)?.rank ?? RANK.viewed);
       this.slots.delete(key);
       try {
         if (slot.bytes >= MAX_ENTRY_BYTES || !(await this.makeRoom(slot))) throw new Error('No room');
@@ -125,8 +126,16 @@ export class Cache {
     this.isIndexDue = true;
     void this.inTurn(async () => {
       this.isIndexDue = false;
-      if (!this.isClosed) await tryToStore(this.storage, this.prefix + INDEX_KEY, [...this.slots]);
+      const index = [...this.slots];
+      const text = JSON.stringify(index);
+      if (this.isClosed || text === this.storedIndex) return;
+      if (await tryToStore(this.storage, this.prefix + INDEX_KEY, index)) this.storedIndex = text;
     });
+  }
+
+  /** The key counts twice: it is stored with the value, and in the index. */
+  private slotFor(key: string, text: string, rank: number): Slot {
+    return { bytes: byteLength(text) + 2 * byteLength(this.prefix + key), rank };
   }
 
   private async storedKeys(): Promise<string[]> {
@@ -144,7 +153,7 @@ export class Cache {
     for (const key of stored) {
       const text = await this.storage.getItem(this.prefix + key).catch(() => null);
       if (text === null) await this.drop(key);
-      else this.slots.set(key, { bytes: byteLength(text) + 2 * byteLength(this.prefix + key), rank: RANK.viewed });
+      else this.slots.set(key, this.slotFor(key, text, RANK.viewed));
     }
   }
 

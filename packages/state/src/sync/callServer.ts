@@ -3,6 +3,7 @@ import { type Api, ApiError, hasStatus, isOffline } from '@msd/api';
 import type { Account, Context } from '../context';
 import { endSession, SESSION_ENDED, storeProfile } from '../session/account';
 
+import { timeRequest } from './clock';
 import { onlineChanged } from './slice';
 
 const CLOCK_DRIFT_WORTH_STORING_MS = 2000;
@@ -31,9 +32,10 @@ export async function callServer<Answer>(
   call: (api: Api) => Promise<Answer>,
 ): Promise<Answer> {
   const { address, token } = account.secrets;
+  const correct = timeRequest(context.platform);
   const onServerTime = (time: number): void => {
     const before = account.clockOffset;
-    account.clockOffset = time - context.platform.now();
+    account.clockOffset = correct(time, before);
     if (Math.abs(account.clockOffset - before) > CLOCK_DRIFT_WORTH_STORING_MS) void storeProfile(context);
   };
   const requireSameUser = (): void => {
