@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -50,14 +51,14 @@ export class Sync {
 
   /** Facts before the day `recentFrom` (YYYYMMDD) are only counted; without it, everything is compared in depth. */
   async run(readAt: string, recentFrom?: number): Promise<SyncResult> {
-    const folder = this.replica.stagingFolder;
+    const folder = join(this.replica.stagingFolder, randomUUID());
     mkdirSync(folder, { recursive: true });
     try {
       const result = await this.apply(await this.readErp(folder, recentFrom), readAt);
       this.lastHeldBack = result.heldBack;
       return result;
     } finally {
-      await rm(folder, { recursive: true, force: true });
+      await rm(this.replica.stagingFolder, { recursive: true, force: true });
     }
   }
 

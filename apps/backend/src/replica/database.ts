@@ -12,7 +12,7 @@ import { type EntityState, readStates, STATE_TABLES } from './state';
 import type { EntityName, Queryable } from './types';
 
 /** Raise it when the same ERP rows would be stored differently, so that existing replicas are rebuilt. */
-const FORMAT = 1;
+const FORMAT = 2;
 const SCHEMA = [ENTITY_TABLES, ROLLUP_TABLES, STATE_TABLES].join(';');
 
 export interface Database {
@@ -43,6 +43,8 @@ async function connect({ folder, origin, onError }: DatabaseSetup, isNew: boolea
   const instance = await DuckDBInstance.create(fileIn(folder), {
     autoinstall_known_extensions: 'false',
     autoload_known_extensions: 'false',
+    // A staged file is read once. The cache would hold it in memory, and can mistake a newer file for it.
+    enable_external_file_cache: 'false',
   });
   const connection = await instance.connect();
   const writer = scriptRunner(connection, onError);

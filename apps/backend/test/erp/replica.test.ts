@@ -72,6 +72,18 @@ describe('a snapshot', () => {
   });
 });
 
+it('stores each of many quick changes of the same size exactly', async () => {
+  const erp = await createErp('sqlite', { sales_facts: [fact(), fact()] });
+  const replica = await openReplica(erp.url);
+  for (let step = 1; step <= 12; step++) {
+    const rows = [1, 2].map((day) => fact({ date: `${2010 + step}-0${day}-1${day}`, sales: step * 1000 + day }));
+    await erp.run('DELETE FROM msd_sales_facts');
+    await erp.insert('sales_facts', rows);
+    await replica.syncNow();
+    expect(await replica.rows(`SELECT ${Object.keys(fact())} FROM erp.sales_facts ORDER BY date`)).toEqual(rows);
+  }
+});
+
 describe('a restart', () => {
   async function stoppedReplica() {
     const erp = await createErp('sqlite', { sales_facts: Array.from({ length: 5000 }, (_, sales) => fact({ sales })) });
