@@ -2,7 +2,9 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { savePasswordHash, withAccount } from '../src/auth/accounts';
+import { removeOldFailures } from '../src/auth/lockout';
 import { hashPassword } from '../src/auth/secrets';
+import { removeExpiredSessions } from '../src/auth/sessions';
 
 import { PASSWORD, startTestServer, type TestServer } from './harness';
 import { minutesOn, NOW, SMALL_COMPANY } from './smallCompany';
@@ -110,6 +112,21 @@ describe('lockout', () => {
     const replies = await Promise.all(Array.from({ length: 12 }, () => server.signIn('sam')));
     expect(replies.map(({ status }) => status)).toEqual(Array(12).fill(200));
   });
+});
+
+it('tidies away only expired sessions and old failures', async () => {
+  const { db } = server.backend.store;
+  await tokenOf('sam');
+  await fail('long ago', 5);
+  server.setNow(minutesOn(8 * 24 * 60));
+  const token = await tokenOf('sam');
+  await fail('just now', 5);
+  await removeExpiredSessions(db, server.now());
+  await removeOldFailures(db, server.now());
+  for (const table of ['sessions', 'sign_in_failures'] as const) {
+    expect(await db.selectFrom(table).selectAll().execute()).toHaveLength(1);
+  }
+  expect([(await sessionOf(token)).status, ...(await fail('just now', 1))]).toEqual([200, 429]);
 });
 
 describe('a session', () => {

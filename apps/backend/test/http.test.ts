@@ -137,3 +137,18 @@ describe('the web app', () => {
     await get('/health').expect(200);
   });
 });
+
+it('finishes a write that is under way when it is told to stop', async () => {
+  const stopping = await startTestServer({ erp: SMALL_COMPANY, now: NOW });
+  await stopping.as('sam').token();
+  const { replica } = stopping.backend;
+  const read = replica.read.bind(replica);
+  let closed: Promise<void> | undefined;
+  jest.spyOn(replica, 'read').mockImplementationOnce((work) => {
+    closed = stopping.close();
+    return read(work);
+  });
+  expect((await stopping.as('sam').put('/notes/n', note('last'))).body.outcome).toBe('applied');
+  await closed;
+  await expect(stopping.request('GET', '/health')).rejects.toThrow();
+});

@@ -7,7 +7,7 @@ const STYLE = `
   h1 { font-size: 1.5rem; }
   label { display: block; margin-top: 1rem; }
   input, button { box-sizing: border-box; width: 100%; min-height: 3rem; padding: 0 .75rem; font: inherit; }
-  button { margin-top: 1.5rem; border: 0; border-radius: 4px; background: #14457a; color: #fff; cursor: pointer; }
+  button { margin-top: 1.5rem; border: 0; border-radius: 4px; background: #17405a; color: #fff; cursor: pointer; }
   [role=alert] { padding: .5rem .75rem; border-radius: 4px; background: #fde7e7; color: #8c1d18; }`;
 
 const escapeHtml = (text: string): string => text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
