@@ -1,0 +1,61 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { type AppStore, StateProvider, useSession, useSessionPhase } from '@msd/state';
+import { FormatProvider, ThemeProvider } from '@msd/ui';
+
+import { useDeviceLocale } from './device/locale';
+import { useDeviceEvents } from './device/useDeviceEvents';
+import { ReportProvider } from './frame/Toast';
+import { Navigator } from './navigation/Navigator';
+import { FailedEdits } from './records/FailedEdits';
+import { NoteEditorProvider } from './screens/Favorites';
+import { Lock } from './session/Lock';
+import { SignInScreen } from './session/SignInScreen';
+
+function Session(): ReactElement | null {
+  const session = useSession();
+  const locale = useDeviceLocale();
+  const isStarting = useSessionPhase() === 'starting';
+  // Fetched up front, since the connection may be gone by the time that an icon is first drawn.
+  useFonts(MaterialCommunityIcons.font);
+  useEffect(() => {
+    if (!isStarting) SplashScreen.hide();
+  }, [isStarting]);
+
+  if (isStarting) return null;
+  if (!session) return <SignInScreen />;
+  return (
+    <FormatProvider {...locale} currency={session.currency} timeZone={session.timeZone}>
+      <Lock>
+        <ReportProvider>
+          <NoteEditorProvider>
+            <Navigator />
+            <FailedEdits />
+          </NoteEditorProvider>
+        </ReportProvider>
+      </Lock>
+    </FormatProvider>
+  );
+}
+
+export function App({ store }: { store: AppStore }): ReactElement {
+  useDeviceEvents(store);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StateProvider store={store}>
+          <ThemeProvider>
+            <StatusBar style="auto" />
+            <Session />
+          </ThemeProvider>
+        </StateProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,38 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { fromLocalDate, monthOf, toLocalDate } from '@msd/domain';
+import { Button, Stack, Text, useFormat } from '@msd/ui';
+
+import type { DateFieldProps } from './DateField.types';
+
+/** The system's date picker. It has no month mode, so any day stands for its month. */
+export function DateField({ label, value, onChange, mode = 'date' }: DateFieldProps): ReactElement {
+  const format = useFormat();
+  const [isOpen, setIsOpen] = useState(false);
+  const [picked, setPicked] = useState<Date>();
+  const valueOf = (date: Date): string => (mode === 'month' ? monthOf(fromLocalDate(date)) : fromLocalDate(date));
+  const shown = mode === 'month' ? format.month(value) : format.fullDate(value);
+  const picker = {
+    mode: 'date',
+    value: picked && valueOf(picked) === value ? picked : toLocalDate(value),
+    onValueChange: (_event: unknown, date: Date) => {
+      setPicked(date);
+      onChange(valueOf(date));
+    },
+  } as const;
+
+  return (
+    <Stack gap="xs">
+      <Text variant="caption">{label}</Text>
+      <Button
+        label={shown}
+        icon="calendar"
+        aria-label={`${label}: ${shown}`}
+        onPress={() => (Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setIsOpen(!isOpen))}
+      />
+      {isOpen && <DateTimePicker {...picker} display="spinner" testID="date-picker" />}
+    </Stack>
+  );
+}

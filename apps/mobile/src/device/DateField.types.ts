@@ -1,0 +1,7 @@
+export interface DateFieldProps {
+  label: string;
+  /** `YYYY-MM-DD`, or `YYYY-MM` when picking a month. Empty while a typed date is incomplete. */
+  value: string;
+  onChange: (value: string) => void;
+  mode?: 'date' | 'month';
+}

@@ -1,0 +1,17 @@
+import * as SecureStore from 'expo-secure-store';
+
+import { biometrics } from './biometrics';
+import type { Host } from './host.types';
+
+const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
+export const host: Host = {
+  secureStorage: {
+    getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+    setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+    removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+  },
+  biometrics,
+  defaultAddress: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
+  staysUnlockedOnReload: false,
+};

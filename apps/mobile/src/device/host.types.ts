@@ -1,0 +1,7 @@
+import type { Platform } from '@msd/state';
+
+/** The part of the store's platform that differs between a device and a browser. */
+export type Host = Pick<
+  Platform,
+  'secureStorage' | 'biometrics' | 'defaultAddress' | 'staysUnlockedOnReload' | 'passwordHasher'
+>;

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { useFilters, useSession } from '@msd/state';
+import { SelectMenu, type SelectOption } from '@msd/ui';
+
+/** Only the session's branches. For someone with one branch, "all" is that branch. */
+export function useBranchOptions(): SelectOption<string | null>[] {
+  const session = useSession();
+  const branches = (session?.branches ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  const [only] = branches.length === 1 && session?.role !== 'management' ? branches : [];
+  return only ? [{ value: null, label: only.label }] : [{ value: null, label: 'All branches' }, ...branches];
+}
+
+export function BranchPicker(): ReactElement {
+  const { branch, setBranch } = useFilters();
+  const options = useBranchOptions();
+  return (
+    <SelectMenu
+      label="Branch"
+      icon="map-marker-outline"
+      options={options}
+      value={options.length > 1 ? branch : null}
+      onChange={setBranch}
+    />
+  );
+}

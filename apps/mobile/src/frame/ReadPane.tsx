@@ -1,0 +1,146 @@
+import {
+  type ComponentProps,
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useLayoutEffect,
+  useMemo,
+} from 'react';
+import { RefreshControl, type RefreshControlProps, ScrollView, StyleSheet, View } from 'react-native';
+
+import type { ErpFeature, ErpStatus } from '@msd/domain';
+import type { ReadResult } from '@msd/state';
+import { EmptyState, NotConnected, Skeleton, SPACE, useColors } from '@msd/ui';
+
+import type { WatchedRead } from './ReadBanners';
+
+export interface ReadPaneProps<Answer extends ErpStatus> {
+  read: ReadResult<Answer>;
+  /** Without any of these, the pane says "Not connected to your ERP". */
+  needs?: ErpFeature | ErpFeature[];
+  /** When true, the pane says "No matching records". */
+  isEmpty?: (answer: Answer) => boolean;
+  /** Stays in place and usable in every state: a search box, or filters. */
+  above?: ReactNode;
+  /** The content scrolls itself and brings its own padding, as a table does. */
+  fill?: boolean;
+  skeleton?: ComponentProps<typeof Skeleton>['shape'];
+  children: (answer: Answer) => ReactNode;
+}
+
+const FEATURE_NAMES: Record<ErpFeature, string> = {
+  stock_items: 'stock',
+  stock_lots: 'lots and tags',
+  order_lines: 'order lines',
+  quotes: 'quotes',
+  schedule_jobs: 'processing jobs',
+  invoices: 'open invoices',
+  cost: 'costs',
+  weight: 'weights',
+  stock_weight: 'stock weights',
+  parts_sold: 'the parts sold',
+  bookings: 'bookings',
+  shipments: 'shipments',
+};
+
+/** Lets a pane tell its screen about its read. The function that it returns takes that back. */
+export const WatchContext = createContext<(read: WatchedRead) => () => void>(() => () => undefined);
+
+export function useRefreshControl({
+  refreshing,
+  refresh,
+}: Pick<ReadResult<unknown>, 'refreshing' | 'refresh'>): ReactElement<RefreshControlProps> {
+  const { muted } = useColors();
+  return <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={muted} />;
+}
+
+/** A screen's padded, scrolling content. */
+export function ScrollBody(props: ComponentProps<typeof ScrollView>): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      tabIndex={0}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+export function NoAccess(): ReactElement {
+  return <EmptyState icon="lock-outline" title="You don't have access to this data." />;
+}
+
+function NoAnswer({ read: { status, message, refresh } }: { read: ReadResult<unknown> }): ReactElement {
+  const retry = { label: 'Try again', onPress: refresh };
+  if (status === 'forbidden') return <NoAccess />;
+  if (status === 'failed') {
+    return <EmptyState icon="alert-circle-outline" title="This could not be loaded" message={message} action={retry} />;
+  }
+  if (status === 'slow') {
+    return (
+      <EmptyState icon="timer-sand" title="No answer yet" message="Nothing is saved on this device for this view." />
+    );
+  }
+  return (
+    <EmptyState
+      icon="cloud-off-outline"
+      title="Not available offline"
+      message="It will load when the connection is back."
+      action={retry}
+    />
+  );
+}
+
+/** Every state of one read: skeleton, refusal, error, offline, not connected, empty, and the answer. */
+export function ReadPane<Answer extends ErpStatus>({
+  read,
+  needs = [],
+  isEmpty,
+  above,
+  fill,
+  skeleton = fill ? 'list' : 'dashboard',
+  children,
+}: ReadPaneProps<Answer>): ReactElement {
+  const { data, status, message, refreshing, refresh } = read;
+  const [refreshedAt, stale] = [data?.refreshedAt, data?.stale];
+  const watch = useContext(WatchContext);
+  const watched = useMemo(
+    () => ({ status, message, refreshing, refresh, refreshedAt, stale }),
+    [status, message, refreshing, refresh, refreshedAt, stale],
+  );
+  useLayoutEffect(() => watch(watched), [watch, watched]);
+  const refreshControl = useRefreshControl(read);
+
+  function body(): ReactNode {
+    const scrolling = (content: ReactNode): ReactNode => (
+      <ScrollBody refreshControl={refreshControl}>{content}</ScrollBody>
+    );
+    if (!data) return status === 'loading' ? <Skeleton shape={skeleton} /> : scrolling(<NoAnswer read={read} />);
+    const lacking = [needs].flat().find((feature) => data.missing.includes(feature));
+    if (lacking) return scrolling(<NotConnected what={FEATURE_NAMES[lacking]} />);
+    if (isEmpty?.(data)) return scrolling(<EmptyState message="Try another search or filter." />);
+    return fill ? children(data) : scrolling(children(data));
+  }
+
+  return (
+    <View style={styles.pane}>
+      {above ? <View style={styles.above}>{above}</View> : null}
+      <View style={styles.pane}>{body()}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, minHeight: 0 },
+  above: {
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.lg,
+    paddingBottom: SPACE.xs,
+    marginBottom: -SPACE.xs,
+    zIndex: 1,
+  },
+  content: { flexGrow: 1, gap: SPACE.md, padding: SPACE.lg },
+});

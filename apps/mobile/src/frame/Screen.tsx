@@ -1,0 +1,90 @@
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import type { ErpStatus, PeriodAnswer } from '@msd/domain';
+import { useToday } from '@msd/state';
+import { IconButton, ListDetail, TOUCH_TARGET, useColors, useFormat } from '@msd/ui';
+
+import { BranchPicker } from './BranchPicker';
+import { Page } from './Page';
+import { PeriodPicker } from './PeriodPicker';
+import { oldestRefresh, ReadBanners, type WatchedRead } from './ReadBanners';
+import type { FilterKind } from './readFilters';
+import { ReadPane, type ReadPaneProps, WatchContext } from './ReadPane';
+import { Toast } from './Toast';
+import type { ScreenRead } from './useScreenRead';
+
+interface ScreenProps<Answer extends ErpStatus> extends ReadPaneProps<Answer> {
+  title: string;
+  read: ScreenRead<Answer>;
+  /** The pickers to show, where they are not those of the read. */
+  filters?: FilterKind;
+  /** In the subtitle, in place of the period's dates or "As of now". */
+  when?: (answer: Answer) => string;
+  /** In the subtitle, before the refresh time. */
+  note?: (answer: Answer) => string | null | undefined;
+  /** A pane beside the content, where both fit. */
+  aside?: ReactNode;
+}
+
+/** The frame of every dashboard: top bar, filters, banners, and the states of its read. */
+export function Screen<Answer extends ErpStatus>({
+  title,
+  read,
+  filters = read.filters,
+  when,
+  note,
+  aside,
+  ...pane
+}: ScreenProps<Answer>): ReactElement {
+  const colors = useColors();
+  const format = useFormat();
+  const today = useToday();
+  const [reads, setReads] = useState<WatchedRead[]>([]);
+  const watch = useCallback((added: WatchedRead) => {
+    setReads((all) => [...all, added]);
+    return () => setReads((all) => all.filter((other) => other !== added));
+  }, []);
+  const refresh = (): void => reads.forEach((each) => void each.refresh());
+
+  function subtitle(answer: Answer & Partial<PeriodAnswer>): string {
+    const isLive = read.status === 'ready' && !answer.stale && answer.today === today;
+    const position = isLive ? 'As of now' : `As of ${format.date(answer.today)}`;
+    const dates = when?.(answer) ?? (answer.range ? format.range(answer.range) : position);
+    const refreshed = `Refreshed ${format.time(oldestRefresh(reads) ?? answer.refreshedAt)}`;
+    return [dates, note?.(answer), refreshed].filter(Boolean).join(' · ');
+  }
+
+  return (
+    <Page
+      title={title}
+      // The blank keeps the title in place until the answer comes.
+      subtitle={read.data ? subtitle(read.data) : '\u00A0'}
+      filters={
+        filters !== 'none' && (
+          <>
+            <BranchPicker />
+            {filters === 'period' && <PeriodPicker />}
+          </>
+        )
+      }
+      action={
+        reads.some(({ refreshing }) => refreshing) ? (
+          <ActivityIndicator aria-label="Refreshing" color={colors.muted} style={styles.spinner} />
+        ) : (
+          <IconButton icon="refresh" label="Refresh" onPress={refresh} />
+        )
+      }
+    >
+      <ReadBanners reads={reads} />
+      <WatchContext value={watch}>
+        <ListDetail list={<ReadPane read={read} {...pane} />} detail={aside} />
+      </WatchContext>
+      {reads.some(({ status }) => status === 'slow') && (
+        <Toast action={{ label: 'Retry', onPress: refresh }}>Server slow — retry</Toast>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { width: TOUCH_TARGET, height: TOUCH_TARGET } });

@@ -1,0 +1,61 @@
+import { DrawerActions, useNavigation, useRoute } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton, SPACE, Text, useColors, useContentWidth } from '@msd/ui';
+
+import { startsTrail } from '../navigation/history';
+import { useHasSideList } from '../navigation/useHasSideList';
+
+interface TopBarProps {
+  title: string;
+  subtitle?: string;
+  /** Beside the title where there is room, and under it otherwise. */
+  filters?: ReactNode;
+  action?: ReactNode;
+}
+
+const ONE_ROW_WIDTH = 800;
+
+export function TopBar({ title, subtitle, filters, action }: TopBarProps): ReactElement {
+  const colors = useColors();
+  const navigation = useNavigation();
+  const hasWayBack = !startsTrail(useRoute());
+  const hasSideList = useHasSideList();
+  const fitsOneRow = useContentWidth() >= ONE_ROW_WIDTH;
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.bar, { paddingTop: top, backgroundColor: colors.surface, borderColor: colors.border }]}>
+      <View style={styles.row}>
+        {hasWayBack && <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />}
+        {!hasWayBack && !hasSideList && (
+          <IconButton icon="menu" label="Menu" onPress={() => navigation.dispatch(DrawerActions.openDrawer())} />
+        )}
+        <View style={[styles.titles, !hasWayBack && hasSideList && styles.indented]}>
+          <Text variant="title" role="heading" aria-level={1} numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" testID="subtitle">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {fitsOneRow && filters && <View style={styles.filters}>{filters}</View>}
+        {action}
+      </View>
+      {!fitsOneRow && filters && <View style={[styles.filters, styles.secondRow]}>{filters}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderBottomWidth: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, minHeight: 63, paddingHorizontal: SPACE.sm },
+  titles: { flex: 1, minWidth: 180, paddingVertical: SPACE.sm },
+  indented: { paddingLeft: SPACE.sm },
+  filters: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACE.sm },
+  secondRow: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+});

@@ -1,0 +1,6 @@
+export { CustomerLink, OrderLink, PartLink, SalespersonLink, useOpen } from './links';
+export { Page } from './Page';
+export { NoAccess, ReadPane, ScrollBody, useRefreshControl } from './ReadPane';
+export { Screen } from './Screen';
+export { type ScreenPages, type ScreenRead, useScreenPages, useScreenRead } from './useScreenRead';
+export { oneOf, sortOf, useViewParams } from './useViewParams';

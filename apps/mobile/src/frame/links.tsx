@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { type ComponentProps, type ReactElement, useMemo } from 'react';
+
+import { isCatchAllId, type Named } from '@msd/domain';
+import { LinkText } from '@msd/ui';
+
+import { openSection } from '../navigation/history';
+import type { RouteParams, SectionRoute } from '../navigation/routes';
+
+interface Opener {
+  customer(id: string): void;
+  salesperson(id: string): void;
+  order(orderNo: string): void;
+  part(partId: string): void;
+  /** As the side list opens it. */
+  section(route: SectionRoute): void;
+}
+
+export function useOpen(): Opener {
+  const navigation = useNavigation<NativeStackNavigationProp<RouteParams>>();
+  return useMemo(
+    () => ({
+      customer: (id) => navigation.navigate('Customer', { id }),
+      salesperson: (id) => navigation.navigate('Salesperson', { id }),
+      order: (orderNo) => navigation.navigate('Order', { orderNo }),
+      part: (partId) => navigation.navigate('Lots', { partId }),
+      section: (route) => navigation.dispatch(openSection(route)),
+    }),
+    [navigation],
+  );
+}
+
+type LinkStyle = Pick<ComponentProps<typeof LinkText>, 'variant' | 'numberOfLines'>;
+
+function RecordLink({
+  kind,
+  id,
+  name,
+  ...style
+}: { kind: Exclude<keyof Opener, 'section'> } & Named & LinkStyle): ReactElement {
+  const open = useOpen();
+  return (
+    <LinkText {...style} onPress={isCatchAllId(id) ? undefined : () => open[kind](id)}>
+      {name}
+    </LinkText>
+  );
+}
+
+export function CustomerLink({ customer, ...style }: { customer: Named } & LinkStyle): ReactElement {
+  return <RecordLink kind="customer" id={customer.id} name={customer.name} {...style} />;
+}
+
+export function SalespersonLink({ salesperson, ...style }: { salesperson: Named } & LinkStyle): ReactElement {
+  return <RecordLink kind="salesperson" id={salesperson.id} name={salesperson.name} {...style} />;
+}
+
+export function OrderLink({ orderNo, ...style }: { orderNo: string } & LinkStyle): ReactElement {
+  return <RecordLink kind="order" id={orderNo} name={orderNo} {...style} />;
+}
+
+export function PartLink({
+  partId,
+  name,
+  ...style
+}: { partId: string; name?: string | null } & LinkStyle): ReactElement {
+  return <RecordLink kind="part" id={partId} name={name ?? partId} {...style} />;
+}

@@ -1,0 +1,144 @@
+import { type DrawerContentComponentProps, getDrawerStatusFromState } from '@react-navigation/drawer';
+import {
+  findFocusedRoute,
+  type NavigationContainerRef,
+  NavigationContainerRefContext,
+  type NavigationState,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { type ReactElement, useContext, useEffect } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useFilters, useRead, useSession } from '@msd/state';
+import { currentState, Icon, RADIUS, SPACE, Text, TOUCH_TARGET, Touchable, useColors, useFormat } from '@msd/ui';
+
+import { shortHeadline } from '../screens/Home';
+import { UserBadge } from '../session/UserBadge';
+
+import { openSection } from './history';
+import { sectionOf } from './linking';
+import { isOpenTo, type Section } from './section';
+import { DASHBOARDS, SECTIONS, TOOLS } from './sections';
+import { SyncState } from './SyncState';
+import { useHasSideList } from './useHasSideList';
+
+interface ItemProps {
+  section: Section;
+  figure: string | null;
+  isCurrent: boolean;
+  onPress: () => void;
+}
+
+function Item({ section: { title, icon }, figure, isCurrent, onPress }: ItemProps): ReactElement {
+  const colors = useColors();
+  const current = isCurrent && { color: colors.onPrimary };
+  return (
+    <Touchable
+      role="link"
+      {...currentState(isCurrent)}
+      onPress={onPress}
+      style={[styles.item, isCurrent && { backgroundColor: colors.primary }]}
+    >
+      <Icon name={icon} color={isCurrent ? colors.onPrimary : colors.text} />
+      <View style={styles.words}>
+        <Text style={current}>{title}</Text>
+        {figure !== null && (
+          <Text variant="caption" numeric style={current}>
+            {figure}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+export function SideList({ state, navigation }: DrawerContentComponentProps): ReactElement {
+  const colors = useColors();
+  const format = useFormat();
+  const session = useSession();
+  const root = useContext(NavigationContainerRefContext) as NavigationContainerRef<ParamListBase>;
+  const { top, bottom, left } = useSafeAreaInsets();
+  const hasSideList = useHasSideList();
+  const isOpen = getDrawerStatusFromState(state) === 'open';
+  const isShown = hasSideList || isOpen;
+  const current = sectionOf(SECTIONS, findFocusedRoute(state)?.name) ?? DASHBOARDS[0];
+  // Home shows these figures itself.
+  const showsFigures = isShown && current?.route !== 'Home';
+  const home = useRead('home', useFilters().filter, { active: showsFigures }).data;
+
+  // A drawer left open while the tablet turns would swallow the next Back.
+  useEffect(() => {
+    if (hasSideList && isOpen) navigation.closeDrawer();
+  }, [hasSideList, isOpen, navigation]);
+
+  function open({ route }: Section): void {
+    const go = (): void => {
+      const stack = root.getRootState()?.routes[0]?.state as NavigationState;
+      root.dispatch({ ...openSection(route)(stack), target: stack.key });
+    };
+    if (!isOpen) return go();
+    navigation.closeDrawer();
+    // The open drawer is an entry in a browser's history, which must be gone before the next is added.
+    setTimeout(go);
+  }
+
+  const items = (sections: Section[]): ReactElement[] =>
+    sections
+      .filter((section) => isOpenTo(section, session?.role))
+      .map((section) => (
+        <Item
+          key={section.route}
+          section={section}
+          figure={showsFigures && home ? shortHeadline(section.route, home, format) : null}
+          isCurrent={section === current}
+          onPress={() => open(section)}
+        />
+      ));
+
+  return (
+    <View
+      role="navigation"
+      testID="side-list"
+      aria-hidden={!isShown}
+      {...(Platform.OS === 'web' && { inert: !isShown })}
+      style={[styles.list, { paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}
+    >
+      <View style={styles.user}>
+        <UserBadge />
+      </View>
+      <ScrollView contentContainerStyle={styles.items}>
+        {items(DASHBOARDS)}
+        <View style={[styles.rule, { backgroundColor: colors.border }]} />
+        {items(TOOLS)}
+      </ScrollView>
+      <SyncState />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  user: { padding: SPACE.lg, paddingBottom: SPACE.md },
+  items: { paddingHorizontal: SPACE.sm },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: TOUCH_TARGET,
+    paddingLeft: 10,
+    paddingRight: SPACE.sm,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+  },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACE.xs,
+    paddingVertical: SPACE.xs,
+  },
+  rule: { height: 1, marginVertical: SPACE.xs },
+});

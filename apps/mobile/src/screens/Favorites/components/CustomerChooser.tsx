@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Named } from '@msd/domain';
+import { useFilters, usePagedRead } from '@msd/state';
+import { EmptyState, SearchBox, SPACE, Stack, Text, TOUCH_TARGET, Touchable } from '@msd/ui';
+
+import { FormDialog } from '../../../forms/FormDialog';
+
+const SHOWN_MATCHES = 6;
+
+interface CustomerChooserProps {
+  onChoose: (customer: Named) => void;
+  onClose: () => void;
+}
+
+export function CustomerChooser({ onChoose, onClose }: CustomerChooserProps): ReactElement {
+  const [q, setQ] = useState('');
+  // The same read as the customer list's, so that what is saved of it serves offline.
+  const { data, status, message } = usePagedRead('customers', { ...useFilters().filter, q }, { keepPrevious: true });
+  const waiting = status === 'notCached' ? 'Not available offline' : (message ?? 'Loading…');
+
+  return (
+    <FormDialog title="Which customer is the note on?" onClose={onClose}>
+      <SearchBox autoFocus label="Customer name or number" value={q} onSearch={setQ} />
+      <Stack gap="xs" style={styles.matches}>
+        {data?.rows.slice(0, SHOWN_MATCHES).map(({ id, name, city }) => (
+          <Touchable key={id} onPress={() => onChoose({ id, name })} style={styles.match}>
+            <Text variant="strong">{name}</Text>
+            <Text variant="caption">{[id, city].filter(Boolean).join(' · ')}</Text>
+          </Touchable>
+        ))}
+        {!data?.rows.length && <EmptyState compact title={data ? undefined : waiting} />}
+      </Stack>
+    </FormDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  matches: { minHeight: SHOWN_MATCHES * (TOUCH_TARGET + SPACE.xs) },
+  match: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: SPACE.sm },
+});

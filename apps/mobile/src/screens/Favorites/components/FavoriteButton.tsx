@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import type { Favorite } from '@msd/domain';
+import { useFavorites } from '@msd/state';
+import { Button, IconButton, toggleState, useColors } from '@msd/ui';
+
+import { useReport } from '../../../frame/Toast';
+
+interface FavoriteButtonProps extends Pick<Favorite, 'kind' | 'refId'> {
+  /** The star alone. */
+  compact?: boolean;
+}
+
+export function FavoriteButton({ kind, refId, compact }: FavoriteButtonProps): ReactElement {
+  const colors = useColors();
+  const report = useReport();
+  const favorites = useFavorites();
+  const isFavorite = favorites.has(kind, refId);
+  const color = isFavorite ? colors.tone.watch.fill : colors.muted;
+  const button = {
+    ...toggleState(isFavorite),
+    label: 'Favorite',
+    icon: isFavorite ? 'star' : 'star-outline',
+    onPress: () => report(favorites.set(kind, refId, !isFavorite)),
+  } as const;
+  return compact ? <IconButton {...button} color={color} /> : <Button {...button} iconColor={color} />;
+}

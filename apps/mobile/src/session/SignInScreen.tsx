@@ -1,0 +1,98 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+
+import { useDemoSignIns, useServerInfo, useSignIn } from '@msd/state';
+import { Banner, Button, Card, Text, Toolbar, useIsNarrow } from '@msd/ui';
+
+import { PasswordField, Problem, TextField, VERBATIM } from '../forms/TextField';
+import { useAttempt } from '../forms/useAttempt';
+
+import { AddressForm } from './AddressForm';
+import { Entrance, lockoutText } from './Entrance';
+import { ResetForm } from './ResetForm';
+import { ROLE_NAMES } from './UserBadge';
+
+export function SignInScreen(): ReactElement {
+  const { address, notice, lockoutSeconds, signIn, ...last } = useSignIn();
+  const [step, setStep] = useState<'signIn' | 'reset' | 'address'>(address ? 'signIn' : 'address');
+  const [serverId, setServerId] = useState(last.serverId);
+  const [username, setUsername] = useState(last.username);
+  const [password, setPassword] = useState('');
+  const usernameField = useRef<TextInput>(null);
+  const passwordField = useRef<TextInput>(null);
+  const server = useServerInfo(serverId);
+  const demoSignIns = useDemoSignIns();
+  const isNarrow = useIsNarrow();
+  const { run, busy, problem } = useAttempt();
+  const submit = (): void => run(() => signIn({ serverId, username, password }));
+  const isClosed = busy || lockoutSeconds > 0;
+
+  if (step === 'address') return <AddressForm onDone={() => setStep('signIn')} />;
+  if (step === 'reset') return <ResetForm serverId={serverId} username={username} onDone={() => setStep('signIn')} />;
+  return (
+    <Entrance
+      title="Sign in"
+      caption={server?.name}
+      below={
+        <>
+          {demoSignIns.length > 0 && (
+            <Card style={styles.demo}>
+              <Text variant="caption">Try the demo as</Text>
+              <Toolbar>
+                {demoSignIns.map(({ name, role, ...credentials }) => (
+                  <Button
+                    key={credentials.username}
+                    label={ROLE_NAMES[role]}
+                    aria-label={`${ROLE_NAMES[role]}: ${name}`}
+                    disabled={isClosed}
+                    onPress={() => run(() => signIn(credentials))}
+                    style={[styles.role, isNarrow && styles.tight]}
+                  />
+                ))}
+              </Toolbar>
+            </Card>
+          )}
+          <Button
+            kind="plain"
+            icon="server-network"
+            label={address.replace(/^https:\/\//, '') || 'Set the server address'}
+            aria-label={`Change the server address, now ${address || 'not set'}`}
+            onPress={() => setStep('address')}
+          />
+        </>
+      }
+    >
+      {notice && <Banner icon="information-outline">{notice}</Banner>}
+      <TextField
+        {...VERBATIM}
+        label="Server ID"
+        defaultValue={serverId}
+        onChangeText={setServerId}
+        returnKeyType="next"
+        onSubmitEditing={() => usernameField.current?.focus()}
+      />
+      <TextField
+        {...VERBATIM}
+        ref={usernameField}
+        label="Username"
+        autoComplete="username"
+        defaultValue={username}
+        onChangeText={setUsername}
+        returnKeyType="next"
+        onSubmitEditing={() => passwordField.current?.focus()}
+      />
+      <PasswordField ref={passwordField} defaultValue={password} onChangeText={setPassword} onSubmitEditing={submit} />
+      <Problem>{lockoutText(lockoutSeconds) ?? problem}</Problem>
+      <Button kind="primary" label={busy ? 'Signing in…' : 'Sign in'} disabled={isClosed} onPress={submit} />
+      {server?.supportsPasswordReset && (
+        <Button kind="plain" role="link" label="Forgot password" onPress={() => setStep('reset')} />
+      )}
+    </Entrance>
+  );
+}
+
+const styles = StyleSheet.create({
+  demo: { paddingHorizontal: 24 },
+  role: { flexGrow: 1 },
+  tight: { paddingHorizontal: 6 },
+});
