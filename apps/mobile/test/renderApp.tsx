@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, within } from '@testing-library/react-native';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as SecureStore from 'expo-secure-store';
 import { AppState, BackHandler, Dimensions, Linking } from 'react-native';
@@ -17,7 +17,7 @@ let store: AppStore | undefined;
 
 function quit() {
   if (!store) return;
-  screen.unmount();
+  cleanup();
   store.dispose();
   store = undefined;
 }

@@ -1,8 +1,7 @@
 import { type ReactElement, type Ref, useState } from 'react';
-import { type TextInput as NativeInput, Platform, StyleSheet, View } from 'react-native';
-import { TextInput, type TextInputProps } from 'react-native-paper';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { IconButton, SPACE, Stack, Text, useColors } from '@msd/ui';
+import { IconButton, RADIUS, SPACE, Stack, Text, useColors, useNavigationTheme } from '@msd/ui';
 
 export function Problem({ children }: { children: string | null | undefined }): ReactElement | null {
   return children ? (
@@ -12,16 +11,18 @@ export function Problem({ children }: { children: string | null | undefined }): 
   ) : null;
 }
 
-interface TextFieldProps extends Omit<TextInputProps, 'label' | 'value' | 'theme' | 'ref'> {
+interface TextFieldProps extends Omit<TextInputProps, 'value'> {
   label: string;
   problem?: string | null;
   hint?: string;
-  ref?: Ref<NativeInput>;
+  ref?: Ref<TextInput>;
 }
 
 /** It holds its own text, from `defaultValue`: text that took the long way through a portal would move the cursor. */
 export function TextField({ label, problem, hint, style, ...props }: TextFieldProps): ReactElement {
   const colors = useColors();
+  const { fontFamily } = useNavigationTheme().fonts.regular;
+  const borderColor = problem ? colors.tone.bad.text : colors.outline;
   return (
     <Stack gap="xs">
       <Text variant="caption" aria-hidden>
@@ -29,11 +30,10 @@ export function TextField({ label, problem, hint, style, ...props }: TextFieldPr
       </Text>
       <TextInput
         {...props}
-        mode="outlined"
         aria-label={label}
         {...(Platform.OS === 'web' && { 'aria-invalid': Boolean(problem) })}
-        error={Boolean(problem)}
-        style={[!props.multiline && styles.line, { backgroundColor: colors.surface }, style]}
+        placeholderTextColor={colors.muted}
+        style={[styles.input, { fontFamily, borderColor, color: colors.text, backgroundColor: colors.surface }, style]}
       />
       <Problem>{problem}</Problem>
       {hint && !problem ? <Text variant="caption">{hint}</Text> : null}
@@ -55,7 +55,7 @@ export function PasswordField(props: Omit<TextFieldProps, 'label'>): ReactElemen
         autoComplete="current-password"
         returnKeyType="go"
         secureTextEntry={!isShown}
-        contentStyle={styles.password}
+        style={styles.password}
       />
       <IconButton
         icon={isShown ? 'eye-off-outline' : 'eye-outline'}
@@ -68,7 +68,7 @@ export function PasswordField(props: Omit<TextFieldProps, 'label'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  line: { height: 48 },
+  input: { minHeight: 48, paddingHorizontal: SPACE.md, borderWidth: 1, borderRadius: RADIUS.control, fontSize: 16 },
   password: { paddingRight: 52 },
   reveal: { position: 'absolute', right: SPACE.xs, bottom: 2 },
 });

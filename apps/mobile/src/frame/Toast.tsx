@@ -1,29 +1,38 @@
-import { createContext, type ReactElement, type ReactNode, useCallback, useContext, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { createContext, type ReactElement, type ReactNode, useCallback, useContext, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACE, Text, TOUCH_TARGET, Touchable } from '@msd/ui';
 
 import { messageOf } from '../forms/useAttempt';
 
+const MESSAGE_MS = 7000;
+
 interface ToastProps {
   children: string;
-  /** With an action, the toast stays for as long as it is rendered. */
   action?: { label: string; onPress: () => void };
-  onExpire?: () => void;
 }
 
-export function Toast({ children, action, onExpire = () => undefined }: ToastProps): ReactElement {
+/** A message at the foot of the screen, for as long as it is rendered. */
+export function Toast({ children, action }: ToastProps): ReactElement {
+  const { inverseSurface, inverseOnSurface, inversePrimary } = useTheme().colors;
+  const { bottom } = useSafeAreaInsets();
   return (
-    <Snackbar
-      visible
+    <View
       role="alert"
-      action={action && { ...action, contentStyle: styles.action }}
-      duration={action ? Infinity : Snackbar.DURATION_MEDIUM}
-      onDismiss={onExpire}
-      wrapperStyle={styles.wrapper}
-      style={styles.toast}
+      aria-live="polite"
+      style={[styles.toast, { bottom: bottom + SPACE.lg, backgroundColor: inverseSurface }]}
     >
-      {children}
-    </Snackbar>
+      <Text style={[styles.message, { color: inverseOnSurface }]}>{children}</Text>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="strong" style={{ color: inversePrimary }}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
   );
 }
 
@@ -40,20 +49,29 @@ export function ReportProvider({ children }: { children: ReactNode }): ReactElem
     (task, doneMessage) => void task.then(() => doneMessage, messageOf).then(setMessage),
     [],
   );
+  useEffect(() => {
+    const timer = message === undefined ? undefined : setTimeout(() => setMessage(undefined), MESSAGE_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
   return (
     <ReportContext value={report}>
       {children}
-      {message !== undefined && (
-        <Toast key={message} onExpire={() => setMessage(undefined)}>
-          {message}
-        </Toast>
-      )}
+      {message !== undefined && <Toast>{message}</Toast>}
     </ReportContext>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapper: { alignItems: 'center' },
-  toast: { width: '92%', maxWidth: 440, marginBottom: 16 },
-  action: { minHeight: 44 },
+  toast: {
+    position: 'absolute',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '92%',
+    maxWidth: 440,
+    borderRadius: RADIUS.control,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.3)',
+  },
+  message: { flex: 1, paddingHorizontal: SPACE.lg, paddingVertical: 14 },
+  action: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: SPACE.lg },
 });

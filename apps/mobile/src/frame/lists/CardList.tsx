@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { PagedReadResult } from '@msd/state';
@@ -11,6 +11,8 @@ interface CardListProps<Item> {
   read: PagedReadResult<unknown>;
   /** A new one starts at the top. */
   search: string | undefined;
+  /** The card that is open beside the list. */
+  openKey: string | undefined;
   /** Above the cards. */
   summary?: string;
   items: readonly Item[];
@@ -22,10 +24,30 @@ const KEEP_OFFSET = { disabled: true };
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
 /** A screen's scroller of cards, which loads the next page as the end comes near. */
-export function CardList<Item>({ read, search, summary, items, keyOf, children }: CardListProps<Item>): ReactElement {
+export function CardList<Item>({
+  read,
+  search,
+  openKey,
+  summary,
+  items,
+  keyOf,
+  children,
+}: CardListProps<Item>): ReactElement {
   const { muted } = useColors();
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [search]);
+
+  // Cards change height as the pane beside them opens or closes, which would carry the tapped one out of sight.
+  const lastOpen = useRef<string>(undefined);
+  const keepInSight = useEffectEvent(() => {
+    const key = openKey ?? lastOpen.current;
+    const changesWidth = !openKey !== !lastOpen.current;
+    lastOpen.current = openKey;
+    const index = changesWidth ? items.findIndex((item) => keyOf(item) === key) : -1;
+    if (index > 0) void list.current?.scrollToIndex({ index, viewPosition: 0.3 });
+  });
+  useEffect(() => keepInSight(), [openKey]);
+
   return (
     <FlashList
       ref={list}

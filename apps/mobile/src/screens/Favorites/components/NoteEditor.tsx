@@ -40,7 +40,7 @@ function NoteDialog({ customer, note, onClose }: NoteSubject & { onClose: () => 
         }}
         problem={length > MAX_NOTE_LENGTH ? noteTextProblem(text.trim()) : problem}
         hint={`${format.number(length)} of ${format.number(MAX_NOTE_LENGTH)} characters. Only you see your notes.`}
-        contentStyle={styles.text}
+        style={styles.text}
       />
     </FormDialog>
   );

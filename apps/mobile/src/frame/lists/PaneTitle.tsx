@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, SPACE, Text } from '@msd/ui';
+
+/** Names the record that is open beside a list. For a `ReadPane`'s `above`, so that it can be closed in any state. */
+export function PaneTitle({ title, onClose }: { title: string; onClose: () => void }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Text variant="title" role="heading" aria-level={2} style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon="close" label="Close details" onPress={onClose} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: 48, marginBottom: -SPACE.xs, marginRight: -SPACE.sm },
+  title: { flex: 1 },
+});
