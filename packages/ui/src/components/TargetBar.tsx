@@ -12,8 +12,16 @@ import { Text } from './Text';
 
 const within = (percent: number): `${number}%` => `${Math.max(0, Math.min(100, percent))}%`;
 
-/** Sales against target, with a tick at today's pace and both in words. With `bare`, the bar alone. */
-export function TargetBar({ progress, bare }: { progress: TargetProgress; bare?: boolean }): ReactElement | null {
+export interface TargetBarProps {
+  progress: TargetProgress;
+  /** The bar alone. */
+  bare?: boolean;
+  /** The words alone, for a phone's table. */
+  compact?: boolean;
+}
+
+/** Sales against target, with a tick at today's pace and both in words. */
+export function TargetBar({ progress, bare, compact }: TargetBarProps): ReactElement | null {
   const format = useFormat();
   const colors = useColors();
   const reached = percentOfTarget(progress);
@@ -28,35 +36,42 @@ export function TargetBar({ progress, bare }: { progress: TargetProgress; bare?:
   const coverage = targetCoverage(progress);
   const spoken = `${format.percent(reached)} of target, ${paceRemark(format, progress).text}`;
   return (
-    <View accessible role="img" aria-label={spoken} style={styles.row}>
-      <View style={styles.gauge}>
-        <View style={styles.bar}>
-          <View style={[styles.track, { backgroundColor: colors.track }]}>
-            <View style={[styles.track, { width: within(reached), backgroundColor: colors.tone[tone].fill }]} />
+    <View accessible role="img" aria-label={spoken} style={styles.whole}>
+      <View style={styles.row}>
+        {!compact && (
+          <View style={styles.bar}>
+            <View style={[styles.track, { backgroundColor: colors.track }]}>
+              <View style={[styles.track, { width: within(reached), backgroundColor: colors.tone[tone].fill }]} />
+            </View>
+            {mark !== null && <View style={[styles.tick, { left: within(mark), backgroundColor: colors.text }]} />}
           </View>
-          {mark !== null && <View style={[styles.tick, { left: within(mark), backgroundColor: colors.text }]} />}
-        </View>
-        {!bare && coverage !== '' && <Text variant="caption">{coverage}</Text>}
+        )}
+        {!bare && (
+          <View style={[styles.words, compact && styles.wrapping]}>
+            <Text numeric>{format.percent(reached)}</Text>
+            {pace !== null && (
+              <Text variant="caption" tone={tone} numeric>
+                {format.percent(pace, 0)} of pace
+              </Text>
+            )}
+          </View>
+        )}
       </View>
-      {!bare && (
-        <View style={styles.words}>
-          <Text numeric>{format.percent(reached)}</Text>
-          {pace !== null && (
-            <Text variant="caption" tone={tone} numeric>
-              {format.percent(pace, 0)} of pace
-            </Text>
-          )}
-        </View>
+      {!bare && coverage !== '' && (
+        <Text variant="caption" numeric>
+          {coverage}
+        </Text>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: SPACE.sm },
-  gauge: { flex: 1 },
-  bar: { height: 16, justifyContent: 'center' },
+  whole: { alignSelf: 'stretch' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  bar: { flex: 1, height: 16, justifyContent: 'center' },
   track: { height: 8, borderRadius: 4 },
   tick: { position: 'absolute', top: 0, bottom: 0, width: 2, marginLeft: -1, borderRadius: 1 },
   words: { minWidth: 80 },
+  wrapping: { flex: 1 },
 });

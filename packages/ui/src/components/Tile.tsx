@@ -79,10 +79,10 @@ const styles = StyleSheet.create({
   compact: { padding: SPACE.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   grow: { flex: 1 },
-  middle: { flexGrow: 1 },
+  middle: { flexGrow: 1, paddingTop: 2 },
   caption: { fontWeight: '400' },
   foot: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
   stackedFoot: { gap: 2 },
   remark: { flexShrink: 1 },
-  time: { marginLeft: 'auto', lineHeight: 18 },
+  time: { marginLeft: 'auto', flexShrink: 0, maxWidth: '60%', lineHeight: 18 },
 });

@@ -53,7 +53,7 @@ export function paceTone(progress: TargetProgress): Tone {
 
 /** `88.9%`, `No target`, or a dash where the range has no working day. */
 export function targetText(format: Formatter, progress: TargetProgress): string {
-  if (progress.targetHidden) return 'Not in this view';
+  if (progress.targetHidden) return 'Spans branches';
   return progress.target === null ? 'No target' : format.percent(percentOfTarget(progress));
 }
 
@@ -65,7 +65,7 @@ export const targetCoverage = ({ targetMonths: months, targetBranches: branches 
 
 /** `104% of pace`, with what the target covers; or why there is no pace. */
 export function paceRemark(format: Formatter, progress: TargetProgress): Remark {
-  if (progress.targetHidden) return { text: 'Target includes other branches' };
+  if (progress.targetHidden) return { text: 'Target spans other branches' };
   if (progress.target === null) return { text: 'No target' };
   const pace = percentOfPace(progress);
   if (pace === null) return { text: progress.target === 0 ? 'No working days' : 'No working days yet' };

@@ -174,18 +174,20 @@ export function BodyRow<Row>({ shape, row, name, onPress, isSelected, isFirst }:
 export const hasTotals = <Row,>(columns: readonly Column<Row>[]): boolean =>
   columns.some(({ total }) => total !== undefined);
 
+/** Tinted at the foot of a screen's table, and under a ledger's rule inside a card. */
 export function TotalRow<Row>({ shape, isBottom }: { shape: Shape<Row>; isBottom: boolean }): ReactElement {
-  const { tint } = useColors();
+  const { tint, surface, outline } = useColors();
+  const background = isBottom ? tint : surface;
   const style = [
-    useRowStyle(shape, tint),
+    useRowStyle(shape, background),
     styles.top,
-    isBottom && styles.bottom,
+    isBottom ? styles.bottom : { borderColor: outline },
     shape.isFramed && styles.bottomCorners,
   ];
   return (
     <View role="row" style={style}>
       {shape.columns.map((column, index) => (
-        <Cell key={column.title} shape={shape} index={index} background={tint}>
+        <Cell key={column.title} shape={shape} index={index} background={background}>
           <Content column={column} content={column.total ?? (index === 0 ? 'Total' : null)} isTotal />
         </Cell>
       ))}

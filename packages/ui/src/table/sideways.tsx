@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, use, useMemo, useState } from 'react';
+import { createContext, type ReactElement, use, useEffect, useMemo, useState } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { HeldProps, ListScrollerProps, SidewaysProps } from './viewport';
@@ -17,6 +17,9 @@ export function Sideways({ width, scrolls, children }: SidewaysProps): ReactElem
     () => Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], { useNativeDriver: true }),
     [scrollX],
   );
+  useEffect(() => {
+    if (!scrolls) scrollX.setValue(0);
+  }, [scrolls, scrollX]);
   return (
     <Animated.ScrollView
       horizontal

@@ -34,9 +34,7 @@ export function DailySnapshotScreen(): ReactElement {
     <Screen
       title="Daily Snapshot"
       read={read}
-      when={({ current, lastWeek }) =>
-        `${format.weekdayDate(current.date)} against ${format.weekdayDate(lastWeek.date)}`
-      }
+      when={({ current, lastWeek }) => `${format.weekdayDate(current.date)} against ${format.monthDay(lastWeek.date)}`}
     >
       {(snapshot) => <Snapshot snapshot={snapshot} />}
     </Screen>

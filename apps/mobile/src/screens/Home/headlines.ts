@@ -8,7 +8,6 @@ import {
   type Period,
   type ReadAnswer,
   type Role,
-  sameWeekdayLastWeek,
   sumAmounts,
   workingDays,
 } from '@msd/domain';
@@ -64,14 +63,15 @@ export const HEADLINES: Record<DashboardRoute, (home: Home, reader: Reader) => H
     const { measure, today, lastWeek, days } = home.snapshot;
     const { format } = reader;
     const change = percentChange(today, lastWeek);
+    const weekday = `last ${format.weekday(home.today)}`;
     return {
       value: format.moneyCompact(today),
       caption: `${measure === 'bookings' ? 'Booked' : 'Invoiced'} ${dayWords(home, reader)}`,
       // A day under way is not behind just because it has yet to match a whole one.
       remark:
         change !== null && change > 0
-          ? changeRemark(format, { value: change, against: format.date(sameWeekdayLastWeek(home.today)) })
-          : { text: `${format.moneyCompact(lastWeek)} in all last ${format.weekday(home.today)}` },
+          ? changeRemark(format, { value: change, against: weekday })
+          : { text: `All of ${weekday}: ${format.moneyCompact(lastWeek)}` },
       trend: days.map((amount, index) => {
         const date = addDays(home.today, index + 1 - days.length);
         return perWorkingDay(amount, { from: date, to: date });
@@ -86,11 +86,13 @@ export const HEADLINES: Record<DashboardRoute, (home: Home, reader: Reader) => H
   }),
 
   Salesperson({ salesperson }, { format, role }) {
-    if (!salesperson) return { value: DASH, caption: 'No salesperson has sales' };
+    const isOwn = role === 'salesperson';
+    if (!salesperson || (!isOwn && salesperson.sales === 0))
+      return { value: DASH, caption: 'No salesperson has sales' };
     const margin = marginPercent(salesperson);
     return {
       value: format.moneyCompact(salesperson.sales),
-      caption: role === 'salesperson' ? 'Your sales' : `Top: ${salesperson.name}`,
+      caption: isOwn ? 'Your sales' : `Top: ${salesperson.name}`,
       remark: margin === null ? undefined : { text: `${format.percent(margin)} margin` },
     };
   },
@@ -111,7 +113,7 @@ export const HEADLINES: Record<DashboardRoute, (home: Home, reader: Reader) => H
             ? `Gross margin, without ${format.moneyCompact(current.uncostedSales)} that has no cost`
             : 'Gross margin',
           remark: changeRemark(format, { value: marginChange(current, prior), unit: 'points', against }),
-          trend: series.map(marginPercent),
+          trend: series.filter((step) => workingDays(step) > 0).map(marginPercent),
         };
   },
 

@@ -1,24 +1,13 @@
 import type { ReactElement } from 'react';
 
-import {
-  earlier,
-  isCatchAllId,
-  monthEnd,
-  paceMark,
-  type ReadAnswer,
-  SCOREBOARD_GROUPINGS,
-  SCOREBOARD_SORTS,
-  type ScoreboardRow,
-  workingDays,
-} from '@msd/domain';
+import { earlier, monthEnd, type ReadAnswer, SCOREBOARD_GROUPINGS, SCOREBOARD_SORTS, workingDays } from '@msd/domain';
 import { useFilters, useSession } from '@msd/state';
-import { Breadcrumbs, SegmentedControl, Table, Text, Toolbar, uncostedText, useFormat, useIsNarrow } from '@msd/ui';
+import { Breadcrumbs, SegmentedControl, useIsNarrow } from '@msd/ui';
 
-import { oneOf, Screen, sortOf, useOpen, useRefreshControl, useScreenPages, useViewParams } from '../../frame';
+import { oneOf, Screen, sortOf, useOpen, useScreenPages, useViewParams } from '../../frame';
 import { useDrillDown } from '../shared/useDrillDown';
 
-import { scoreboardColumns } from './components/columns';
-import { TotalCards } from './components/TotalCards';
+import { Ranking } from './components/Ranking';
 
 const GROUPINGS = [
   { value: 'salesperson', label: 'Salespeople' },
@@ -36,7 +25,6 @@ function workingDayNote({ period, range, today }: ReadAnswer<'scoreboard'>): str
 }
 
 export function ScoreboardScreen(): ReactElement {
-  const format = useFormat();
   const open = useOpen();
   const drill = useDrillDown();
   const isNarrow = useIsNarrow();
@@ -54,12 +42,6 @@ export function ScoreboardScreen(): ReactElement {
     sort: sort === DEFAULT_SORT ? undefined : sort,
     ...(inBranch && { branch: inBranch.id }),
   });
-  const refreshControl = useRefreshControl(read);
-
-  function openRow({ id }: ScoreboardRow): void {
-    if (by === 'branch') drill.down({ inBranch: id, sort: view.sort });
-    else open.salesperson(id);
-  }
 
   const grouping = inBranch ? (
     <Breadcrumbs
@@ -86,40 +68,17 @@ export function ScoreboardScreen(): ReactElement {
       skeleton="dashboard"
       fill
     >
-      {(scoreboard) => {
-        const { rows, total } = scoreboard;
-        const notes = [
-          [total, ...rows].some((row) => paceMark(row) !== null) && 'The tick on a bar marks today’s pace.',
-          comparesBranches &&
-            by === 'salesperson' &&
-            total.target !== null &&
-            'The total is set against branch targets.',
-          uncostedText(format, total),
-        ].filter(Boolean);
-        return (
-          <Table
-            label={by === 'branch' ? 'Branches' : 'Salespeople'}
-            columns={scoreboardColumns(format, by === 'branch' ? 'Branch' : 'Salesperson', scoreboard)}
-            rows={rows}
-            rowKey={({ id }) => id}
-            rowName={({ name }) => name}
-            sort={sort}
-            onSort={(next) => setView({ sort: next === DEFAULT_SORT ? undefined : next })}
-            onRowPress={openRow}
-            canPress={({ id }) => !isCatchAllId(id)}
-            onEndReached={read.loadMore}
-            loadingMore={read.loadingMore}
-            refreshControl={refreshControl}
-            above={
-              <>
-                <TotalCards scoreboard={scoreboard} />
-                {comparesBranches && <Toolbar>{grouping}</Toolbar>}
-              </>
-            }
-            below={notes.length > 0 && <Text variant="caption">{notes.join(' ')}</Text>}
-          />
-        );
-      }}
+      {(scoreboard) => (
+        <Ranking
+          scoreboard={scoreboard}
+          read={read}
+          by={by}
+          sort={sort}
+          controls={comparesBranches && grouping}
+          onSort={(next) => setView({ sort: next === DEFAULT_SORT ? undefined : next })}
+          onOpen={by === 'branch' ? (id) => drill.down({ inBranch: id, sort: view.sort }) : open.salesperson}
+        />
+      )}
     </Screen>
   );
 }

@@ -7,15 +7,21 @@ import { type Measure, MEASURES } from '../measures';
 
 type Days = Pick<DailySnapshotAnswer, 'current' | 'lastWeek'>;
 
-function comparison(format: Formatter, { kind, of }: Measure, { current, lastWeek }: Days): Remark {
+function comparison(format: Formatter, { kind, of }: Measure, { current, lastWeek }: Days): Remark | null {
   const against = `last ${format.weekday(lastWeek.date)}`;
-  if (kind === 'ratio') {
-    return changeRemark(format, { value: marginChange(current.invoiced, lastWeek.invoiced), unit: 'points', against });
-  }
-  const value = percentChange(of(current) ?? 0, of(lastWeek) ?? 0);
+  const isRatio = kind === 'ratio';
+  const value = isRatio
+    ? marginChange(current.invoiced, lastWeek.invoiced)
+    : percentChange(of(current) ?? 0, of(lastWeek) ?? 0);
+  if (value === null) return null;
   // A day under way is not behind just because it has yet to match a whole one.
-  const isCatchingUp = kind === 'flow' && value !== null && value < 0;
-  return changeRemark(format, { value, against, good: isCatchingUp ? 'neither' : 'up' });
+  const isCatchingUp = kind === 'flow' && value < 0;
+  return changeRemark(format, {
+    value,
+    against,
+    unit: isRatio ? 'points' : 'percent',
+    good: isCatchingUp ? 'neither' : 'up',
+  });
 }
 
 /** Today's five figures, each against the whole of the same weekday last week. */
@@ -34,10 +40,8 @@ export function DayCards(days: Days): ReactElement {
             value={now === undefined ? null : write(now)}
             remark={comparison(format, measure, days)}
           >
-            {before !== undefined && (
-              <Text variant="caption">
-                {write(before)} {kind === 'level' ? 'at day’s end' : 'for the full day'}
-              </Text>
+            {typeof before === 'number' && (
+              <Text variant="caption">{`vs ${write(before)} (${kind === 'level' ? 'at close' : 'full day'})`}</Text>
             )}
           </FigureCard>
         );

@@ -18,7 +18,7 @@ export function LargestDocuments({ kind, documents }: LargestDocumentsProps): Re
     {
       title: 'Customer',
       cell: ({ customer }) => <CustomerLink customer={customer} numberOfLines={2} />,
-      caption: ({ documentNo }) => documentNo,
+      caption: ({ documentNo }) => documentNo && `${kind === 'bookings' ? 'Order' : 'Invoice'} ${documentNo}`,
     },
     { title: 'Amount', numeric: true, strong: true, grow: 0, cell: ({ sales }) => format.money(sales) },
   ];
@@ -34,7 +34,7 @@ export function LargestDocuments({ kind, documents }: LargestDocumentsProps): Re
           columns={columns}
           rows={documents}
           rowKey={({ documentNo, customer }) => `${documentNo} ${customer.id}`}
-          empty={<EmptyState compact title={`No ${kind} yet on this day`} />}
+          empty={<EmptyState compact title={`No ${kind} yet`} />}
         />
       ) : (
         <NotConnected compact what={kind} />

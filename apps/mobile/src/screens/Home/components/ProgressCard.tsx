@@ -16,7 +16,7 @@ export function ProgressCard({ home }: { home: Home }): ReactElement {
   const title = TITLES[home.period] ?? `Sales, ${format.range(home.range)}`;
   const standing = current.target
     ? `${format.moneyCompact(current.targetSales)} of ${format.moneyCompact(current.target)} target`
-    : format.moneyCompact(current.sales);
+    : `${format.moneyCompact(current.sales)} sold`;
   const summary = `${standing} · ${paceRemark(format, current).text}`;
 
   // A single day has no course to draw.

@@ -13,16 +13,18 @@ interface TileGridProps {
 const GAP = SPACE.md;
 const FULL_TILE_WIDTH = 220;
 
-function columnsAt(width: number): number {
+/** An upright tablet is filled by six rows of two, and one on its side by four rows of three. */
+function columnsAt(width: number, isUpright: boolean): number {
   if (width >= 1080) return 4;
-  if (width >= 690) return 3;
+  if (width >= 690 && !isUpright) return 3;
   return width >= 270 ? 2 : 1;
 }
 
 export function TileGrid({ tiles, wideCard }: TileGridProps): ReactElement {
   const [width, onLayout] = useMeasuredWidth();
-  const room = width / useWindowDimensions().fontScale;
-  const columns = columnsAt(room);
+  const window = useWindowDimensions();
+  const room = width / window.fontScale;
+  const columns = columnsAt(room, window.height > window.width);
   const cells = [...tiles(room / columns < FULL_TILE_WIDTH), wideCard];
   const rows = Array.from({ length: Math.ceil(cells.length / columns) }, (_, row) =>
     cells.slice(row * columns, (row + 1) * columns),

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { isCatchAllId, paceMark, type ReadAnswer, type ScoreboardParams } from '@msd/domain';
+import { Table, Text, uncostedText, useFormat, useIsNarrow } from '@msd/ui';
+
+import { type ScreenPages, useRefreshControl } from '../../../frame';
+
+import { TotalCards } from './TotalCards';
+import { useScoreboardColumns } from './useScoreboardColumns';
+
+type Scoreboard = ReadAnswer<'scoreboard'>;
+
+interface RankingProps extends Required<Pick<ScoreboardParams, 'by' | 'sort'>> {
+  scoreboard: Scoreboard;
+  read: ScreenPages<Scoreboard>;
+  /** Between the totals and the table. Absent for a salesperson, who has only their own row. */
+  controls: ReactNode;
+  onSort: (sort: NonNullable<ScoreboardParams['sort']>) => void;
+  onOpen: (id: string) => void;
+}
+
+export function Ranking({ scoreboard, read, by, sort, controls, onSort, onOpen }: RankingProps): ReactElement {
+  const format = useFormat();
+  const { rows, total } = scoreboard;
+  const hasBars = !useIsNarrow() && [total, ...rows].some((row) => paceMark(row) !== null);
+  const notes = [
+    hasBars && 'The tick on a bar marks today’s pace.',
+    controls && by === 'salesperson' && total.target !== null && 'The total is set against branch targets.',
+    rows.some((row) => row.targetHidden) && 'A target that spans branches outside this view is not shown.',
+    uncostedText(format, total),
+  ].filter(Boolean);
+  return (
+    <Table
+      label={by === 'branch' ? 'Branches' : 'Salespeople'}
+      columns={useScoreboardColumns(by === 'branch' ? 'Branch' : 'Salesperson', scoreboard)}
+      rows={rows}
+      rowKey={({ id }) => id}
+      rowName={({ name }) => name}
+      sort={sort}
+      onSort={onSort}
+      onRowPress={({ id }) => onOpen(id)}
+      canPress={({ id }) => !isCatchAllId(id)}
+      onEndReached={read.loadMore}
+      loadingMore={read.loadingMore}
+      refreshControl={useRefreshControl(read)}
+      above={
+        <>
+          <TotalCards scoreboard={scoreboard} />
+          {controls}
+        </>
+      }
+      below={notes.length > 0 && <Text variant="caption">{notes.join(' ')}</Text>}
+    />
+  );
+}

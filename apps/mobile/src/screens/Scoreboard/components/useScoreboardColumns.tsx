@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { SCOREBOARD_SORTS, ScoreboardAnswer, ScoreboardRow, TargetProgress } from '@msd/domain';
+import { type Column, SPACE, TargetBar, Text, useFormat, useIsNarrow } from '@msd/ui';
+
+import { sumsColumns } from '../../shared/sumsColumns';
+
+type ScoreboardColumn = Column<ScoreboardRow, (typeof SCOREBOARD_SORTS)[number]>;
+
+function RankedName({
+  row: { rank, name, branchName },
+  isRanked,
+}: {
+  row: Pick<ScoreboardRow, 'rank' | 'name' | 'branchName'>;
+  isRanked: boolean;
+}): ReactElement {
+  return (
+    <View style={styles.ranked}>
+      {isRanked && (
+        <Text variant="caption" style={styles.rank}>
+          {rank}
+        </Text>
+      )}
+      <View style={styles.names}>
+        <Text variant="strong" numberOfLines={2}>
+          {name}
+        </Text>
+        {branchName !== null && (
+          <Text variant="caption" numberOfLines={1}>
+            {branchName}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Columns that the ERP can't fill are left out; the cards above say so. */
+export function useScoreboardColumns(title: string, { total, rows }: ScoreboardAnswer): ScoreboardColumn[] {
+  const { sales, profit, margin, weight } = sumsColumns(useFormat(), total);
+  const isNarrow = useIsNarrow();
+  // Ranks say nothing of a row that is alone, as a salesperson's is, or before anything is sold.
+  const isRanked = rows.length > 1 && rows.some((row) => row.sales !== 0);
+  const name: ScoreboardColumn = {
+    title,
+    sortKey: 'name',
+    width: 160,
+    cell: (row) => <RankedName row={row} isRanked={isRanked} />,
+    total: <RankedName row={{ rank: null, name: 'Total', branchName: null }} isRanked={isRanked} />,
+  };
+  const target = (progress: TargetProgress): ReactElement => (
+    <View style={[styles.target, !isNarrow && styles.clearOfWeight]}>
+      <TargetBar progress={progress} compact={isNarrow} />
+    </View>
+  );
+  const ofTarget: ScoreboardColumn = {
+    title: '% of target',
+    sortKey: 'target',
+    numeric: true,
+    width: isNarrow ? 104 : 176,
+    grow: 4,
+    cell: target,
+    total: target(total),
+  };
+  const details = [...(total.cost === null ? [] : [profit, margin]), ...(total.weightLb === null ? [] : [weight])];
+  // On a phone the target comes before the details, so that it shows without a swipe.
+  return isNarrow ? [name, sales, ofTarget, ...details] : [name, sales, ...details, ofTarget];
+}
+
+const styles = StyleSheet.create({
+  ranked: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  rank: { minWidth: 20, fontVariant: ['tabular-nums'] },
+  names: { flex: 1 },
+  target: { alignSelf: 'stretch' },
+  clearOfWeight: { paddingLeft: SPACE.lg },
+});
