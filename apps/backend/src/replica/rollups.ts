@@ -8,27 +8,40 @@ export interface ReplicaChanges {
   factDays: readonly IsoDate[] | 'all';
 }
 
-/** A fact in the shape of a rollup's row, so that a range can be read partly from each. */
-export const FACT_MEASURES = `sales, cost, weight_lb, CASE WHEN cost IS NULL THEN sales END AS uncosted_sales,
-  1 AS lines, CASE WHEN sales > 0 THEN date END AS last_sale_date`;
+export const MEASURES = 'sales, cost, weight_lb, uncosted_sales, lines, last_sale_date';
 
 export const SUMMED_MEASURES = `sum(sales) AS sales, sum(cost) AS cost, sum(weight_lb) AS weight_lb,
   sum(uncosted_sales) AS uncosted_sales, sum(lines) AS lines, max(last_sale_date) AS last_sale_date`;
 
+/** Facts in the shape of a rollup's rows. `customer_key` is a small integer, many times faster to scan than an id. */
+export const MEASURED_FACTS = `(
+  SELECT fact.*, known.key AS customer_key, CASE WHEN cost IS NULL THEN sales END AS uncosted_sales, 1 AS lines,
+    CASE WHEN sales > 0 THEN date END AS last_sale_date
+  FROM erp.sales_facts fact LEFT JOIN erp.customer_keys known ON known.id = fact.customer_id)`;
+
 export interface Rollup {
   table: string;
-  step: 'day' | 'month';
+  /** A month's row is dated on its first day. `line` sums nothing. */
+  step: 'line' | 'day' | 'month';
   /** Without `type`, it holds invoices alone. */
   keys: string[];
 }
 
-/** Smallest first. A month's row is dated on its first day. */
+const SCOPE_KEYS = ['branch_id', 'salesperson_id'];
+
+export const INVOICE_LINES: Rollup = {
+  table: 'erp.invoice_lines',
+  step: 'line',
+  keys: ['document_no', 'part_id', ...SCOPE_KEYS, 'product_group', 'customer_key'],
+};
+
+/** Smallest first. */
 export const SALES_ROLLUPS: Rollup[] = [
-  { table: 'erp.day_sales', step: 'day', keys: ['branch_id', 'salesperson_id'] },
-  { table: 'erp.day_activity', step: 'day', keys: ['type', 'branch_id', 'salesperson_id'] },
-  { table: 'erp.month_groups', step: 'month', keys: ['branch_id', 'salesperson_id', 'product_group'] },
-  { table: 'erp.month_customers', step: 'month', keys: ['branch_id', 'salesperson_id', 'customer_id'] },
-  { table: 'erp.day_details', step: 'day', keys: ['branch_id', 'salesperson_id', 'customer_id', 'product_group'] },
+  { table: 'erp.day_sales', step: 'day', keys: SCOPE_KEYS },
+  { table: 'erp.day_activity', step: 'day', keys: ['type', ...SCOPE_KEYS] },
+  { table: 'erp.month_groups', step: 'month', keys: [...SCOPE_KEYS, 'product_group'] },
+  { table: 'erp.month_customers', step: 'month', keys: [...SCOPE_KEYS, 'customer_key'] },
+  INVOICE_LINES,
 ];
 
 export const IS_OPEN_LINE = `status IN (${OPEN_ORDER_STATUSES.map((status) => `'${status}'`).join(', ')})`;
@@ -38,12 +51,13 @@ export const OPEN_VALUE = `CASE WHEN NOT ${IS_OPEN_LINE} THEN 0 WHEN coalesce(sh
 
 const rollupTable = ({ table, keys }: Rollup): string => `
 CREATE TABLE ${table} (
-  date DATE NOT NULL, ${keys.map((key) => `${key} VARCHAR`).join(', ')}, sales DECIMAL(18,4), cost DECIMAL(18,4),
+  date DATE NOT NULL, ${keys.map((key) => `${key} ${key === 'customer_key' ? 'INTEGER' : 'VARCHAR'}`).join(', ')}, sales DECIMAL(18,4), cost DECIMAL(18,4),
   weight_lb DECIMAL(18,4), uncosted_sales DECIMAL(18,4), lines INTEGER, last_sale_date DATE
 );`;
 
 export const ROLLUP_TABLES = `
 ${SALES_ROLLUPS.map(rollupTable).join('')}
+CREATE TABLE erp.customer_keys (id VARCHAR NOT NULL, key INTEGER NOT NULL);
 CREATE TABLE erp.month_links (date DATE NOT NULL, customer_id VARCHAR, branch_id VARCHAR);
 CREATE TABLE erp.open_lines (
   order_no VARCHAR, line INTEGER, branch_id VARCHAR, customer_id VARCHAR, status VARCHAR, promise_date DATE,
@@ -52,7 +66,7 @@ CREATE TABLE erp.open_lines (
 CREATE TABLE erp.accounts (
   id VARCHAR, name VARCHAR, branch_id VARCHAR, salesperson_id VARCHAR, city VARCHAR, phone VARCHAR,
   credit_limit DECIMAL(18,4), ar_balance DECIMAL(18,4), credit_hold BOOLEAN, open_items DECIMAL(18,4),
-  open_orders DECIMAL(18,4), branch_ids VARCHAR[]
+  open_orders DECIMAL(18,4), branch_ids VARCHAR[], key INTEGER
 );`;
 
 /** The entities that `erp.accounts` is made from. */
@@ -62,8 +76,9 @@ export const ACCOUNT_ENTITIES: EntityName[] = ['customers', 'sales_facts', 'orde
 const FILL_ACCOUNTS = `
 INSERT INTO erp.accounts
 SELECT c.id, c.name, c.branch_id, c.salesperson_id, c.city, c.phone, c.credit_limit, c.ar_balance,
-  coalesce(c.credit_hold, false), coalesce(items.amount, 0), coalesce(orders.amount, 0), links.branch_ids
+  coalesce(c.credit_hold, false), coalesce(items.amount, 0), coalesce(orders.amount, 0), links.branch_ids, known.key
 FROM erp.customers c
+LEFT JOIN erp.customer_keys known ON known.id = c.id
 LEFT JOIN (SELECT customer_id, sum(open_amount) AS amount FROM erp.invoices GROUP BY 1) items ON items.customer_id = c.id
 LEFT JOIN (SELECT customer_id, sum(open_value) AS amount FROM erp.open_lines GROUP BY 1) orders ON orders.customer_id = c.id
 LEFT JOIN (
@@ -81,26 +96,36 @@ INSERT INTO erp.open_lines
 SELECT order_no, line, branch_id, customer_id, status, promise_date, ${OPEN_VALUE} FROM erp.order_lines
 WHERE ${IS_OPEN_LINE}`;
 
+const IN_MONTH = 'date >= $month::DATE AND date < ($month::DATE + INTERVAL 1 MONTH)::DATE';
+
+const NOTE_CUSTOMERS = `
+DELETE FROM erp.month_links WHERE date = $month::DATE;
+INSERT INTO erp.month_links SELECT DISTINCT $month::DATE, customer_id, branch_id FROM erp.sales_facts WHERE ${IN_MONTH};
+INSERT INTO erp.customer_keys
+SELECT customer_id, (SELECT count(*) FROM erp.customer_keys) + row_number() OVER (ORDER BY customer_id) FROM (
+  SELECT customer_id FROM erp.month_links WHERE date = $month::DATE AND customer_id IS NOT NULL
+  EXCEPT SELECT id FROM erp.customer_keys)`;
+
+function fillSql({ table, step, keys }: Rollup, changed: string): string {
+  const facts = `${MEASURED_FACTS} WHERE ${changed} ${keys.includes('type') ? '' : "AND type = 'invoice'"}`;
+  const rows =
+    step === 'line'
+      ? `SELECT date, ${keys.join()}, ${MEASURES} FROM ${facts} ORDER BY ALL`
+      : `SELECT date_trunc('${step}', date)::DATE, ${keys.join()}, ${SUMMED_MEASURES} FROM ${facts} GROUP BY ALL`;
+  return `DELETE FROM ${table} WHERE ${changed}; INSERT INTO ${table} ${rows}`;
+}
+
 /** One month at a time, which keeps the rollups in date order and a first load's memory small. */
 async function refreshMonth(transaction: Queryable, month: IsoDate, days: readonly IsoDate[] | 'all'): Promise<void> {
-  const inMonth = 'date >= $month::DATE AND date < ($month::DATE + INTERVAL 1 MONTH)::DATE';
   const params = { month, days: days === 'all' ? [] : days };
-  for (const { table, step, keys } of SALES_ROLLUPS) {
-    const changed = step === 'day' && days !== 'all' ? `${inMonth} AND list_contains($days::DATE[], date)` : inMonth;
-    await transaction.query(`DELETE FROM ${table} WHERE ${changed}`, params);
+  await transaction.query(NOTE_CUSTOMERS, params);
+  for (const rollup of SALES_ROLLUPS) {
+    const byDay = rollup.step !== 'month' && days !== 'all';
     await transaction.query(
-      `INSERT INTO ${table} SELECT date_trunc('${step}', date)::DATE, ${keys.join(', ')}, ${SUMMED_MEASURES} FROM (
-         SELECT date, ${keys.join(', ')}, ${FACT_MEASURES} FROM erp.sales_facts
-         WHERE ${changed} ${keys.includes('type') ? '' : "AND type = 'invoice'"}
-       ) GROUP BY ALL`,
+      fillSql(rollup, byDay ? `${IN_MONTH} AND list_contains($days::DATE[], date)` : IN_MONTH),
       params,
     );
   }
-  await transaction.query('DELETE FROM erp.month_links WHERE date = $month::DATE', params);
-  await transaction.query(
-    `INSERT INTO erp.month_links SELECT DISTINCT $month::DATE, customer_id, branch_id FROM erp.sales_facts WHERE ${inMonth}`,
-    params,
-  );
 }
 
 async function refreshSales(transaction: Queryable, days: ReplicaChanges['factDays']): Promise<void> {

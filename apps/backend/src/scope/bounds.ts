@@ -36,10 +36,13 @@ export class Conditions {
     return values.map((value) => this.bind(value)).join(', ');
   }
 
-  inView(): string {
-    const ids = this.bounds.viewBranchIds;
+  inBranches(ids: string[] | null, column = 'branch_id'): string {
     if (ids === null) return 'true';
-    return ids.length === 0 ? 'false' : `branch_id IN (${this.bindAll(ids)})`;
+    return ids.length === 0 ? 'false' : `${column} IN (${this.bindAll(ids)})`;
+  }
+
+  inView(): string {
+    return this.inBranches(this.bounds.viewBranchIds);
   }
 
   /** For `erp.accounts`: one of the branches is the customer's own, or has a row that names it. */

@@ -10,65 +10,73 @@ import {
   UNASSIGNED,
 } from '@msd/domain';
 
-import { FACT_MEASURES, type Rollup, SALES_ROLLUPS, SUMMED_MEASURES } from '../replica/rollups';
+import {
+  INVOICE_LINES,
+  MEASURED_FACTS,
+  MEASURES,
+  type Rollup,
+  SALES_ROLLUPS,
+  SUMMED_MEASURES,
+} from '../replica/rollups';
 
 import type { Conditions } from './bounds';
 import type { SalesKey, SalesLinePage, SalesSummary, SalesView } from './types';
 
-const MEASURES = 'sales, cost, weight_lb, uncosted_sales, lines, last_sale_date';
-
-/** `table` lists the keys that are known; a row with any other key joins `catchAll`. */
-const DIMENSIONS: Record<SalesDimension, { column: string; table?: string; catchAll: Named }> = {
-  branch: { column: 'branch_id', table: 'erp.branches', catchAll: UNASSIGNED },
-  customer: { column: 'customer_id', table: 'erp.customers', catchAll: UNASSIGNED },
-  productGroup: { column: 'product_group', catchAll: UNASSIGNED },
-  salesperson: { column: 'salesperson_id', table: 'erp.salespeople', catchAll: HOUSE_ACCOUNTS },
+/** Each key's SQL, and the column that a table needs for it. */
+const KEYS: Record<SalesKey, { column: string; sql?: string }> = {
+  date: { column: 'date' },
+  month: { column: 'date', sql: "date_trunc('month', date)::DATE" },
+  type: { column: 'type' },
+  part: { column: 'part_id' },
+  document: { column: 'document_no' },
+  // Only unsummed lines can tell a credit from a sale, and only they have a document.
+  isCredit: { column: 'document_no', sql: 'sales < 0' },
+  branch: { column: 'branch_id' },
+  account: { column: 'customer_key' },
+  customer: { column: 'customer_key' },
+  productGroup: { column: 'product_group' },
+  salesperson: { column: 'salesperson_id' },
 };
 
-/** Each key's SQL, and the column that a rollup needs for it (none for those that every rollup has). */
-const KEYS: Record<SalesKey, { sql: string; needs?: string }> = {
-  date: { sql: 'date' },
-  month: { sql: "date_trunc('month', date)::DATE" },
-  type: { sql: 'type', needs: 'type' },
-  part: { sql: 'part_id', needs: 'part_id' },
-  document: { sql: 'document_no', needs: 'document_no' },
-  isCredit: { sql: 'sales < 0', needs: 'each fact' },
-  branch: { sql: 'branch_id', needs: 'branch_id' },
-  customer: { sql: 'customer_id', needs: 'customer_id' },
-  productGroup: { sql: 'product_group', needs: 'product_group' },
-  salesperson: { sql: 'salesperson_id', needs: 'salesperson_id' },
+/** `known` lists the keys that name a record; a row with any other key joins `catchAll`. */
+const DIMENSIONS: Record<SalesDimension, { known?: { table: string; key: string }; catchAll: Named }> = {
+  branch: { known: { table: 'erp.branches', key: 'id' }, catchAll: UNASSIGNED },
+  customer: { known: { table: 'erp.accounts', key: 'key' }, catchAll: UNASSIGNED },
+  productGroup: { catchAll: UNASSIGNED },
+  salesperson: { known: { table: 'erp.salespeople', key: 'id' }, catchAll: HOUSE_ACCOUNTS },
 };
 
 const isDimension = (key: SalesKey): key is SalesDimension => key in DIMENSIONS;
-const selectKeys = (keys: SalesKey[]): string => keys.map((key) => `${KEYS[key].sql} AS ${key}, `).join('');
+const selectKeys = (keys: SalesKey[]): string =>
+  keys.map((key) => `${KEYS[key].sql ?? KEYS[key].column} AS ${key}, `).join('');
+const ofAccounts = (test: string): string => `customer_key IN (SELECT key FROM erp.accounts WHERE ${test})`;
 
 function narrowTo(dimension: SalesDimension, id: string, where: Conditions): string {
-  const { column, table, catchAll } = DIMENSIONS[dimension];
-  if (dimension === 'customer' && id === OTHER_ACCOUNTS.id) {
-    return `customer_id IN (SELECT id FROM erp.customers WHERE (${where.isOwn()}) IS NOT TRUE)`;
+  const { known, catchAll } = DIMENSIONS[dimension];
+  const { column } = KEYS[dimension];
+  if (id === catchAll.id) {
+    return known ? `(${column} IN (SELECT ${known.key} FROM ${known.table})) IS NOT TRUE` : `${column} IS NULL`;
   }
-  if (id !== catchAll.id) {
-    return `${column} = ${where.bind(id)} AND ${dimension === 'customer' ? where.ofOwnAccount() : 'true'}`;
-  }
-  return table ? `(${column} IS NULL OR ${column} NOT IN (SELECT id FROM ${table}))` : `${column} IS NULL`;
+  if (dimension !== 'customer') return `${column} = ${where.bind(id)}`;
+  return ofAccounts(
+    id === OTHER_ACCOUNTS.id ? `(${where.isOwn()}) IS NOT TRUE` : `id = ${where.bind(id)} AND ${where.isOwn()}`,
+  );
 }
 
 /** The rows that the view may read, and the columns needed to tell. */
 function selection({ basis, where: narrowing = {} }: SalesView, where: Conditions): { sql: string; needs: string[] } {
-  const conditions = [where.inView(), basis === 'accounts' ? where.ofOwnAccount() : where.isOwn()];
-  const needs = basis === 'accounts' && where.bounds.salesperson ? ['customer_id'] : [];
+  const tests: [column: string, sql: string][] = [['branch_id', where.inView()]];
+  if (where.bounds.salesperson) {
+    tests.push(basis === 'accounts' ? ['customer_key', ofAccounts(where.isOwn())] : ['salesperson_id', where.isOwn()]);
+  }
   for (const dimension of SALES_DIMENSIONS) {
     const id = narrowing[dimension];
-    if (id === undefined) continue;
-    conditions.push(narrowTo(dimension, id, where));
-    needs.push(DIMENSIONS[dimension].column);
+    if (id !== undefined) tests.push([KEYS[dimension].column, narrowTo(dimension, id, where)]);
   }
   if (narrowing.assignedTo !== undefined) {
-    const holder = where.bind(narrowing.assignedTo);
-    conditions.push(`customer_id IN (SELECT id FROM erp.customers WHERE salesperson_id = ${holder})`);
-    needs.push('customer_id');
+    tests.push(['customer_key', ofAccounts(`salesperson_id = ${where.bind(narrowing.assignedTo)}`)]);
   }
-  return { sql: conditions.join(' AND '), needs };
+  return { sql: tests.map(([, sql]) => sql).join(' AND '), needs: tests.map(([column]) => column) };
 }
 
 /** Gives each dimension its id and name, and hides those that the user may not see. */
@@ -77,10 +85,10 @@ function nameKeys(rows: string, keys: SalesKey[], where: Conditions): string {
   if (dimensions.length === 0) return rows;
   const joins: string[] = [];
   const columns = dimensions.flatMap((key) => {
-    const { table, catchAll } = DIMENSIONS[key];
-    if (table) joins.push(`LEFT JOIN ${table} known_${key} ON known_${key}.id = found.${key}`);
+    const { known, catchAll } = DIMENSIONS[key];
+    if (known) joins.push(`LEFT JOIN ${known.table} known_${key} ON known_${key}.${known.key} = found.${key}`);
     return (['id', 'name'] as const).map((field) => {
-      const value = `coalesce(${table ? `known_${key}.${field}` : `found.${key}`}, '${catchAll[field]}')`;
+      const value = `coalesce(${known ? `known_${key}.${field}` : `found.${key}`}, '${catchAll[field]}')`;
       if (key !== 'customer' || !where.bounds.salesperson) return `${value} AS ${key}_${field}`;
       return `CASE WHEN known_customer.id IS NULL OR ${where.isOwn('known_customer')} THEN ${value}
         ELSE '${OTHER_ACCOUNTS[field]}' END AS ${key}_${field}`;
@@ -107,33 +115,30 @@ const within = ({ from, to }: DateRange, where: Conditions): string =>
 
 function summarySql(view: SalesSummary, where: Conditions): string {
   const selected = selection(view, where);
-  const needs = [...selected.needs, ...view.by.flatMap((key) => KEYS[key].needs ?? [])];
-  const fitting = SALES_ROLLUPS.filter(({ keys }) => needs.every((column) => keys.includes(column)));
-  const days = fitting.find(({ step }) => step === 'day');
+  const needs = [...new Set([...selected.needs, ...view.by.map((key) => KEYS[key].column), 'date'])];
+  const fitting = SALES_ROLLUPS.filter(({ keys }) => needs.every((name) => name === 'date' || keys.includes(name)));
+  const days = fitting.find(({ step }) => step !== 'month');
   const months = fitting[0]?.step === 'month' && !view.by.includes('date') ? fitting[0] : undefined;
   const parts = view.ranges.flatMap((range, span) =>
-    splitByRollup(range, months, days).map(([part, rollup]) => {
-      const ofType = rollup || view.by.includes('type') ? '' : "AND type = 'invoice'";
-      return `SELECT ${span} AS span, ${selectKeys(view.by)} ${rollup ? MEASURES : FACT_MEASURES}
-        FROM ${rollup?.table ?? 'erp.sales_facts'} WHERE ${within(part, where)} AND ${selected.sql} ${ofType}`;
-    }),
+    splitByRollup(range, months, days).map(
+      ([part, rollup]) =>
+        `SELECT ${span} AS span, ${needs.join()}, ${MEASURES} FROM ${rollup?.table ?? MEASURED_FACTS} WHERE ${within(part, where)}`,
+    ),
   );
-  const keys = ['span', ...view.by].join(', ');
-  return nameKeys(
-    `SELECT ${keys}, ${SUMMED_MEASURES} FROM (${parts.join(' UNION ALL ')}) GROUP BY ${keys}`,
-    view.by,
-    where,
-  );
+  const rows = `FROM (${parts.join(' UNION ALL ')}) WHERE ${selected.sql}`;
+  const keys = `span, ${selectKeys(view.by)}`;
+  // Its readers sum by account themselves, and with so many accounts that is worth doing only once.
+  if (view.by.includes('account')) return nameKeys(`SELECT ${keys} ${MEASURES} ${rows}`, view.by, where);
+  return nameKeys(`SELECT ${keys} ${SUMMED_MEASURES} ${rows} GROUP BY ALL`, view.by, where);
 }
 
 function linesSql(view: SalesLinePage, where: Conditions): string {
   const keys: SalesKey[] = ['date', 'document', 'part', ...SALES_DIMENSIONS];
-  // Lines have no key, so every column breaks ties: pages then neither repeat nor skip a line.
-  const order = `${view.orderBy}, document DESC, part, ${SALES_DIMENSIONS.join(', ')}, date, sales, cost, weight_lb`;
-  const page = `SELECT * FROM (
-      SELECT ${selectKeys(keys)} ${FACT_MEASURES} FROM erp.sales_facts
-      WHERE type = 'invoice' AND ${within(view.range, where)} AND ${selection(view, where).sql}
-    ) ORDER BY ${order} LIMIT ${where.bind(view.limit, 'BIGINT')} OFFSET ${where.bind(view.offset, 'BIGINT')}`;
+  // A day's lines are stored in a fixed order, so pages neither repeat nor skip a line.
+  const order = `${view.orderBy}, date DESC, line_order DESC`;
+  const page = `SELECT rowid AS line_order, ${selectKeys(keys)} ${MEASURES} FROM ${INVOICE_LINES.table}
+    WHERE ${within(view.range, where)} AND ${selection(view, where).sql}
+    ORDER BY ${order} LIMIT ${where.bind(view.limit, 'BIGINT')} OFFSET ${where.bind(view.offset, 'BIGINT')}`;
   return nameKeys(`SELECT *, row_number() OVER (ORDER BY ${order}) AS position FROM (${page})`, keys, where);
 }
 

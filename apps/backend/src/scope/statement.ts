@@ -42,7 +42,8 @@ export function queryWithin<Row>(
   params?: SqlParams,
   sales?: Record<string, SalesView>,
 ): Promise<Row[]> {
-  const named = VIEW_NAMES.filter((name) => sql.includes(name));
+  const words = new Set(sql.match(/\w+/g));
+  const named = VIEW_NAMES.filter((name) => words.has(name));
   return run(snapshot, defineViews(snapshot, bounds, named, sales), sql, params);
 }
 

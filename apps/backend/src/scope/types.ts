@@ -36,7 +36,7 @@ export interface VisibleSalesperson extends Named {
   basedInView: boolean;
 }
 
-export type SalesKey = SalesDimension | 'date' | 'month' | 'type' | 'part' | 'document' | 'isCredit';
+export type SalesKey = SalesDimension | 'account' | 'date' | 'month' | 'type' | 'part' | 'document' | 'isCredit';
 
 interface SalesSelection {
   /**
@@ -52,6 +52,7 @@ interface SalesSelection {
  * Invoices summed by `span` (the index into `ranges`) and the keys in `by`; all fact types if `type` is one of them.
  * Columns: `sales`, `cost`, `weight_lb`, `uncosted_sales`, `lines`, `last_sale_date`, and each key by its own name.
  * A dimension gives `<name>_id` and `<name>_name`, and its catch-all rows may repeat, so sum them again.
+ * `account` is the `key` of the `customers` view: it is far cheaper than `customer`, and its rows come unsummed.
  */
 export interface SalesSummary extends SalesSelection {
   ranges: DateRange[];

@@ -18,6 +18,8 @@ const ofVisibleAccounts = (entity: EntityName, select: string): View => ({
   sql: (where) => `${select} WHERE ${where.inView()} AND ${where.ofOwnAccount()}`,
 });
 
+const ORDER_LINES = `SELECT *, ${IS_OPEN_LINE} AS is_open, ${OPEN_VALUE} AS open_value FROM erp.order_lines`;
+
 const isVisibleCustomer = (where: Conditions): string =>
   `${where.knownTo(where.bounds.userBranchIds)} AND ${where.isOwn()}`;
 
@@ -26,18 +28,14 @@ export const VIEWS = {
   /** The user's, whatever the branch filter. */
   branches: {
     entities: ['branches'],
-    sql: (where) => {
-      const ids = where.bounds.userBranchIds;
-      const isUsers = ids === null ? 'true' : `id IN (${['NULL', ...ids.map((id) => where.bind(id))].join(', ')})`;
-      return `SELECT id, name FROM erp.branches WHERE ${isUsers}`;
-    },
+    sql: (where) => `SELECT id, name FROM erp.branches WHERE ${where.inBranches(where.bounds.userBranchIds, 'id')}`,
   },
   /** Those whom the user may open; `in_view` if the branch filter keeps them. Credit standing is company-wide. */
   customers: {
     entities: ACCOUNT_ENTITIES,
     sql: (where, hasInvoices) => {
       const balance = hasInvoices ? 'coalesce(ar_balance, open_items)' : 'ar_balance';
-      return `SELECT id, name, branch_id, salesperson_id, city, phone, credit_limit, credit_hold, ${balance} AS ar_balance,
+      return `SELECT id, key, name, branch_id, salesperson_id, city, phone, credit_limit, credit_hold, ${balance} AS ar_balance,
           credit_limit - ${balance} - open_orders AS credit_left, ${where.knownTo(where.bounds.viewBranchIds)} AS in_view
         FROM erp.accounts WHERE ${isVisibleCustomer(where)}`;
     },
@@ -50,10 +48,12 @@ export const VIEWS = {
   stock_items: inView('stock_items'),
   stock_lots: inView('stock_lots'),
   /** With `is_open` and `open_value`. */
-  order_lines: ofVisibleAccounts(
-    'order_lines',
-    `SELECT *, ${IS_OPEN_LINE} AS is_open, ${OPEN_VALUE} AS open_value FROM erp.order_lines`,
-  ),
+  order_lines: ofVisibleAccounts('order_lines', ORDER_LINES),
+  /** Whatever the branch filter, since a job may run in another branch than its order's. */
+  user_order_lines: {
+    entities: ['order_lines', 'customers'],
+    sql: (where) => `${ORDER_LINES} WHERE ${where.inBranches(where.bounds.userBranchIds)} AND ${where.ofOwnAccount()}`,
+  },
   /** Far smaller: `order_no`, `line`, `branch_id`, `customer_id`, `status`, `promise_date` and `open_value`. */
   open_lines: ofVisibleAccounts('order_lines', 'SELECT * FROM erp.open_lines'),
   quotes: ofVisibleAccounts('quotes', 'SELECT * FROM erp.quotes'),

@@ -34,10 +34,10 @@ export async function withNames(reader: ScopedReader, lines: UnnamedLine[]): Pro
   }));
 }
 
-/** Every line in view of these orders. */
+/** Every line of these orders that the user may see. */
 export async function loadLinesOf(reader: ScopedReader, orderNos: string[]): Promise<OrderLine[]> {
   const lines = await reader.query<UnnamedLine>(
-    `SELECT ${LINE_COLUMNS} FROM order_lines WHERE order_no IN (SELECT unnest($orderNos)) ORDER BY order_no, line`,
+    `SELECT ${LINE_COLUMNS} FROM user_order_lines WHERE order_no IN (SELECT unnest($orderNos)) ORDER BY order_no, line`,
     { orderNos },
   );
   return withNames(reader, lines);

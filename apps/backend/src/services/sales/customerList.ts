@@ -6,7 +6,6 @@ import {
   type CustomerRow,
   type DateRange,
   type HomeAnswer,
-  CATCH_ALL_ROWS,
 } from '@msd/domain';
 
 import type { ScopedReader } from '../../scope/types';
@@ -41,9 +40,8 @@ const BUYING = 'bool_or(span = 2 AND last_sale_date IS NOT NULL) AS buying';
 export async function customersHeadline(reader: ScopedReader, range: DateRange): Promise<HomeAnswer['customers']> {
   const [counts] = await reader.query<HomeAnswer['customers']>(
     `SELECT count(*) FILTER (buying) AS buying, count(*) FILTER ${IS_SLIPPING} AS slipping
-     FROM (SELECT customer_id, ${BUYING}, ${SLIPPING_COLUMNS} FROM bought GROUP BY 1)
-     WHERE NOT list_contains($catchAll, customer_id)`,
-    { catchAll: CATCH_ALL_ROWS.map(({ id }) => id) },
+     FROM (SELECT account AS key, ${BUYING}, ${SLIPPING_COLUMNS} FROM bought GROUP BY 1) SEMI JOIN customers USING (key)`,
+    undefined,
     { bought: accountSales(reader, { ranges: [range] }) },
   );
   return counts ?? { buying: 0, slipping: 0 };
@@ -61,7 +59,7 @@ export async function customerList(reader: ScopedReader, params: CustomerListPar
       sql: `SELECT id, name, city, ${CREDIT_COLUMNS}, ${closeness} AS closeness, buying, cost, weight_lb, uncosted_sales,
           coalesce(sales, 0) AS sales, coalesce(overdue, 0) AS overdue, CASE WHEN ${IS_SLIPPING} THEN ${SALES_LOST} END AS "salesLost"
         FROM customers
-        LEFT JOIN (SELECT customer_id AS id, ${BUYING}, ${SLIPPING_COLUMNS}, ${sumColumns('span = 2')} FROM bought GROUP BY 1) USING (id)
+        LEFT JOIN (SELECT account AS key, ${BUYING}, ${SLIPPING_COLUMNS}, ${sumColumns('span = 2')} FROM bought GROUP BY 1) USING (key)
         LEFT JOIN (SELECT customer_id AS id, sum(open_amount) AS overdue FROM invoices WHERE due_date < $today::DATE GROUP BY 1) USING (id)
         WHERE in_view ${matches ? 'AND id IN (SELECT unnest($all))' : ''}`,
       keep,
