@@ -47,12 +47,12 @@ export function Screen<Answer extends ErpStatus>({
   }, []);
   const refresh = (): void => reads.forEach((each) => void each.refresh());
 
-  function subtitle(answer: Answer & Partial<PeriodAnswer>): string {
+  function subtitle(answer: Answer & Partial<PeriodAnswer>): string[] {
     const isLive = read.status === 'ready' && !answer.stale && answer.today === today;
     const position = isLive ? 'As of now' : `As of ${format.date(answer.today)}`;
     const dates = when?.(answer) ?? (answer.range ? format.range(answer.range) : position);
     const refreshed = `Refreshed ${format.time(oldestRefresh(reads) ?? answer.refreshedAt)}`;
-    return [dates, note?.(answer), refreshed].filter(Boolean).join(' · ');
+    return [dates, note?.(answer) ?? '', refreshed].filter(Boolean);
   }
 
   return (

@@ -10,7 +10,8 @@ import { useHasSideList } from '../navigation/useHasSideList';
 
 interface TopBarProps {
   title: string;
-  subtitle?: string;
+  /** Of several parts, each wraps as a whole. */
+  subtitle?: string | string[];
   /** Beside the title where there is room, and under it otherwise. */
   filters?: ReactNode;
   action?: ReactNode;
@@ -37,11 +38,13 @@ export function TopBar({ title, subtitle, filters, action }: TopBarProps): React
           <Text variant="title" role="heading" aria-level={1} numberOfLines={2}>
             {title}
           </Text>
-          {subtitle ? (
-            <Text variant="caption" testID="subtitle">
-              {subtitle}
-            </Text>
-          ) : null}
+          <View testID="subtitle" style={styles.subtitle}>
+            {[subtitle ?? []].flat().map((part, index, { length }) => (
+              <Text key={index} variant="caption">
+                {index < length - 1 ? `${part} · ` : part}
+              </Text>
+            ))}
+          </View>
         </View>
         {fitsOneRow && filters && <View style={styles.filters}>{filters}</View>}
         {action}
@@ -54,7 +57,8 @@ export function TopBar({ title, subtitle, filters, action }: TopBarProps): React
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, minHeight: 63, paddingHorizontal: SPACE.sm },
-  titles: { flex: 1, minWidth: 180, paddingVertical: SPACE.sm },
+  titles: { flex: 1, minWidth: 120, paddingVertical: SPACE.sm },
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap' },
   indented: { paddingLeft: SPACE.sm },
   filters: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACE.sm },
   secondRow: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },

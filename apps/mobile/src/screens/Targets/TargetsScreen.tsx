@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { addMonths, earliestTargetMonth, isIsoMonth, monthOf, sumAmounts, type Target } from '@msd/domain';
 import { useTargets, useToday } from '@msd/state';
-import { Button, Card, Grid, IconButton, SelectMenu, Text, Toolbar, useFormat } from '@msd/ui';
+import { Button, Card, Grid, IconButton, SelectMenu, SPACE, Text, Toolbar, useFormat } from '@msd/ui';
 
 import { useViewParams } from '../../frame';
 import { useTargetHolders } from '../../records/names';
@@ -33,7 +33,15 @@ export function TargetsScreen(): ReactElement {
     <RecordsPage
       title="Targets"
       subtitle="Monthly sales targets"
-      action={<Button kind="primary" icon="plus" label="New target" onPress={() => setDialog({})} />}
+      action={
+        <Button
+          kind="primary"
+          icon="plus"
+          label="New target"
+          onPress={() => setDialog({})}
+          style={{ marginRight: SPACE.sm }}
+        />
+      }
     >
       <Toolbar gap="xs">
         <IconButton icon="chevron-left" label="Previous month" onPress={() => step(-1)} />
