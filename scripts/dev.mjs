@@ -1,9 +1,11 @@
 // Runs the demo backend and Expo's development server, both reloading on a change, for a phone on the same network.
 import { spawn } from 'node:child_process';
+import { createRequire } from 'node:module';
 import os from 'node:os';
 
 import { EXPO_ENV, expoCli, MOBILE, ROOT } from './tools.mjs';
 
+const tsxCli = createRequire(import.meta.url).resolve('tsx/cli');
 const networkAddress = () =>
   Object.values(os.networkInterfaces())
     .flat()
@@ -18,15 +20,11 @@ console.log(`The backend is at ${serverUrl}, open to ${isLocal ? 'this machine o
 console.log('Scan the code below with a phone, or press w for the browser.');
 
 const children = [
-  spawn(
-    process.execPath,
-    ['--watch', '--watch-preserve-output', '--import', 'tsx', 'apps/backend/src/main.ts', 'demo'],
-    {
-      cwd: ROOT,
-      env: { ...process.env, MSD_HOST: host, MSD_PORT: port },
-      stdio: ['ignore', 'inherit', 'inherit'],
-    },
-  ),
+  spawn(process.execPath, [tsxCli, 'watch', '--clear-screen=false', 'apps/backend/src/main.ts', 'demo'], {
+    cwd: ROOT,
+    env: { ...process.env, MSD_HOST: host, MSD_PORT: port },
+    stdio: ['ignore', 'inherit', 'inherit'],
+  }),
   spawn(process.execPath, [expoCli(), 'start', isLocal ? '--localhost' : '--lan', ...process.argv.slice(2)], {
     cwd: MOBILE,
     env: { ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: serverUrl, REACT_NATIVE_PACKAGER_HOSTNAME: host },

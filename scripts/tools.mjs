@@ -6,8 +6,8 @@ import { fileURLToPath } from 'node:url';
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 export const MOBILE = path.join(ROOT, 'apps/mobile');
 
-/** Expo needs no account or network for anything done here. */
-export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env };
+/** Expo needs no account or network for anything done here, and the root's tsconfig files cover the app. */
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1', ...process.env };
 export const expoCli = () => createRequire(path.join(MOBILE, 'package.json')).resolve('expo/bin/cli');
 
 /** Runs a Node program, and ends this one if it fails. Going through Node needs no shell on any system. */
