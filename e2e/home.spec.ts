@@ -141,7 +141,7 @@ test('Daily Snapshot compares today with last week, and leads to a customer', as
   await page.getByRole('img', { name: /^Activity in the last 14 days/ }).press('ArrowLeft');
   await expect(page.getByRole('img', { name: 'Tue, Mar 18, Bookings $7,000.00, Invoiced $5,500.00' })).toBeVisible();
 
-  await rowsOf(page, 'Largest bookings').getByRole('link', { name: 'Dunes Tank' }).click();
+  await rowsOf(page, 'Largest bookings').getByRole('link', { name: 'Dunes Tank' }).press('Enter');
   await expect(page).toHaveURL(/customers\/C2/);
 });
 

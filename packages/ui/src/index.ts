@@ -1,17 +1,16 @@
 export { BarChart } from './charts/BarChart';
 export { ProgressChart } from './charts/ProgressChart';
-export { Sparkline } from './charts/Sparkline';
 export { AgingBar, ShareBar } from './components/AgingBar';
 export { Card } from './components/Card';
 export { FigureCard } from './components/FigureCard';
-export { Icon, IconBadge, type IconName } from './components/Icon';
+export { Icon, type IconName } from './components/Icon';
 export { LinkText } from './components/LinkText';
 export { RecordHeader } from './components/RecordHeader';
 export { Skeleton } from './components/Skeleton';
 export { Banner, EmptyState, NotConnected } from './components/states';
 export { StatusChip } from './components/StatusChip';
 export { TargetBar } from './components/TargetBar';
-export { ChangeLabel, RemarkLabel, Text } from './components/Text';
+export { Text } from './components/Text';
 export { type Headline, Tile } from './components/Tile';
 export { currentState, toggleState, Touchable } from './components/Touchable';
 export { Breadcrumbs } from './controls/Breadcrumbs';
@@ -20,13 +19,7 @@ export { ConfirmDialog } from './controls/ConfirmDialog';
 export { SearchBox } from './controls/SearchBox';
 export { SegmentedControl } from './controls/SegmentedControl';
 export { SelectMenu, type SelectOption } from './controls/SelectMenu';
-export {
-  createFormatter,
-  FormatProvider,
-  type FormatSettings,
-  type Formatter,
-  useFormat,
-} from './format/FormatProvider';
+export { createFormatter, FormatProvider, type Formatter, useFormat } from './format/FormatProvider';
 export { DASH } from './format/numbers';
 export { changeRemark, NOT_CONNECTED, paceRemark, type Remark, targetText, uncostedText } from './format/remarks';
 export { ListDetail, Stack, Toolbar, useFitsListDetail } from './layout/containers';

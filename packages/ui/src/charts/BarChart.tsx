@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useFormat } from '../format/FormatProvider';
 import { useColors } from '../theme/themes';
@@ -109,14 +109,11 @@ export function BarChart({
             <Path key={name} d={barsPath(plot, values, position, bars.length)} fill={color} />
           ))}
           {lineSeries && (
-            <Path
-              d={linePath(lineSeries.values, plot.x, plot.secondY)}
-              fill="none"
-              stroke={lineSeries.color}
-              strokeWidth={2}
-              strokeLinejoin="round"
-              strokeLinecap="round"
-            />
+            <G fill="none" strokeLinejoin="round" strokeLinecap="round">
+              {/* A rim of the card's colour keeps the line clear of the bars that it crosses. */}
+              <Path d={linePath(lineSeries.values, plot.x, plot.secondY)} stroke={colors.surface} strokeWidth={4} />
+              <Path d={linePath(lineSeries.values, plot.x, plot.secondY)} stroke={lineSeries.color} strokeWidth={2} />
+            </G>
           )}
           {plot.slot > 8 &&
             lineSeries?.values.map(

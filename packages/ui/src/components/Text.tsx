@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { useFormat } from '../format/FormatProvider';
-import { type Change, changeRemark, type Remark } from '../format/remarks';
+import type { Remark } from '../format/remarks';
 import { FONT_FAMILY, useColors } from '../theme/themes';
 import { type Tone, TYPE } from '../theme/tokens';
 
@@ -24,21 +23,14 @@ export function Text({ variant = 'body', tone, numeric, style, ...props }: TextP
   return <NativeText {...props} style={[styles.font, styles[variant], numeric && styles.numeric, { color }, style]} />;
 }
 
-type RemarkStyle = Pick<TextProps, 'variant' | 'numeric' | 'style'>;
-
-/** A remark in its tone, such as one from `paceRemark`. */
-export function RemarkLabel({ remark, ...props }: { remark: Remark } & RemarkStyle): ReactElement {
+/** A remark in its tone, such as a change from `changeRemark` or a pace from `paceRemark`. */
+export function RemarkLabel({ remark, style }: { remark: Remark } & Pick<TextProps, 'style'>): ReactElement {
   const spoken = remark.spoken !== undefined && ({ role: 'img', 'aria-label': remark.spoken } as const);
   return (
-    <Text variant="label" tone={remark.tone ?? 'neutral'} {...spoken} {...props}>
+    <Text variant="label" tone={remark.tone ?? 'neutral'} style={style} {...spoken}>
       {remark.text}
     </Text>
   );
-}
-
-/** `▲ 6.1% on Feb 1 – 18`, green or red. */
-export function ChangeLabel({ value, unit, against, good, ...props }: Change & RemarkStyle): ReactElement {
-  return <RemarkLabel remark={changeRemark(useFormat(), { value, unit, against, good })} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import {
+  type GestureResponderEvent,
   Platform,
   Pressable,
   type PressableProps,
@@ -28,8 +29,13 @@ export const currentState = (isCurrent: boolean | undefined): object =>
 /** Anything that can be tapped: it shows hover, press and keyboard focus. A button unless `role` says otherwise. */
 export function Touchable({ style, children, role = 'button', ...props }: TouchableProps): ReactElement {
   const colors = useColors();
+  // The web build leaves Enter on a link to the browser, which does nothing for a link without an address.
+  const keys = Platform.OS === 'web' &&
+    role === 'link' && {
+      onKeyDown: (event: GestureResponderEvent & { key: string }) => event.key === 'Enter' && props.onPress?.(event),
+    };
   return (
-    <Pressable {...props} role={role} style={[styles.touchable, style]}>
+    <Pressable {...props} {...keys} role={role} style={[styles.touchable, style]}>
       {({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => (
         <>
           {children}

@@ -32,7 +32,6 @@ export interface NumberFormatter {
   pricePerWeight(sums: Pick<Sums, 'sales' | 'weightLb'>): string;
   /** `142 pc`, `20.5 ft`, in the ERP's own unit. */
   quantity(value: Amount, unit: string | null | undefined): string;
-  weightUnit: 'lb' | 'kg';
   priceUnit: 'cwt' | 'kg';
 }
 
@@ -104,7 +103,6 @@ export function numberFormatter({ locale, currency, usesPounds }: NumberSettings
   const price = orDash((value) => `${write('currency', value, 2)}/${priceUnit}`);
 
   return {
-    weightUnit,
     priceUnit,
     money: orDash((amount) => write('currency', amount, cents)),
     moneyWhole: orDash((amount) => write('currency', amount, 0)),

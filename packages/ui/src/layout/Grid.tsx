@@ -18,17 +18,17 @@ export function columnsFor(width: number, minItemWidth: number, count: number): 
 }
 
 export interface GridProps {
-  /** 160 unless given, which suits figure cards: four across on a tablet, two on a phone. */
+  /** Unless given, it suits figure cards: four across on a tablet, and two on even a small phone. */
   minItemWidth?: number;
   children: ReactNode;
 }
 
 /** Equal cards in as many columns as fit. Those of a short last row share its width. */
-export function Grid({ minItemWidth = 160, children }: GridProps): ReactElement {
+export function Grid({ minItemWidth, children }: GridProps): ReactElement {
   const [width, onLayout] = useMeasuredWidth();
   const { fontScale } = useWindowDimensions();
   const items = Children.toArray(children);
-  const columns = columnsFor(width, minItemWidth * fontScale, items.length);
+  const columns = columnsFor(width, (minItemWidth ?? (width < 400 ? 136 : 160)) * fontScale, items.length);
   // Just too wide for one more to fit in the row. Growing takes up the rest.
   const flexBasis = `${100 / (columns + 1) + 0.1}%` as const;
   return (

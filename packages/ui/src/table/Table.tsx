@@ -136,8 +136,6 @@ function ListTable<Row>(table: TableProps<Row>): ReactElement {
             onEndReached={table.onEndReached}
             onEndReachedThreshold={1.5}
             refreshControl={table.refreshControl}
-            onRefresh={table.onRefresh}
-            refreshing={table.refreshing ?? false}
             keyboardShouldPersistTaps="handled"
           />
           {isFootPinned && <View style={{ paddingHorizontal: margin }}>{foot}</View>}

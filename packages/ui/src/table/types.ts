@@ -54,8 +54,6 @@ export interface TableProps<Row, SortKey extends string = string> {
   onEndReached?: () => void;
   loadingMore?: boolean;
   /** Pull to refresh. */
-  onRefresh?: () => void;
-  refreshing?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
   testID?: string;
 }

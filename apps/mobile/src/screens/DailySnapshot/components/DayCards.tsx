@@ -28,7 +28,7 @@ function comparison(format: Formatter, { kind, of }: Measure, { current, lastWee
 export function DayCards(days: Days): ReactElement {
   const format = useFormat();
   return (
-    <Grid minItemWidth={142}>
+    <Grid>
       {MEASURES.map((measure) => {
         const { label, kind, of } = measure;
         const write = kind === 'ratio' ? format.percent : format.moneyWhole;

@@ -14,8 +14,9 @@ export function ProgressCard({ home }: { home: Home }): ReactElement {
   const isNarrow = useIsNarrow();
   const { current, progress } = home.sales;
   const title = TITLES[home.period] ?? `Sales, ${format.range(home.range)}`;
+  const until = home.period === 'qtd' || home.period === 'ytd' ? ` to ${format.date(progress.at(-1)?.date)}` : '';
   const standing = current.target
-    ? `${format.moneyCompact(current.targetSales)} of ${format.moneyCompact(current.target)} target`
+    ? `${format.moneyCompact(current.targetSales)} of ${format.moneyCompact(current.target)} target${until}`
     : `${format.moneyCompact(current.sales)} sold`;
   const summary = `${standing} · ${paceRemark(format, current).text}`;
 
@@ -34,7 +35,7 @@ export function ProgressCard({ home }: { home: Home }): ReactElement {
     <Card title={title} style={styles.card} testID="progress">
       <Text variant="figure">{format.moneyWhole(current.sales)}</Text>
       <Text tone="muted">{current.target ? summary : paceRemark(format, current).text}</Text>
-      {current.target ? <TargetBar progress={current} /> : null}
+      <TargetBar progress={current} bare />
     </Card>
   );
 }

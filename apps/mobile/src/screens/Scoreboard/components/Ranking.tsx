@@ -21,10 +21,12 @@ interface RankingProps extends Required<Pick<ScoreboardParams, 'by' | 'sort'>> {
 
 export function Ranking({ scoreboard, read, by, sort, controls, onSort, onOpen }: RankingProps): ReactElement {
   const format = useFormat();
-  const { rows, total } = scoreboard;
-  const hasBars = !useIsNarrow() && [total, ...rows].some((row) => paceMark(row) !== null);
+  const { rows, total, period, range } = scoreboard;
+  const hasTargets = [total, ...rows].some((row) => paceMark(row) !== null);
+  const hasBars = !useIsNarrow() && hasTargets;
   const notes = [
     hasBars && 'The tick on a bar marks today’s pace.',
+    hasTargets && (period === 'qtd' || period === 'ytd') && `Targets run to the end of ${format.month(range.to)}.`,
     controls && by === 'salesperson' && total.target !== null && 'The total is set against branch targets.',
     rows.some((row) => row.targetHidden) && 'A target that spans branches outside this view is not shown.',
     uncostedText(format, total),

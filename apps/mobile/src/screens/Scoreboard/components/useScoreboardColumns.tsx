@@ -23,7 +23,7 @@ function RankedName({
         </Text>
       )}
       <View style={styles.names}>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={3}>
           {name}
         </Text>
         {branchName !== null && (
