@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
   CUSTOMER_FLAGS,
@@ -14,7 +14,6 @@ import {
   NotConnected,
   SearchBox,
   SPACE,
-  Stack,
   Table,
   Text,
   useContentWidth,
@@ -29,6 +28,7 @@ import { type Paging, usePaging } from '../shared/usePaging';
 
 import { customerColumns } from './components/customerColumns';
 import { CustomerProfile } from './components/CustomerProfile';
+import { SavedCustomers } from './components/SavedCustomers';
 
 /** Below this the profile would lose its two columns to the list, so it gets a screen of its own. */
 const SIDE_BY_SIDE_WIDTH = 1100;
@@ -54,16 +54,22 @@ export function CustomersScreen(): ReactElement {
   const counts = read.data?.counts;
   const lacksInvoices = read.data?.missing.includes('invoices');
 
+  const openCustomer = (id: string): void =>
+    fitsBoth ? setView({ open: id === openId ? undefined : id }) : open.customer(id);
+
   const controls = (
-    <Stack gap="sm">
-      <SearchBox
-        label="Search customers"
-        placeholder="Customer name or number"
-        value={view.q ?? ''}
-        onSearch={(q) => setView({ q })}
-      />
+    <View style={styles.controls}>
+      <View style={styles.search}>
+        <SearchBox
+          label="Search customers"
+          placeholder="Customer name or number"
+          value={view.q ?? ''}
+          onSearch={(q) => setView({ q })}
+        />
+      </View>
       <ScrollView
         horizontal
+        style={styles.scroller}
         contentContainerStyle={styles.chips}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -72,20 +78,25 @@ export function CustomersScreen(): ReactElement {
           <FilterChip
             key={flag}
             label={FILTERS[flag].label}
-            count={flag === 'overdue' && lacksInvoices ? undefined : counts?.[flag]}
+            count={openId || (flag === 'overdue' && lacksInvoices) ? undefined : counts?.[flag]}
             selected={only === flag}
             onPress={() => setView({ only: only === flag ? undefined : flag, sort: undefined })}
           />
         ))}
       </ScrollView>
-    </Stack>
+    </View>
   );
 
   return (
     <Screen
       title="Customer 360"
       read={read}
-      above={controls}
+      above={
+        <>
+          {controls}
+          {read.status === 'notCached' && !only && <SavedCustomers q={view.q} onOpen={openCustomer} />}
+        </>
+      }
       aside={openId && <ProfilePane key={openId} id={openId} />}
       fill
     >
@@ -94,7 +105,7 @@ export function CustomersScreen(): ReactElement {
           {...{ answer, paging, only, openId }}
           sort={sort ?? usualSort}
           onSort={(next) => setView({ sort: next === usualSort ? undefined : next })}
-          onOpen={(id) => (fitsBoth ? setView({ open: id === openId ? undefined : id }) : open.customer(id))}
+          onOpen={openCustomer}
         />
       )}
     </Screen>
@@ -125,7 +136,7 @@ function CustomerTable({ answer, paging, only, openId, sort, onSort, onOpen }: C
     () => customerColumns(format, { total, only, isNarrow, hasInvoices }),
     [format, total, only, isNarrow, hasInvoices],
   );
-  const meaning = only ? FILTERS[only].meaning : "Sales are each account's whole history, whoever sold.";
+  const meaning = only ? FILTERS[only].meaning : "Sales come from each account's whole history, whoever sold.";
   return (
     <Table
       label="Customers"
@@ -152,5 +163,8 @@ function CustomerTable({ answer, paging, only, openId, sort, onSort, onOpen }: C
 }
 
 const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  search: { flexGrow: 1, flexBasis: 280 },
+  scroller: { flexGrow: 0 },
   chips: { gap: SPACE.sm },
 });

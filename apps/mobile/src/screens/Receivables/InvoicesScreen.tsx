@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { ageReceivables, INVOICE_SORTS, type ReadAnswer } from '@msd/domain';
-import { EmptyState, FigureCard, RecordHeader, StatusChip, Table, useFormat, useIsNarrow } from '@msd/ui';
+import { EmptyState, FigureCard, Grid, RecordHeader, StatusChip, Table, useFormat, useIsNarrow } from '@msd/ui';
 
 import { CustomerLink, Screen, sortOf, useScreenPages, useViewParams } from '../../frame';
 import type { ScreenProps } from '../../navigation/routes';
@@ -38,6 +38,21 @@ function InvoiceTable({ answer, paging }: InvoiceTableProps): ReactElement {
   const aging = ageReceivables(answer.total.due, today);
   const { total } = aging;
   const columns = useMemo(() => invoiceColumns(format, { today, total, isNarrow }), [format, today, total, isNarrow]);
+  const open = <FigureCard label="Open" value={format.moneyWhole(total)} remark={format.count(rowCount, 'item')} />;
+  const overdue = <OverdueFigure aging={aging} />;
+  // A phone leaves the buckets and the credit to the profile, and keeps its room for the invoices.
+  const summary = isNarrow ? (
+    <Grid minItemWidth={140}>
+      {open}
+      {overdue}
+    </Grid>
+  ) : (
+    <AgingSummary aging={aging}>
+      {open}
+      {overdue}
+      <CreditFigure credit={customer} />
+    </AgingSummary>
+  );
   return (
     <Table
       label="Open invoices"
@@ -57,13 +72,7 @@ function InvoiceTable({ answer, paging }: InvoiceTableProps): ReactElement {
             ]}
             actions={!isNarrow && <ProfileButton kind="customer" record={customer} />}
           />
-          {rowCount > 0 && (
-            <AgingSummary aging={aging}>
-              <FigureCard label="Open" value={format.moneyWhole(total)} remark={format.count(rowCount, 'item')} />
-              <OverdueFigure aging={aging} />
-              <CreditFigure credit={customer} />
-            </AgingSummary>
-          )}
+          {rowCount > 0 && summary}
           <BalanceNote balance={customer.arBalance} openItems={total} />
         </>
       }

@@ -9,7 +9,16 @@ import {
   UNASSIGNED,
 } from '@msd/domain';
 import { useSession } from '@msd/state';
-import { Breadcrumbs, Button, FigureCard, SegmentedControl, Toolbar, useFormat, useIsNarrow } from '@msd/ui';
+import {
+  Breadcrumbs,
+  Button,
+  FigureCard,
+  FilterChip,
+  SegmentedControl,
+  Toolbar,
+  useFormat,
+  useIsNarrow,
+} from '@msd/ui';
 
 import { oneOf, Screen, sortOf, useScreenPages, useViewParams } from '../../frame';
 import type { ScreenProps } from '../../navigation/routes';
@@ -52,6 +61,7 @@ export function ReceivablesScreen({ navigation }: ScreenProps<'Receivables'>): R
     else navigation.navigate('Invoices', { customerId: id });
   }
 
+  const toggleOverLimit = (): void => setView(overLimit ? { only: undefined } : { only: 'overLimit', by: 'customer' });
   const activeFilter = (label: string, param: string): ReactElement => (
     <Button
       kind="primary"
@@ -82,7 +92,16 @@ export function ReceivablesScreen({ navigation }: ScreenProps<'Receivables'>): R
         />
       )}
       {bucket && activeFilter(bucketMeaning(bucket), 'bucket')}
-      {overLimit && activeFilter('Over limit', 'only')}
+      {isNarrow ? (
+        <FilterChip
+          label="Over limit"
+          count={read.data?.overall.customersOverLimit}
+          selected={overLimit}
+          onPress={toggleOverLimit}
+        />
+      ) : (
+        overLimit && activeFilter('Over limit', 'only')
+      )}
     </Toolbar>
   );
 
@@ -95,15 +114,19 @@ export function ReceivablesScreen({ navigation }: ScreenProps<'Receivables'>): R
         selected={bucket}
         onSelect={(id) => setView({ bucket: id ?? undefined, sort: undefined })}
       >
-        <FigureCard label="Open" value={format.moneyWhole(aging.total)} remark="After credits and unapplied cash" />
+        <FigureCard label="Open" value={format.moneyWhole(aging.total)} remark="Net of credits" />
         <OverdueFigure aging={aging} />
-        <FigureCard
-          label="Over their limit"
-          value={format.count(overall.customersOverLimit, 'customer')}
-          remark={overall.customersOverLimit > 0 && !overLimit ? 'Tap to list them' : null}
-          selected={overLimit}
-          onPress={() => setView(overLimit ? { only: undefined } : { only: 'overLimit', by: 'customer' })}
-        />
+        {!isNarrow && (
+          <FigureCard
+            label="Over their limit"
+            value={format.count(overall.customersOverLimit, 'customer')}
+            remark={
+              overall.customersOverLimit > 0 ? `With open invoices · Tap to ${overLimit ? 'show all' : 'list'}` : null
+            }
+            selected={overLimit}
+            onPress={toggleOverLimit}
+          />
+        )}
       </AgingSummary>
     );
   }
@@ -113,7 +136,7 @@ export function ReceivablesScreen({ navigation }: ScreenProps<'Receivables'>): R
       {(answer) => (
         <AgingTable
           {...{ answer, paging, by, bucket }}
-          leadsWithBucket={isNarrow}
+
           above={summary(answer)}
           sort={sort ?? usualSort}
           onSort={(next) => setView({ sort: next === usualSort ? undefined : next })}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { ReadAnswer, SalespersonProfile } from '@msd/domain';
-import { useFilters, useRead, useSession } from '@msd/state';
+import { useRead, useSession } from '@msd/state';
 import {
   Button,
   Card,
@@ -36,7 +36,7 @@ export function SalespersonScreen(): ReactElement {
         answer.salesperson ? (
           <Profile key={answer.salesperson.id} answer={answer} salesperson={answer.salesperson} onPick={pick} />
         ) : (
-          <EmptyState icon="account-tie-outline" message="No salesperson is based in or sold from these branches." />
+          <EmptyState icon="account-tie-outline" message="Your branches have no salespeople in the ERP." />
         )
       }
     </Screen>
@@ -64,9 +64,9 @@ function Picker({
   );
 }
 
-/** The way on when the one asked for is outside the branch filter, or was not saved for offline. */
+/** The way on when the one asked for was refused, or was not saved for offline. */
 function AnotherSalesperson({ onPick }: PickerProps): ReactElement | null {
-  const team = useRead('salespeople', useFilters().branchFilter).data?.rows;
+  const team = useRead('salespeople', {}).data?.rows;
   return team?.length ? (
     <Toolbar>
       <Picker team={team} onPick={onPick} />

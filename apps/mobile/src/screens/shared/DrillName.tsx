@@ -19,7 +19,8 @@ interface ProfileProps {
 export function ProfileButton({ kind, record }: ProfileProps): ReactElement | null {
   const open = useOpen();
   const { title, icon } = PROFILES[kind];
-  return isCatchAllId(record.id) ? null : <Button label={title} icon={icon} onPress={() => open[kind](record.id)} />;
+  const Control = useIsNarrow() ? IconButton : Button;
+  return isCatchAllId(record.id) ? null : <Control label={title} icon={icon} onPress={() => open[kind](record.id)} />;
 }
 
 /**

@@ -24,7 +24,7 @@ export function CreditFigure({ credit }: { credit: CreditStanding }): ReactEleme
       tone={tone}
       remark={{ text: tone ? `Over the ${limit} limit` : `of ${limit} limit`, tone }}
     >
-      <Text variant="caption">After balance and open orders</Text>
+      <Text variant="caption">Less balance and orders</Text>
     </FigureCard>
   );
 }

@@ -19,7 +19,7 @@ interface ListProps {
 const CUSTOMER_COLUMN: Column<{ customer: Named }> = {
   title: 'Customer',
   cell: ({ customer }) => <CustomerLink customer={customer} variant="body" numberOfLines={2} />,
-  width: 110,
+  width: 100,
   grow: 8,
 };
 
@@ -34,7 +34,7 @@ export function OpenOrdersFigure({ orders }: { orders: Orders }): ReactElement {
       value={orders && format.moneyWhole(orders.openValue)}
       remark={orders?.rowCount ? late : null}
     >
-      <Text variant="caption">{`${format.count(orders?.rowCount ?? 0, 'order')} as of now`}</Text>
+      <Text variant="caption">{format.count(orders?.rowCount ?? 0, 'order')}</Text>
     </FigureCard>
   );
 }
@@ -49,8 +49,8 @@ export function OpenOrdersCard({
     {
       title: 'Order',
       cell: ({ orderNo }) => <OrderLink orderNo={orderNo} />,
-      caption: ({ promiseDate }) => (promiseDate ? `Promised ${format.date(promiseDate)}` : 'No promise date'),
-      width: 124,
+      caption: ({ promiseDate }) => (promiseDate ? `Due ${format.date(promiseDate)}` : 'No promise date'),
+      width: 128,
       grow: 1,
     },
     ...(namesCustomers ? [CUSTOMER_COLUMN] : []),
@@ -119,5 +119,5 @@ export function OpenQuotesCard({
 }
 
 const styles = StyleSheet.create({
-  value: { alignItems: 'flex-end', gap: 2 },
+  value: { alignItems: 'flex-end', gap: 2, paddingVertical: 2 },
 });

@@ -71,10 +71,7 @@ export function MarginFigure({
 
 /** Says why profit, margin or weight are partial or absent. Draws nothing when they are whole. */
 export function SumsNotes({ sums }: { sums: Sums }): ReactElement | null {
-  const notes = [
-    uncostedText(useFormat(), sums),
-    sums.cost === null && `Cost: ${NOT_CONNECTED}.`,
-    sums.weightLb === null && `Weight: ${NOT_CONNECTED}.`,
-  ].filter(Boolean);
+  const lacking = [sums.cost === null && 'cost', sums.weightLb === null && 'weight'].filter(Boolean).join(' and ');
+  const notes = [uncostedText(useFormat(), sums), lacking && `${NOT_CONNECTED}: ${lacking}.`].filter(Boolean);
   return notes.length > 0 ? <Text variant="caption">{notes.join(' ')}</Text> : null;
 }

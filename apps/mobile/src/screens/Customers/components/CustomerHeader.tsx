@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Linking } from 'react-native';
 
 import type { ReadAnswer } from '@msd/domain';
+import { useToday } from '@msd/state';
 import { Banner, Button, RecordHeader, StatusChip, useFormat } from '@msd/ui';
 
 import { SalespersonLink } from '../../../frame';
@@ -10,14 +11,16 @@ import { dialLink } from '../dialLink';
 
 interface CustomerHeaderProps {
   customer: ReadAnswer<'customer'>;
-  /** Beside the list, where the top bar does not name the customer. */
+  /** Where the top bar does not name the customer in full. */
   showsName?: boolean;
 }
 
 export function CustomerHeader({ customer, showsName }: CustomerHeaderProps): ReactElement {
   const format = useFormat();
+  // A saved profile may be from an earlier day.
+  const today = useToday();
   const [cannotCall, setCannotCall] = useState(false);
-  const { id, name, phone, salesperson, lastInvoiceDate, today } = customer;
+  const { id, name, phone, salesperson, lastInvoiceDate } = customer;
   const link = phone && dialLink(phone);
   return (
     <>

@@ -45,7 +45,7 @@ export function CustomerProfile({ customer, showsName }: CustomerProfileProps): 
         <OpenQuotesCard quotes={openQuotes} />
       </Columns>
       <Text variant="caption">
-        Sales are the account&apos;s whole history, whoever sold. Credit left counts every branch.
+        Sales come from the account&apos;s whole history, whoever sold. Credit left counts every branch.
       </Text>
     </>
   );

@@ -1,4 +1,4 @@
-import { type CUSTOMER_SORTS, type CustomerFlag, type CustomerRow, type Sums } from '@msd/domain';
+import { type CUSTOMER_SORTS, type CustomerFlag, type CustomerRow, SLIPPING_DAYS, type Sums } from '@msd/domain';
 import { type Column, DASH, type Formatter, Text } from '@msd/ui';
 
 import { creditWarnings, NO_LIMIT } from '../../shared/credit';
@@ -41,7 +41,7 @@ export function customerColumns(
   const { sales, margin } = sumsColumns(format, total);
   const flagged: Record<CustomerFlag, CustomerColumn> = {
     slipping: {
-      title: 'Sales lost',
+      title: `Lost in ${SLIPPING_DAYS} days`,
       sortKey: 'salesLost',
       numeric: true,
       cell: ({ salesLost }) => format.money(salesLost),

@@ -45,14 +45,16 @@ function BucketsAcross({ aging, selected, onSelect }: BucketsProps): ReactElemen
   return (
     <View style={styles.buckets}>
       {AGING_BUCKETS.map(({ id, label }, index) => {
+        const amount = format.money(aging.buckets[id]);
+        const share = format.percent(percentOf(aging.buckets[id], aging.total));
         const content = (
           <>
             <View style={styles.key}>
               <View style={[styles.swatch, { backgroundColor: colors.aging[index] }]} />
               <Text style={styles.label}>{label}</Text>
-              <Text variant="caption">{format.percent(percentOf(aging.buckets[id], aging.total))}</Text>
+              <Text variant="caption">{share}</Text>
             </View>
-            <Text variant="heading">{format.money(aging.buckets[id])}</Text>
+            <Text variant="heading">{amount}</Text>
           </>
         );
         const isSelected = id === selected;
@@ -62,6 +64,7 @@ function BucketsAcross({ aging, selected, onSelect }: BucketsProps): ReactElemen
         return onSelect ? (
           <Touchable
             key={id}
+            aria-label={`${label}, ${share}, ${amount}`}
             {...toggleState(isSelected)}
             onPress={() => onSelect(isSelected ? null : id)}
             style={[styles.bucket, frame]}

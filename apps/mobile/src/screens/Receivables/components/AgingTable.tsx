@@ -11,7 +11,7 @@ import {
   type ReceivablesParams,
   type ReceivablesRow,
 } from '@msd/domain';
-import { type Column, DASH, EmptyState, type Formatter, Table, useFormat } from '@msd/ui';
+import { type Column, DASH, EmptyState, type Formatter, Table, useContentWidth, useFormat } from '@msd/ui';
 
 import { creditWarnings } from '../../shared/credit';
 import { DrillName } from '../../shared/DrillName';
@@ -20,6 +20,8 @@ import type { Paging } from '../../shared/usePaging';
 type AgedRow = ReceivablesRow & { aging: Aging };
 type SortKey = (typeof RECEIVABLES_SORTS)[number];
 type AgingColumn = Column<AgedRow, SortKey>;
+
+const ALL_BUCKETS_WIDTH = 900;
 
 const NAME_COLUMNS: Record<NonNullable<ReceivablesParams['by']>, AgingColumn> = {
   branch: { title: 'Branch', sortKey: 'name', strong: true, cell: ({ name }) => name },
@@ -55,23 +57,16 @@ interface AgingTableProps extends Required<Pick<ReceivablesParams, 'by' | 'sort'
   answer: ReadAnswer<'receivables'>;
   paging: Paging;
   bucket: AgingBucketId | undefined;
-  /** A narrow screen has the chosen bucket next to the name, where it is seen without scrolling. */
-  leadsWithBucket: boolean;
+
   above: ReactNode;
   onSort: (sort: string) => void;
   onOpen: (row: ReceivablesRow) => void;
 }
 
-export function AgingTable({
-  answer,
-  paging,
-  by,
-  bucket,
-  leadsWithBucket,
-  onOpen,
-  ...table
-}: AgingTableProps): ReactElement {
+export function AgingTable({ answer, paging, by, bucket, onOpen, ...table }: AgingTableProps): ReactElement {
   const format = useFormat();
+  // Where the table scrolls, the chosen bucket goes next to the name, so that it is seen at once.
+  const leadsWithBucket = useContentWidth() < ALL_BUCKETS_WIDTH;
   const { rows, total, today } = answer;
   const aged = useMemo(() => rows.map((row) => ({ ...row, aging: ageReceivables(row.due, today) })), [rows, today]);
   const columns = useMemo(() => {

@@ -9,7 +9,7 @@ import {
   monthOf,
   type SalesAnalysisAnswer,
 } from '@msd/domain';
-import { BarChart, Card, Columns, type Formatter, Grid, useFormat } from '@msd/ui';
+import { BarChart, Card, Columns, type Formatter, Grid, useFormat, useIsNarrow } from '@msd/ui';
 
 import { ComparedFigure, MarginFigure, SalesFigure } from '../../shared/salesFigures';
 
@@ -29,27 +29,39 @@ function pointOf(
   };
 }
 
-export function AnalysisSummary({ answer }: { answer: SalesAnalysisAnswer }): ReactElement {
+export function AnalysisSummary({
+  answer,
+  priorName,
+}: {
+  answer: SalesAnalysisAnswer;
+  priorName: string;
+}): ReactElement {
   const format = useFormat();
-  const { total, range, priorRange, grain, series } = answer;
+  const { total, priorRange, grain, series } = answer;
+  // On a phone two more cards would push the table out of sight. Its totals row has the same figures.
+  const hasRoom = !useIsNarrow();
   const comparison = { current: total, prior: total.prior, priorRange };
   return (
-    <Columns weights={[2, 3]}>
+    <Columns weights={[9, 11]}>
       <Grid minItemWidth={140}>
         <SalesFigure {...comparison} />
         <MarginFigure {...comparison} />
-        <ComparedFigure {...comparison} label="Gross profit" measure={grossProfit} write={format.moneyWhole} />
-        <ComparedFigure {...comparison} label="Weight" measure={({ weightLb }) => weightLb} write={format.tons} />
+        {hasRoom && (
+          <ComparedFigure {...comparison} label="Gross profit" measure={grossProfit} write={format.moneyWhole} />
+        )}
+        {hasRoom && (
+          <ComparedFigure {...comparison} label="Weight" measure={({ weightLb }) => weightLb} write={format.tons} />
+        )}
       </Grid>
       <Card>
         <BarChart
           title={`Sales by ${grain}`}
           label={`Sales by ${grain}`}
-          height={160}
+          height={hasRoom ? 160 : 130}
           points={series.map((step) => pointOf(format, grain, step, series.length > 12))}
           bars={[
-            { name: format.range(priorRange), color: 'prior', values: series.map(({ prior }) => prior.sales) },
-            { name: format.range(range), color: 'current', values: series.map(({ sales }) => sales) },
+            { name: priorName, color: 'prior', values: series.map(({ prior }) => prior.sales) },
+            { name: 'Sales', color: 'current', values: series.map(({ sales }) => sales) },
           ]}
           line={{ name: 'Margin', values: series.map(marginPercent) }}
         />

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Breadcrumb } from '@msd/domain';
-import { Breadcrumbs, Toolbar } from '@msd/ui';
+import { Breadcrumbs, SPACE } from '@msd/ui';
 
 import { useViewParams } from '../../../frame';
 import { ProfileButton } from '../../shared/DrillName';
@@ -26,8 +27,13 @@ export function DrillTrail({ narrowedTo }: { narrowedTo: Breadcrumb[] }): ReactE
     ),
   );
   return (
-    <Toolbar end={profiles.at(-1)}>
+    <View style={styles.row}>
       <Breadcrumbs steps={steps} />
-    </Toolbar>
+      {profiles.at(-1)}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACE.sm },
+});

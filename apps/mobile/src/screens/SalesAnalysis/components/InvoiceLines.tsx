@@ -97,7 +97,7 @@ export function InvoiceLines({ answer, paging }: InvoiceLinesProps): ReactElemen
           <SumsNotes sums={total} />
         </>
       }
-      empty={<EmptyState message={`Nothing was invoiced on ${format.range(range)}. Try a longer period.`} />}
+      empty={<EmptyState message={`No sales for ${format.range(range)}. Try a longer period.`} />}
       {...paging}
     />
   );

@@ -75,7 +75,10 @@ export function SalesTotals({ answer, paging, by }: SalesTotalsProps): ReactElem
           <DrillTrail narrowedTo={answer.narrowedTo} />
           {rowCount > 0 && (
             <>
-              <AnalysisSummary answer={answer} />
+              <AnalysisSummary
+                answer={answer}
+                priorName={view.compare === 'priorYear' ? 'Prior year' : 'Prior period'}
+              />
               <SumsNotes sums={total} />
               <Toolbar end={columnSets}>
                 <Text variant="heading" role="heading" aria-level={2}>
@@ -88,7 +91,7 @@ export function SalesTotals({ answer, paging, by }: SalesTotalsProps): ReactElem
       }
       empty={
         <EmptyState
-          message={`Nothing was invoiced on ${format.range(range)} or on ${format.range(priorRange)}. Try a longer period.`}
+          message={`No sales for ${format.range(range)} or for ${format.range(priorRange)}. Try a longer period.`}
         />
       }
       {...paging}

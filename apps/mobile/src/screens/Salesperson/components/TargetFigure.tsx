@@ -9,14 +9,12 @@ export function TargetFigure({ progress }: { progress: TargetProgress }): ReactE
   const toGo = target ? subtractAmounts(target, targetSales) : null;
   return (
     <FigureCard
-      label="Of target"
+      label={target ? `Of ${format.moneyWhole(target)} target` : 'Target'}
       value={targetText(format, progress)}
       remark={target === null && !targetHidden ? null : paceRemark(format, progress)}
     >
       {toGo !== null && (
-        <Text variant="caption">
-          {`${format.moneyWhole(Math.abs(toGo))} ${toGo > 0 ? 'short of' : 'above'} ${format.moneyWhole(target)}`}
-        </Text>
+        <Text variant="caption">{`${format.moneyWhole(Math.abs(toGo))} ${toGo > 0 ? 'to go' : 'above target'}`}</Text>
       )}
       <TargetBar progress={progress} bare />
     </FigureCard>
