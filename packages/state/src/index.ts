@@ -22,17 +22,9 @@ export type { SessionPhase } from './session/slice';
 
 // Figures: `useRead('scoreboard', { ...useFilters().filter, by: 'branch' }, { active: isFocused })`.
 export { type Filters, useFilters } from './filters/hooks';
-export {
-  type PagedReadName,
-  type PagedReadOptions,
-  type PagedReadResult,
-  type ReadOptions,
-  type ReadResult,
-  type ReadStatus,
-  usePagedRead,
-  useRead,
-} from './reads/hooks';
+export { usePagedRead, useRead } from './reads/hooks';
 export { useSavedCustomers } from './reads/savedCustomers';
+export type { PagedReadName, PagedReadOptions, PagedReadResult, ReadResult } from './reads/types';
 
 // Records: a save or delete shows at once, resolves when it is stored on the device, and is sent when it can be.
 export type { NoteDraft, TargetDraft } from './records/edits';

@@ -1,9 +1,10 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 
 import type { Context } from './context';
+import { selectDefaultFilter } from './filters/selectors';
 import type { Platform } from './platform';
-import { READ_KEY_START } from './reads/keys';
-import { readsApi } from './reads/readsApi';
+import { READ_KEY_START, readKey } from './reads/keys';
+import { holdRead, readsApi } from './reads/readsApi';
 import { reducers, type RootState, selectIsInUse } from './rootState';
 import { restoreSession, setForeground } from './session/lock';
 import { sendUnsentSignOuts } from './session/signOut';
@@ -55,6 +56,22 @@ function listen({ startListening }: Listeners, context: Context, loop: SyncLoop)
   startListening({ actionCreator: sessionEnded, effect: () => void context.dispatch(readsApi.util.resetApiState()) });
 }
 
+/** With the saved dashboards in memory, a tap draws figures in the first frame and no skeleton before them. */
+function keepDashboardsAtHand({ startListening }: Listeners, context: Context): void {
+  let releases: (() => void)[] = [];
+  startListening({
+    predicate: (_, state, before) =>
+      state.sync.epoch !== before.sync.epoch || selectDefaultFilter(state) !== selectDefaultFilter(before),
+    effect(_, { getState }) {
+      const state = getState();
+      const requests = state.session.session ? context.platform.dashboardReads(selectDefaultFilter(state)) : [];
+      const previous = releases;
+      releases = requests.map((request) => holdRead(context, { epoch: state.sync.epoch, key: readKey(request) }));
+      for (const release of previous) release();
+    },
+  });
+}
+
 /** Makes the app's one store, which starts to restore the stored session at once. */
 export function createAppStore(platform: Platform): AppStore {
   const context: Context = {
@@ -79,6 +96,7 @@ export function createAppStore(platform: Platform): AppStore {
   });
   const loop = new SyncLoop(context);
   listen(listeners, context, loop);
+  keepDashboardsAtHand(listeners, context);
   const ready = context.sessionInTurn(() => restoreSession(context));
   void ready.then(() => sendUnsentSignOuts(context));
 

@@ -31,6 +31,16 @@ describe('a read', () => {
     expect(screen.renders.map(salesOf)).not.toContain(undefined);
   });
 
+  test('of a saved dashboard has its figures in the first render, and renders no more until the answer', async () => {
+    const device = await world.device('owen');
+    await wait(2000);
+    await perform(() => device.launch());
+    await perform(() => device.unlock());
+    device.link.trouble = { delaySeconds: 5 };
+    const screen = await world.show(device, () => useRead('scoreboard', {}));
+    expect(screen.renders.map(salesOf)).toEqual([1700]);
+  });
+
   test('polls every 60 seconds, only while on show and in the foreground', async () => {
     const device = await world.device('owen');
     const screen = await world.show(device, useAnalysis, true);
@@ -258,6 +268,9 @@ describe('a paged read', () => {
     expect(new Set(screen.renders.map((render) => idsOf(render)?.length))).toEqual(new Set([200]));
 
     await screen.close();
+    const nextVisit = await world.show(device, () => usePagedRead('customers', {}));
+    expect(idsOf(nextVisit.now)).toHaveLength(100);
+    await nextVisit.close();
     device.goOffline();
     await perform(() => device.launch());
     await perform(() => device.unlock());

@@ -103,7 +103,7 @@ describe('an edit', () => {
     device.link.trouble = ({ method }) => (method === 'read' ? { delaySeconds: 3 } : null);
     await world.show(device, () => useRead('salesAnalysis', {}));
     await perform(() => screen.now.targets.save({ ...MARCH, amount: 500 }));
-    await wait(3000);
+    await wait(3100);
     expect(device.reads('salesAnalysis')).toHaveLength(2);
   });
 

@@ -12,6 +12,9 @@ export function firstPageOf({ params }: ReadRequest): PageRange {
   return { offset, limit };
 }
 
+export const onlyFirstPage = <Answer extends object>(answer: Answer, { limit }: PageRange): Answer =>
+  isPage(answer) ? { ...answer, rows: answer.rows.slice(0, limit) } : answer;
+
 /** Sales lines have no id, and two of them can be alike in every field. */
 function withoutRepeats(earlier: unknown[], later: unknown[]): unknown[] {
   const idOf = (row: unknown): unknown => (row as { id?: unknown }).id;

@@ -1,17 +1,19 @@
-import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query';
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import { createApi, fakeBaseQuery, QueryStatus } from '@reduxjs/toolkit/query';
 
 import { hasStatus, isOffline, isTimeout } from '@msd/api';
 import type { ErpStatus, Page } from '@msd/domain';
 
 import { type Account, type Context, serverTime } from '../context';
+import type { RootState } from '../rootState';
 
 import { fetchRead, type ReadEntry, savedEntry } from './fetchRead';
 import { requestOf } from './keys';
-import { fetchMore, fetchRows, firstPageOf, isPage, type PageRange } from './pages';
+import { fetchMore, fetchRows, firstPageOf, isPage, onlyFirstPage, type PageRange } from './pages';
 
 const KEEP_IN_MEMORY_SECONDS = 300;
 
-export interface ReadProblem {
+interface ReadProblem {
   kind: 'offline' | 'slow' | 'forbidden' | 'failed';
   message: string;
 }
@@ -24,12 +26,18 @@ export interface HeldRead {
   revision: number;
 }
 
-export interface ReadArgs {
+export type Fetch = 'refresh' | 'more';
+
+interface ReadArgs {
   epoch: number;
   key: string;
   /** Absent to read from storage alone. */
-  fetch?: 'refresh' | 'more';
+  fetch?: Fetch;
 }
+
+type ReadsState = { reads: { queries: Partial<Record<string, { status: QueryStatus; data?: unknown }>> } };
+
+const memoryKey = ({ epoch, key }: ReadArgs): string => `${epoch}/${key}`;
 
 function problemOf(error: unknown): ReadProblem {
   const message = error instanceof Error ? error.message : String(error);
@@ -55,21 +63,15 @@ async function fetchEntry(
     if (!isWhollyNew) return { ...held, payload: answer };
     payload = answer;
   } else if (list && list.rows.length > firstPage.limit) {
-    payload = await fetchRows(
-      fetchPage,
-      firstPage.offset,
-      Math.ceil(list.rows.length / firstPage.limit) * firstPage.limit,
-    );
+    const pages = Math.ceil(list.rows.length / firstPage.limit);
+    payload = await fetchRows(fetchPage, firstPage.offset, pages * firstPage.limit);
   } else {
     const entry = { key, payload: await fetchRead(context, account, key), fetchedAt: serverTime(context) };
     void account.cache.put(entry);
     return entry;
   }
   const entry = { key, payload, fetchedAt: serverTime(context) };
-  void account.cache.put({
-    ...entry,
-    payload: { ...payload, rows: isPage(payload) && payload.rows.slice(0, firstPage.limit) },
-  });
+  void account.cache.put({ ...entry, payload: onlyFirstPage(payload, firstPage) });
   return entry;
 }
 
@@ -97,9 +99,12 @@ async function load(context: Context, args: ReadArgs, held: HeldRead | undefined
   }
 }
 
-function heldRead(context: Context, args: ReadArgs): HeldRead | undefined {
-  return readsApi.endpoints.read.select(args)(context.getState() as never).data;
+export function selectRead(state: RootState, args: ReadArgs): { data?: HeldRead; isLoading: boolean } {
+  const query = (state as RootState & ReadsState).reads.queries[memoryKey(args)];
+  return { data: query?.data as HeldRead | undefined, isLoading: query?.status === QueryStatus.pending };
 }
+
+const heldRead = ({ getState }: Context, args: ReadArgs): HeldRead | undefined => selectRead(getState(), args).data;
 
 /** Holds in memory the reads that screens use, and lets one request at a time serve all users of a read. */
 export const readsApi = createApi({
@@ -108,7 +113,7 @@ export const readsApi = createApi({
   keepUnusedDataFor: KEEP_IN_MEMORY_SECONDS,
   endpoints: (build) => ({
     read: build.query<HeldRead, ReadArgs>({
-      serializeQueryArgs: ({ queryArgs: { epoch, key } }) => `${epoch}/${key}`,
+      serializeQueryArgs: ({ queryArgs }) => memoryKey(queryArgs),
       queryFn: async (args, { extra }): Promise<{ data: HeldRead }> => ({
         data: await load(extra as Context, args, heldRead(extra as Context, args)),
       }),
@@ -116,14 +121,36 @@ export const readsApi = createApi({
   }),
 });
 
+const thunks = ({ dispatch }: Context): ThunkDispatch<never, unknown, UnknownAction> => dispatch as never;
+
+/** Brings a read from storage into memory, and keeps it there until the function returned is called. */
+export const holdRead = (context: Context, args: ReadArgs): (() => void) =>
+  thunks(context)(readsApi.endpoints.read.initiate(args)).unsubscribe;
+
+export async function sendRead(context: Context, args: ReadArgs): Promise<HeldRead | undefined> {
+  const dispatch = thunks(context);
+  // A request made while another is under way is answered by that one, which brings no new page.
+  if (args.fetch === 'more') await dispatch(readsApi.util.getRunningQueryThunk('read', args));
+  return (await dispatch(readsApi.endpoints.read.initiate(args, { subscribe: false, forceRefetch: true }))).data;
+}
+
+function changeHeld(context: Context, key: string, change: (held: HeldRead) => Partial<HeldRead>): void {
+  const args = { epoch: context.getState().sync.epoch, key };
+  const held = heldRead(context, args);
+  if (held) thunks(context)(readsApi.util.updateQueryData('read', args, () => ({ ...held, ...change(held) })));
+}
+
+export function keepFirstPage(context: Context, key: string): void {
+  changeHeld(context, key, ({ entry }) => ({
+    entry: entry && { ...entry, payload: onlyFirstPage(entry.payload, firstPageOf(requestOf(key))) },
+  }));
+}
+
 /** Passes what the quiet saving found on to a screen that holds the same read. Null is a 403. */
 export function shareWithScreens(context: Context, key: string, entry: ReadEntry | null): void {
-  const args = { epoch: context.getState().sync.epoch, key };
-  const shown = heldRead(context, args)?.entry;
-  const hasMorePages = isPage(shown?.payload) && shown.payload.rows.length > firstPageOf(requestOf(key)).limit;
-  if (entry && hasMorePages) return;
-  const problem: ReadProblem | null = entry ? null : { kind: 'forbidden', message: '' };
-  context.dispatch(
-    readsApi.util.updateQueryData('read', args, (held) => void Object.assign(held, { entry, problem })) as never,
-  );
+  changeHeld(context, key, ({ entry: shown }) => {
+    if (!entry) return { entry, problem: { kind: 'forbidden', message: '' } };
+    const hasMorePages = isPage(shown?.payload) && shown.payload.rows.length > firstPageOf(requestOf(key)).limit;
+    return hasMorePages ? {} : { entry, problem: null };
+  });
 }
