@@ -169,7 +169,9 @@ test.describe('with 1,000 salespeople', () => {
       await page.mouse.wheel(0, 50_000);
       await expect(last).toBeInViewport({ timeout: 300 });
     }).toPass({ intervals: [0] });
-    expect(await rows.count()).toBeLessThan(80);
+    const ranks = (await rows.allTextContents()).slice(1, -1).map((text) => parseInt(text));
+    expect(ranks.length).toBeLessThan(80);
+    expect(ranks).toEqual([...ranks].sort((a, b) => a - b));
     await expect(page.getByRole('columnheader', { name: 'Margin' })).toBeInViewport();
 
     await last.click();
