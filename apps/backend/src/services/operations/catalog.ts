@@ -9,7 +9,7 @@ interface Catalog {
   parts: SearchablePart[];
 }
 
-const PARTS_PER_TURN = 500;
+const PARTS_PER_TURN = 200;
 const TEXT_FIELDS = ['form', 'grade', 'size', 'description'] as const;
 
 export const PART_TEXT_COLUMNS = `part_id AS "partId", ${TEXT_FIELDS.map((name) => `min(${name}) AS ${name}`).join(', ')}`;

@@ -4,10 +4,11 @@ import type { ScopedReader } from '../../scope/types';
 import { loadPartNames } from '../sales/partNames';
 
 /** What `withNames` needs of each of `order_lines`. */
-export const LINE_COLUMNS = `order_no AS "orderNo", line, customer_id AS "customerId", customer_po AS "customerPo",
-  branch_id AS "branchId", part_id AS "partId", qty, uom, status, promise_date AS "promiseDate", value,
-  open_value AS "openValue",
-  coalesce(shipped_qty, CASE WHEN status IN ('Shipped', 'Invoiced') THEN qty END) AS "shippedQty"`;
+export const LINE = `{
+  orderNo: order_no, line: line, customerId: customer_id, customerPo: customer_po, branchId: branch_id, partId: part_id,
+  qty: qty, uom: uom, status: status, promiseDate: promise_date, value: value, openValue: open_value,
+  shippedQty: coalesce(shipped_qty, CASE WHEN status IN ('Shipped', 'Invoiced') THEN qty END)
+}`;
 
 export type UnnamedLine = Omit<OrderLine, 'customerName' | 'branchName' | 'partName'> & { branchId: string | null };
 
@@ -37,7 +38,7 @@ export async function withNames(reader: ScopedReader, lines: UnnamedLine[]): Pro
 /** Every line of these orders that the user may see. */
 export async function loadLinesOf(reader: ScopedReader, orderNos: string[]): Promise<OrderLine[]> {
   const lines = await reader.query<UnnamedLine>(
-    `SELECT ${LINE_COLUMNS} FROM user_order_lines WHERE order_no IN (SELECT unnest($orderNos)) ORDER BY order_no, line`,
+    `SELECT unnest(${LINE}) FROM user_order_lines WHERE order_no IN (SELECT unnest($orderNos)) ORDER BY order_no, line`,
     { orderNos },
   );
   return withNames(reader, lines);

@@ -3,6 +3,8 @@ import { foldText, searchWords } from '@msd/domain';
 import type { ScopedReader, SqlParams } from '../../scope/types';
 import { searchCustomers } from '../customerSearch';
 
+import { numberTests } from './numberSql';
+
 /** SQL over the columns of `order_lines`. */
 export interface OrderSearch {
   matches: string;
@@ -14,35 +16,27 @@ export interface OrderSearch {
 /** `PO# 4471` and `order 88214` say what kind of number follows. */
 const LABEL = /^(?:(?:order|po|p\.o\.)(?: ?#| no\b\.?| number\b|:| ) ?|#)(?=\S)/i;
 
-/** People leave out the hyphen of `SO-88214`. */
-const keyOf = (text: string): string => text.replaceAll('-', '') || text;
-const keySql = (column: string): string => `replace(replace(lower(strip_accents(${column})), '-', ''), '''', '')`;
-
 /** Each word must be in the order number, the PO, or the customer's name or number. */
 export async function orderSearch(reader: ScopedReader, query: string): Promise<OrderSearch> {
   const text = query.replace(LABEL, '');
-  const params: SqlParams = {
-    typed: query.toLowerCase(),
-    whole: keyOf(foldText(text)),
-    exactCustomers: (await searchCustomers(reader, query)).exact,
-  };
+  const whole = numberTests('whole', foldText(text) || text);
+  const { exact } = await searchCustomers(reader, query);
+  const params: SqlParams = { ...whole.params, typed: query.toLowerCase(), exact };
+
   const tests: string[] = [];
   for (const [at, word] of searchWords(text).entries()) {
     const { all } = await searchCustomers(reader, word);
-    Object.assign(params, { [`word${at}`]: keyOf(word), [`customers${at}`]: all });
-    const inNumbers = ['order_no', 'customer_po'].map(
-      (column) => `contains(${/^[-']+$/.test(word) ? column : keySql(column)}, $word${at})`,
-    );
-    tests.push(
-      `(${[...inNumbers, ...(all.length > 0 ? [`customer_id IN (SELECT unnest($customers${at}))`] : [])].join(' OR ')})`,
-    );
+    const number = numberTests(`word${at}`, word);
+    Object.assign(params, number.params, { [`customers${at}`]: all });
+    const ofCustomer = all.length > 0 ? `customer_id IN (SELECT unnest($customers${at}))` : 'false';
+    tests.push(`(${ofCustomer} OR ${number.holds('order_no')} OR ${number.holds('customer_po')})`);
   }
+  // SQL leaves letters such as ß unfolded.
+  const asTyped = /[^ -~]/.test(query) ? 'contains(lower(customer_po), $typed)' : 'false';
   return {
-    // As typed, too, for letters that SQL folds differently.
-    matches: `(${tests.join(' AND ')} OR contains(lower(customer_po), $typed))`,
-    rank: `CASE WHEN lower(order_no) = $typed THEN 0 WHEN ${keySql('order_no')} = $whole THEN 1
-      WHEN lower(customer_po) = $typed OR ${keySql('customer_po')} = $whole THEN 2
-      WHEN list_contains($exactCustomers, customer_id) THEN 3 ELSE 4 END`,
+    matches: `(${tests.join(' AND ')} OR ${asTyped})`,
+    rank: `CASE WHEN ${whole.equals('order_no')} THEN (lower(order_no) <> $typed)::INTEGER
+      WHEN ${whole.equals('customer_po')} THEN 2 WHEN list_contains($exact, customer_id) THEN 3 ELSE 4 END`,
     params,
   };
 }

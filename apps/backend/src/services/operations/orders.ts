@@ -11,12 +11,12 @@ import {
 } from '@msd/domain';
 
 import { forbidden } from '../../errors';
-import type { ScopedReader, SqlParams } from '../../scope/types';
+import type { ScopedReader } from '../../scope/types';
 import { orderSql } from '../paging';
 
 import { loadJobs } from './jobs';
-import { LINE_COLUMNS, loadLinesOf, type UnnamedLine, withNames } from './orderLines';
-import { type OrderSearch, orderSearch } from './orderSearch';
+import { LINE, loadLinesOf, type UnnamedLine, withNames } from './orderLines';
+import { orderSearch } from './orderSearch';
 import { remembered } from './remembered';
 
 interface StatusTally extends OrdersHeadline {
@@ -26,15 +26,15 @@ interface StatusTally extends OrdersHeadline {
 
 const IS_LATE = `status IN ('${OPEN_ORDER_STATUSES.join("', '")}') AND promise_date < $today::DATE`;
 
-const tally = (reader: ScopedReader, lines: string, params?: SqlParams): Promise<StatusTally[]> =>
-  reader.query(
-    `SELECT status, count(*) AS lines, count(*) FILTER (${IS_LATE}) AS "lateLines", sum(open_value) AS "openValue"
-     FROM ${lines} GROUP BY status`,
-    { ...params, today: reader.today },
-  );
+const tallySql = (lines: string): string =>
+  `SELECT status, count(*) AS lines, count(*) FILTER (${IS_LATE}) AS "lateLines", sum(open_value) AS "openValue"
+   FROM ${lines} GROUP BY status`;
 
-const tallyOpenLines = remembered(['open_lines'], (reader) => tally(reader, 'open_lines'));
-const tallyAllLines = remembered(['order_lines'], (reader) => tally(reader, 'order_lines'));
+const rememberedTallies = (view: 'open_lines' | 'order_lines'): ((reader: ScopedReader) => Promise<StatusTally[]>) =>
+  remembered([view], (reader) => reader.query(tallySql(view), { today: reader.today }));
+
+const tallyOpenLines = rememberedTallies('open_lines');
+const tallyAllLines = rememberedTallies('order_lines');
 
 const totalOf = (tallies: StatusTally[]): OrdersHeadline => ({
   openValue: sumAmounts(tallies.map(({ openValue }) => openValue)),
@@ -47,33 +47,34 @@ export const loadOrderTotals = async (reader: ScopedReader): Promise<OrdersHeadl
 const SORT_COLUMNS = { promiseDate: 'promise_date', orderNo: 'order_no', value: 'value' };
 
 /** Keeps an order's lines together. Closed orders go by number, which is the order in which they were taken. */
-const MOST_PRESSING = 'due NULLS LAST, length(order_no) DESC';
+const MOST_PRESSING = 'rank, due NULLS LAST, length(order_no) DESC';
+const OPEN_ORDERS = `SELECT order_no, coalesce(min(promise_date), DATE '9999-12-31') AS due FROM open_lines GROUP BY 1`;
 
-function loadPage(reader: ScopedReader, params: OrdersParams, search: OrderSearch | null): Promise<UnnamedLine[]> {
-  const { status = null, late, sort, limit = DEFAULT_PAGE_SIZE, offset = 0 } = params;
-  const conditions = [
-    search?.matches ?? (status ? 'true' : 'is_open'),
-    status ? 'status = $status' : 'true',
-    late ? IS_LATE : 'true',
-  ];
-  const order = sort ? orderSql(sort, SORT_COLUMNS) : `${search ? `${search.rank}, ` : ''}${MOST_PRESSING}`;
-  return reader.query(
-    `SELECT ${LINE_COLUMNS} FROM order_lines LEFT JOIN (
-       SELECT order_no, coalesce(min(promise_date), DATE '9999-12-31') AS due FROM open_lines GROUP BY 1
-     ) USING (order_no)
-     WHERE ${conditions.join(' AND ')}
-     ORDER BY ${order}, order_no DESC, line, part_id LIMIT $limit::BIGINT OFFSET $offset::BIGINT`,
+/** The page and the counts come from one pass, since matching text is most of the work. */
+async function loadPage(
+  reader: ScopedReader,
+  params: OrdersParams,
+): Promise<{ lines: UnnamedLine[]; tallies: StatusTally[] }> {
+  const { q, status = null, late, sort, limit = DEFAULT_PAGE_SIZE, offset = 0 } = params;
+  const search = q ? await orderSearch(reader, q) : null;
+  const matched = `SELECT *, ${search?.rank ?? 0} AS rank FROM order_lines WHERE ${search?.matches ?? 'true'}`;
+  const shown = status ? 'status = $status' : search ? 'true' : 'is_open';
+  const order = `${sort ? orderSql(sort, SORT_COLUMNS) : MOST_PRESSING}, order_no DESC, line`;
+  const [found] = await reader.query<{ lines: UnnamedLine[] | null; tallies: StatusTally[] | null }>(
+    `WITH matched AS ${search ? 'MATERIALIZED' : ''} (${matched}), page AS (
+       FROM matched LEFT JOIN (${OPEN_ORDERS}) USING (order_no) WHERE ${shown} AND ${late ? IS_LATE : 'true'}
+       ORDER BY ${order} LIMIT $limit::BIGINT OFFSET $offset::BIGINT
+     )
+     SELECT (SELECT list(${LINE} ORDER BY ${order}) FROM page) AS lines,
+       ${search ? `(SELECT list(tally) FROM (${tallySql('matched')}) tally)` : 'NULL'} AS tallies`,
     { ...search?.params, status, limit, offset, today: reader.today },
   );
+  return { lines: found?.lines ?? [], tallies: search ? (found?.tallies ?? []) : await tallyAllLines(reader) };
 }
 
 export async function orderStatus(reader: ScopedReader, params: OrdersParams): Promise<OrdersAnswer> {
-  const search = params.q ? await orderSearch(reader, params.q) : null;
-  const [tallies, lines] = await Promise.all([
-    search ? tally(reader, `order_lines WHERE ${search.matches}`, search.params) : tallyAllLines(reader),
-    loadPage(reader, params, search),
-  ]);
-  const listed = params.status ? [params.status] : search ? ORDER_STATUSES : OPEN_ORDER_STATUSES;
+  const { lines, tallies } = await loadPage(reader, params);
+  const listed = params.status ? [params.status] : params.q ? ORDER_STATUSES : OPEN_ORDER_STATUSES;
   const countOf = (status: OrderStatus, field: 'lines' | 'lateLines' = 'lines'): number =>
     tallies.find((each) => each.status === status)?.[field] ?? 0;
   return {

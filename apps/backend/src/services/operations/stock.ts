@@ -15,6 +15,7 @@ import { pageOf, parseSort } from '../paging';
 
 import { byName } from './byName';
 import { loadCatalog } from './catalog';
+import { numberTests } from './numberSql';
 import { withBranchStock } from './partStock';
 import { remembered } from './remembered';
 import { LACKS_WEIGHT, mayTotalWeight, weightOf } from './stockSql';
@@ -40,17 +41,16 @@ const loadAvailableParts = remembered(['stock_items'], async (reader) => {
 
 async function findLotNumbers(reader: ScopedReader, sought: NumberSought[]): Promise<Map<string, LotNumber[]>> {
   if (!reader.has('stock_lots')) return new Map();
-  const isSought = sought.map(({ partial }, at) => (partial ? `contains(key, $key${at})` : `key = $key${at}`));
+  const tests = sought.map(({ key, partial }, at) => ({ partial, ...numberTests(`number${at}`, key) }));
   const numbers = (kind: LotNumber['kind']): string =>
-    `SELECT part_id, '${kind}' AS kind, ${kind}_no AS number,
-       replace(replace(lower(strip_accents(${kind}_no)), '-', ''), ' ', '') AS key FROM stock_lots`;
+    `SELECT part_id, '${kind}' AS kind, ${kind}_no AS number FROM stock_lots
+     WHERE ${tests.map(({ partial, holds, equals }) => (partial ? holds : equals)(`${kind}_no`)).join(' OR ')}`;
   // The shortest of a part's matches are the closest, and include any whole one.
   const rows = await reader.query<LotNumber & { partId: string }>(
     `SELECT DISTINCT part_id AS "partId", kind, number FROM (${numbers('heat')} UNION ALL ${numbers('tag')})
-     WHERE ${isSought.join(' OR ')}
-     QUALIFY dense_rank() OVER (PARTITION BY part_id ORDER BY length(key), number) <= ${LOT_NUMBERS_SHOWN}
+     QUALIFY dense_rank() OVER (PARTITION BY part_id ORDER BY length(number), number) <= ${LOT_NUMBERS_SHOWN}
      ORDER BY length(number), number, kind`,
-    Object.fromEntries(sought.map(({ key }, at) => [`key${at}`, key])),
+    Object.assign({}, ...tests.map(({ params }) => params)),
   );
   return groupBy(rows, ({ partId }) => partId);
 }
