@@ -113,3 +113,10 @@ test('lists the customers whose profiles are saved for the current filter', asyn
   await perform(() => screen.now.filters.setPeriod('ytd'));
   expect(screen.now.found).toEqual([]);
 });
+
+test('dashboards that the server fails on do not keep the accounts from being saved', async () => {
+  const device = await world.device('owen');
+  device.link.trouble = ({ args }) => (/home|scoreboard|dailySnapshot/.test(String(args[0])) ? { fail: 500 } : null);
+  await wait(2000);
+  expect([device.reads('customer').length, device.state.sync.savedAt]).toEqual([2, null]);
+});

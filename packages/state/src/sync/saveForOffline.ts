@@ -1,4 +1,4 @@
-import { hasStatus, isFinalRefusal, isOffline } from '@msd/api';
+import { hasStatus, isFinalRefusal, isOffline, isTimeout } from '@msd/api';
 import { type CustomerListAnswer, lastTwelveMonths, type ReadRequest, type SalesFilter } from '@msd/domain';
 
 import { type Account, type Context, serverNow, serverTime } from '../context';
@@ -17,7 +17,7 @@ export const SAVE_EVERY_MS = 15 * 60_000;
 /** A round skips what is this fresh, so one that was cut short picks up where it stopped. */
 const FRESH_MS = 5 * 60_000;
 const LARGEST_ACCOUNTS = 50;
-const MAX_FAILURES = 3;
+const MAX_TIMEOUTS = 3;
 /** Among the reads, so that it goes when they do. */
 const LAST_ROUND_KEY = `${READ_KEY_START}lastRound`;
 
@@ -34,7 +34,8 @@ const accountReads = (filter: SalesFilter, id: string): ReadRequest[] => [
 
 /** One pass over everything that should be there offline: one request at a time, and none while a screen waits. */
 class Round {
-  failures = 0;
+  hasGaps = false;
+  private timeoutsLeft = MAX_TIMEOUTS;
   private readonly epoch: number;
 
   constructor(
@@ -46,7 +47,7 @@ class Round {
 
   get isCutShort(): boolean {
     const state = this.context.getState();
-    return this.failures >= MAX_FAILURES || state.sync.epoch !== this.epoch || !selectIsInUse(state);
+    return this.timeoutsLeft <= 0 || state.sync.epoch !== this.epoch || !selectIsInUse(state);
   }
 
   async save(request: ReadRequest, rank: number, freshSince: number): Promise<ReadEntry | null> {
@@ -59,11 +60,13 @@ class Round {
     try {
       const entry = { key, payload: await fetchRead(context, account, key), fetchedAt: serverTime(context) };
       shareWithScreens(context, key, entry);
-      if (!(await account.cache.put(entry, rank)) && rank === RANK.dashboard) this.failures += 1;
+      if (!(await account.cache.put(entry, rank)) && rank === RANK.dashboard) this.hasGaps = true;
       return entry;
     } catch (error) {
       if (hasStatus(error, 403) && !this.isCutShort) shareWithScreens(context, key, null);
-      if (!isFinalRefusal(error)) this.failures += isOffline(error) ? MAX_FAILURES : 1;
+      if (!isFinalRefusal(error)) this.hasGaps = true;
+      if (isTimeout(error)) this.timeoutsLeft -= 1;
+      if (isOffline(error)) this.timeoutsLeft = 0;
       return null;
     }
   }
@@ -121,7 +124,7 @@ export async function saveForOffline(context: Context, account: Account): Promis
     await round.saveAll(largest, RANK.account, freshSince);
     if (list) await account.cache.protect([...favorites, ...largest].map(readKey), RANK.account);
 
-    if (round.failures > 0 || round.isCutShort) return;
+    if (round.hasGaps || round.isCutShort) return;
     const payload: LastRound = { plan, scopeKey: state.session.session?.scopeKey };
     dispatch(savingChanged({ savedAt: startedAt }));
     await account.cache.put({ key: LAST_ROUND_KEY, payload, fetchedAt: startedAt }, RANK.records);
