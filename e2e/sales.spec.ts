@@ -170,3 +170,29 @@ test('a manager picks a salesperson, and goes on to analyze their sales', async 
   await expect(trail(page)).toContainText('Tia Lee');
   await expectCells(row(page, 'Total'), ['Total', '$700.00']);
 });
+
+test('a long list loads page by page, and is where it was left after a look at a profile', async ({ page, server }) => {
+  const accounts = Array.from({ length: 250 }, (_, index) => ({ id: `N${index}`, name: `Works ${1000 + index}` }));
+  server.erp.insert(
+    'customers',
+    accounts.map((account) => ({ ...account, branch_id: 'CHI', salesperson_id: 'S1' })),
+  );
+  await server.sync();
+  await signIn(page, server, 'sam', 'customers');
+  await expect(shown(page, /^253 customers/)).toBeVisible();
+  expect(await page.getByRole('row').count()).toBeLessThan(60);
+
+  const last = row(page, 'Works 1249');
+  await row(page, 'Prairie Fabrication').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(last).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [100] });
+  await last.click();
+  await expect(page).toHaveURL(/\/customers\/N249$/);
+  await button(page, 'Back').click();
+  await expect(last).toBeInViewport();
+
+  await page.getByRole('searchbox').fill('works');
+  await expect(row(page, 'Works 1000')).toBeInViewport();
+});

@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { CustomerProfile } from './components/CustomerProfile';
 
 /** The top bar may cut a longer name short, so the header spells it out. */
-const TOP_BAR_LETTERS = 48;
+const TOP_BAR_LETTERS = 36;
 
 export function CustomerScreen({ route }: ScreenProps<'Customer'>): ReactElement {
   const read = useScreenRead('customer', { id: route.params.id });

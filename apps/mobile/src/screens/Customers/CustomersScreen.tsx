@@ -102,6 +102,8 @@ export function CustomersScreen(): ReactElement {
     >
       {(answer) => (
         <CustomerTable
+          // A new search starts at its best match, however far the last one was scrolled.
+          key={view.q}
           {...{ answer, paging, only, openId }}
           sort={sort ?? usualSort}
           onSort={(next) => setView({ sort: next === usualSort ? undefined : next })}

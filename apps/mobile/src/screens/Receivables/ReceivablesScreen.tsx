@@ -132,7 +132,13 @@ export function ReceivablesScreen({ navigation }: ScreenProps<'Receivables'>): R
   }
 
   return (
-    <Screen title="Accounts Receivable" read={read} needs="invoices" above={controls} fill>
+    <Screen
+      title="Accounts Receivable"
+      read={read}
+      needs="invoices"
+      above={!read.data?.missing.includes('invoices') && controls}
+      fill
+    >
       {(answer) => (
         <AgingTable
           {...{ answer, paging, by, bucket }}

@@ -32,7 +32,9 @@ function TotalsScreen({ by }: { by: SalesDimension }): ReactElement {
     <Screen
       title={TITLE}
       read={read}
-      when={({ range, priorRange }) => `${format.range(range)} against ${format.range(priorRange)}`}
+      when={({ period, range, priorRange }) =>
+        `${format.range(range)} against ${period === 'today' ? 'all of ' : ''}${format.range(priorRange)}`
+      }
       above={<AnalysisControls />}
       fill
     >

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { type Aging, type CreditStanding, isOverLimit, overdueShare, subtractAmounts } from '@msd/domain';
 import { FigureCard, type Formatter, type Remark, Text, useFormat } from '@msd/ui';
 
+import { unbroken } from './unbroken';
+
 export const NO_LIMIT = 'No limit set';
 
 /** `Credit hold`, `Over limit`: what should stop a salesperson from promising an order. */
@@ -49,7 +51,7 @@ export function BalanceNote({
 }): ReactElement | null {
   const format = useFormat();
   if (balance === null || format.money(balance) === format.money(openItems)) return null;
-  const stated = `The ERP's balance across the company is ${format.money(balance)}`;
+  const stated = `The ERP's balance across the company is ${unbroken(format.money(balance))}`;
   if (openItems === null) return <Text variant="label">{stated}.</Text>;
   const gap = subtractAmounts(balance, openItems);
   return (

@@ -18,7 +18,7 @@ interface ListProps {
 
 const CUSTOMER_COLUMN: Column<{ customer: Named }> = {
   title: 'Customer',
-  cell: ({ customer }) => <CustomerLink customer={customer} variant="body" numberOfLines={2} />,
+  cell: ({ customer }) => <CustomerLink customer={customer} variant="body" numberOfLines={3} />,
   width: 100,
   grow: 8,
 };

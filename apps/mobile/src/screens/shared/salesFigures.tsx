@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { type DateRange, grossProfit, marginChange, marginPercent, percentChange, type Sums } from '@msd/domain';
 import { changeRemark, FigureCard, NOT_CONNECTED, type Remark, Text, uncostedText, useFormat } from '@msd/ui';
 
+import { unbroken } from './unbroken';
+
 interface Comparison {
   current: Sums;
   prior: Sums;
@@ -11,7 +13,7 @@ interface Comparison {
 
 /** The dates and the figure that a card is compared with. */
 function Earlier({ range, value }: { range: DateRange; value: string }): ReactElement {
-  return <Text variant="caption">{`${useFormat().range(range)}: ${value.replaceAll(' ', '\u00A0')}`}</Text>;
+  return <Text variant="caption">{`${useFormat().range(range)}: ${unbroken(value)}`}</Text>;
 }
 
 interface ComparedFigureProps extends Comparison {
