@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { FakeBackend } from '@msd/api/fake';
 
@@ -20,7 +20,7 @@ describe('Stock Inquiry', () => {
   test('works out what is available, and opens lots beside the list on a tablet', async () => {
     await renderApp({ user: 'sam' });
     await openSection('Stock Inquiry');
-    expect(await screen.findByText('750 lb')).toBeTruthy();
+    expect(within(await screen.findByLabelText(/by branch$/)).getByText('750 lb')).toBeTruthy();
     await tap(/^Lots and tags/);
     expect(await screen.findByText('H204')).toBeTruthy();
     expect(screen.getByText('750 lb available')).toBeTruthy();
@@ -54,7 +54,7 @@ describe('Stock Inquiry', () => {
     });
     await app.openLink('stock/PL-250');
     expect(await screen.findByText(/can add stock lots/)).toBeTruthy();
-    expect(screen.getByText('750 lb')).toBeTruthy();
+    expect(within(screen.getByLabelText(/by branch$/)).getByText('750 lb')).toBeTruthy();
   });
 });
 

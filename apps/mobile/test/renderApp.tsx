@@ -15,17 +15,12 @@ export const PHONE = { width: 390, height: 844 };
 
 let store: AppStore | undefined;
 
-function quit() {
-  if (!store) return;
-  cleanup();
-  store.dispose();
-  store = undefined;
-}
-
 // Timers and the clock are fake, so that minutes pass at once. `findBy` and `waitFor` move them on.
 beforeEach(() => void jest.useFakeTimers({ now: new Date('2025-03-18T15:42:00Z') }));
 afterEach(() => {
-  quit();
+  cleanup();
+  store?.dispose();
+  store = undefined;
   jest.clearAllTimers();
   jest.useRealTimers();
 });
@@ -33,7 +28,7 @@ afterEach(() => {
 export const pass = (milliseconds: number) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
 async function press(element: Parameters<typeof fireEvent.press>[0]) {
-  await act(async () => fireEvent.press(element));
+  await act(async () => void fireEvent.press(element));
   await pass(100);
 }
 
@@ -94,7 +89,8 @@ export async function renderApp({ user, backend = new FakeBackend(), window = TA
     act(async () => [...listeners!].forEach((tell) => tell(event)));
 
   async function relaunch() {
-    quit();
+    if (store) screen.unmount();
+    store?.dispose();
     store = createAppStore({ ...platform, createApi: backend.createApi, defaultAddress: 'https://sales.example.com' });
     render(<App store={store} />);
     await pass(100);

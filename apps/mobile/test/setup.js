@@ -34,7 +34,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 // The drawer reads this deprecated module, which warns in every test file.
-jest.mock('../../../node_modules/react-native-drawer-layout/src/views/InteractionManager.native', () => ({}));
+jest.mock('../../../node_modules/react-native-drawer-layout/lib/module/views/InteractionManager.native', () => ({}));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 jest.mock('expo-localization', () => ({
   useLocales: jest.fn(() => [{ languageTag: 'en-US', regionCode: 'US', measurementSystem: 'us' }]),

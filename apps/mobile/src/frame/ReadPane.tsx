@@ -13,6 +13,7 @@ import type { ErpFeature, ErpStatus } from '@msd/domain';
 import type { ReadResult } from '@msd/state';
 import { EmptyState, NotConnected, Skeleton, SPACE, useColors } from '@msd/ui';
 
+import { CrashBoundary, Crashed, Drawn } from './CrashBoundary';
 import type { WatchedRead } from './ReadBanners';
 
 export interface ReadPaneProps<Answer extends ErpStatus> {
@@ -127,7 +128,12 @@ export function ReadPane<Answer extends ErpStatus>({
   return (
     <View style={styles.pane}>
       {above ? <View style={styles.above}>{above}</View> : null}
-      <View style={styles.pane}>{body()}</View>
+      <View style={styles.pane}>
+        {/* The read goes on above a crash, so a bad answer is replaced by the next. */}
+        <CrashBoundary source={data} fallback={(retry) => <Crashed onRetry={() => void refresh().then(retry)} />}>
+          <Drawn draw={body} />
+        </CrashBoundary>
+      </View>
     </View>
   );
 }

@@ -1,28 +1,39 @@
-import { Component, type ReactNode } from 'react';
+import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@msd/ui';
+import { useSession } from '@msd/state';
 
-import { Page } from '../frame';
+import { HIDDEN } from '../device/hidden';
+import { NoAccess, Page } from '../frame';
+import { CrashBoundary, Crashed } from '../frame/CrashBoundary';
 
-/** Keeps a crash to its own screen, so that the rest of the app stays usable. */
-export class ScreenBoundary extends Component<{ title: string; children: ReactNode }, { hasCrashed: boolean }> {
-  override state = { hasCrashed: false };
+import { currentTrail } from './history';
+import { sectionOf } from './linking';
+import { isOpenTo, useSections } from './section';
 
-  static getDerivedStateFromError(): { hasCrashed: boolean } {
-    return { hasCrashed: true };
-  }
+/** Lies around every screen. It decides whether the screen is drawn, and keeps a crash from spreading. */
+export function ScreenBoundary({ children }: { children: ReactNode }): ReactNode {
+  const route = useRoute();
+  const section = sectionOf(useSections(), route.name);
+  const role = useSession()?.role;
+  // A device's stack covers its own screens.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
+  // Earlier trails stay in the history but are not drawn, so that a long day's use costs no memory.
+  const isLeftBehind = useNavigationState(({ routes }) => {
+    const index = routes.findIndex(({ key }) => key === route.key);
+    return index >= 0 && index < routes.length - currentTrail(routes).length;
+  });
+  if (isLeftBehind || !section) return null;
 
-  override render(): ReactNode {
-    if (!this.state.hasCrashed) return this.props.children;
-    return (
-      <Page title={this.props.title}>
-        <EmptyState
-          icon="alert-circle-outline"
-          title="This screen could not be shown"
-          message="The other screens still work, and your edits are safe."
-          action={{ label: 'Try again', onPress: () => this.setState({ hasCrashed: false }) }}
-        />
-      </Page>
-    );
-  }
+  const page = (content: ReactNode): ReactNode => <Page title={section.title}>{content}</Page>;
+  return (
+    <View style={[styles.screen, isCovered && HIDDEN]}>
+      <CrashBoundary fallback={(retry) => page(<Crashed onRetry={retry} />)}>
+        {isOpenTo(section, role) ? children : page(<NoAccess />)}
+      </CrashBoundary>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

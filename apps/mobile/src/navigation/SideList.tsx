@@ -10,9 +10,11 @@ import { type ReactElement, useContext, useEffect } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { ReadAnswer } from '@msd/domain';
 import { useFilters, useRead, useSession } from '@msd/state';
 import { currentState, Icon, RADIUS, SPACE, Text, TOUCH_TARGET, Touchable, useColors, useFormat } from '@msd/ui';
 
+import { CrashBoundary, Drawn } from '../frame/CrashBoundary';
 import { shortHeadline } from '../screens/Home';
 import { UserBadge } from '../session/UserBadge';
 
@@ -25,13 +27,15 @@ import { useHasSideList } from './useHasSideList';
 
 interface ItemProps {
   section: Section;
-  figure: string | null;
+  /** Where its headline figure comes from. */
+  home: ReadAnswer<'home'> | undefined;
   isCurrent: boolean;
   onPress: () => void;
 }
 
-function Item({ section: { title, icon }, figure, isCurrent, onPress }: ItemProps): ReactElement {
+function Item({ section: { route, title, icon }, home, isCurrent, onPress }: ItemProps): ReactElement {
   const colors = useColors();
+  const format = useFormat();
   const current = isCurrent && { color: colors.onPrimary };
   return (
     <Touchable
@@ -43,10 +47,12 @@ function Item({ section: { title, icon }, figure, isCurrent, onPress }: ItemProp
       <Icon name={icon} color={isCurrent ? colors.onPrimary : colors.text} />
       <View style={styles.words}>
         <Text style={current}>{title}</Text>
-        {figure !== null && (
-          <Text variant="caption" numeric style={current}>
-            {figure}
-          </Text>
+        {home && (
+          <CrashBoundary source={home} fallback={() => null}>
+            <Text variant="caption" numeric style={current}>
+              <Drawn draw={() => shortHeadline(route, home, format)} />
+            </Text>
+          </CrashBoundary>
         )}
       </View>
     </Touchable>
@@ -55,7 +61,6 @@ function Item({ section: { title, icon }, figure, isCurrent, onPress }: ItemProp
 
 export function SideList({ state, navigation }: DrawerContentComponentProps): ReactElement {
   const colors = useColors();
-  const format = useFormat();
   const session = useSession();
   const root = useContext(NavigationContainerRefContext) as NavigationContainerRef<ParamListBase>;
   const { top, bottom, left } = useSafeAreaInsets();
@@ -90,7 +95,7 @@ export function SideList({ state, navigation }: DrawerContentComponentProps): Re
         <Item
           key={section.route}
           section={section}
-          figure={showsFigures && home ? shortHeadline(section.route, home, format) : null}
+          home={showsFigures ? home : undefined}
           isCurrent={section === current}
           onPress={() => open(section)}
         />

@@ -65,6 +65,7 @@ export function CardList<Item>({
       ListFooterComponent={
         read.loadingMore ? <ActivityIndicator aria-label="Loading more" color={muted} style={styles.more} /> : null
       }
+      style={styles.list}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={KEEP_OFFSET}
       onEndReached={read.loadMore}
@@ -77,7 +78,8 @@ export function CardList<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.lg },
+  list: { marginTop: SPACE.md },
+  content: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
   summary: { marginBottom: SPACE.sm },
   gap: { height: SPACE.md },
   more: { marginTop: SPACE.lg },

@@ -14,7 +14,8 @@ interface StatusFilterProps<Status extends string> {
   onChange: (status: string | undefined) => void;
 }
 
-const CHIPS_FROM_WIDTH = 800;
+const CHIP_WIDTH = 115;
+const OTHER_FILTERS_WIDTH = 200;
 
 /** A chip for each status where they fit in a row, and a menu where they don't. */
 export function StatusFilter<Status extends string>(props: StatusFilterProps<Status>): ReactElement {
@@ -24,7 +25,7 @@ export function StatusFilter<Status extends string>(props: StatusFilterProps<Sta
     label: labels?.[status] ?? status,
     count: counts?.[status],
   }));
-  if (useContentWidth() < CHIPS_FROM_WIDTH) {
+  if (useContentWidth() < OTHER_FILTERS_WIDTH + statuses.length * CHIP_WIDTH) {
     return <OptionMenu label="Status" all={all} options={options} value={value} onChange={onChange} />;
   }
   return (

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Named } from '@msd/domain';
 import { useFilters, usePagedRead } from '@msd/state';
-import { EmptyState, SearchBox, SPACE, Stack, Text, TOUCH_TARGET, Touchable } from '@msd/ui';
+import { EmptyState, SearchBox, SPACE, Text, TOUCH_TARGET, Touchable } from '@msd/ui';
 
 import { FormDialog } from '../../../forms/FormDialog';
 
@@ -23,7 +23,7 @@ export function CustomerChooser({ onChoose, onClose }: CustomerChooserProps): Re
   return (
     <FormDialog title="Which customer is the note on?" onClose={onClose}>
       <SearchBox autoFocus label="Customer name or number" value={q} onSearch={setQ} />
-      <Stack gap="xs" style={styles.matches}>
+      <View style={styles.matches}>
         {data?.rows.slice(0, SHOWN_MATCHES).map(({ id, name, city }) => (
           <Touchable key={id} onPress={() => onChoose({ id, name })} style={styles.match}>
             <Text variant="strong">{name}</Text>
@@ -31,12 +31,12 @@ export function CustomerChooser({ onChoose, onClose }: CustomerChooserProps): Re
           </Touchable>
         ))}
         {!data?.rows.length && <EmptyState compact title={data ? undefined : waiting} />}
-      </Stack>
+      </View>
     </FormDialog>
   );
 }
 
 const styles = StyleSheet.create({
-  matches: { minHeight: SHOWN_MATCHES * (TOUCH_TARGET + SPACE.xs) },
-  match: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: SPACE.sm },
+  matches: { minHeight: SHOWN_MATCHES * (TOUCH_TARGET + SPACE.sm) },
+  match: { minHeight: TOUCH_TARGET, justifyContent: 'center', padding: SPACE.sm },
 });
