@@ -7,7 +7,7 @@ const UNANSWERED = {
 };
 
 /** `portal`: something answered in the backend's place. `refused`: the backend itself answered with an error. */
-export type FailureKind = keyof typeof UNANSWERED | 'refused';
+type FailureKind = keyof typeof UNANSWERED | 'refused';
 
 /** Its message is fit to show to the user. */
 export class ApiError extends Error {

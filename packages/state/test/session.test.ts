@@ -2,25 +2,15 @@ import { webcrypto } from 'node:crypto';
 
 import { FAKE_PASSWORD } from '@msd/api/fake';
 
-import { useBiometricSetting, useServerInfo, useSignIn, useSignOut, useUnlock, webCryptoHasher } from '../src';
+import { useServerInfo, useSignIn, webCryptoHasher } from '../src';
 import { parseAddress } from '../src/session/form';
 import { makeProof, matchesProof } from '../src/session/password';
 
-import { type Device, MINUTE, NOW, perform, setUpWorld, wait } from './device';
-
-const world = setUpWorld();
+import { MINUTE, NOW, perform, wait } from './device';
+import { leaveFor, relaunch, signOut, world } from './sessionSteps';
 
 const BROWSER = { staysUnlockedOnReload: true };
 const DAY = 24 * 60 * MINUTE;
-
-const relaunch = (device: Device) => perform(() => device.launch());
-const signOut = async (device: Device) => perform((await world.show(device, useSignOut)).now);
-
-async function leaveFor(device: Device, ms: number) {
-  await perform(() => device.store.setForeground(false));
-  jest.setSystemTime(Date.now() + ms);
-  await perform(() => device.store.setForeground(true));
-}
 
 async function failFiveTimes(attempt: () => Promise<void>) {
   for (let count = 0; count < 4; count += 1) await expect(perform(attempt)).rejects.toThrow('Wrong');
@@ -74,6 +64,13 @@ describe('signing in', () => {
     expect(first.hash).not.toBe(second.hash);
     expect(await matchesProof(platform, first, 'Mu\u0308ller')).toBe(true);
     expect(await matchesProof(platform, first, 'Muller')).toBe(false);
+  });
+
+  test('a reset request needs a username, and reaches the server', async () => {
+    const form = await world.show(await world.device(), useSignIn);
+    await expect(form.now.requestReset('test', ' ')).rejects.toThrow('Enter your username.');
+    await form.now.requestReset('test', ' Mia');
+    expect(world.backend.resetRequests).toEqual(['mia']);
   });
 
   test("the server's info follows the ID as it is typed, and is never another ID's", async () => {
@@ -228,64 +225,5 @@ describe('the end of a session', () => {
     await relaunch(tab);
     await perform(() => tab.signIn('sam'));
     expect(tab.storage.text).not.toContain('Gulf Tank');
-  });
-});
-
-describe('biometrics', () => {
-  async function enabledOn(username: string) {
-    const device = await world.device(username);
-    const setting = await world.show(device, useBiometricSetting);
-    await perform(() => setting.now.setEnabled(true));
-    await setting.close();
-    device.biometrics.prompt.mockClear();
-    return device;
-  }
-
-  test('unlock at launch and after 30 minutes, offline too', async () => {
-    const device = await enabledOn('mia');
-    device.goOffline();
-    await relaunch(device);
-    await leaveFor(device, 30 * MINUTE);
-    expect([device.phase, device.biometrics.prompt.mock.calls.length]).toEqual(['active', 2]);
-  });
-
-  test('a cancel offers another try; after three the offer is gone until the password is given', async () => {
-    const device = await enabledOn('mia');
-    device.biometrics.prompt.mockResolvedValue(false);
-    await relaunch(device);
-    const lock = await world.show(device, useUnlock);
-    for (let tries = 1; tries < 3; tries += 1) {
-      expect(lock.now.biometrics).toBe('offered');
-      await perform(() => lock.now.unlockWithBiometrics());
-    }
-    expect(lock.now.biometrics).toBe('off');
-    device.biometrics.prompt.mockResolvedValue(true);
-    await relaunch(device);
-    expect([device.phase, device.biometrics.prompt.mock.calls.length]).toEqual(['locked', 3]);
-    await perform(() => device.unlock());
-    await relaunch(device);
-    expect(device.phase).toBe('active');
-  });
-
-  test("one user's choice holds neither for a colleague on the device nor on their own other devices", async () => {
-    const device = await enabledOn('sam');
-    const other = await world.device('sam');
-    await signOut(device);
-    await perform(() => device.signIn('owen'));
-    await relaunch(device);
-    await relaunch(other);
-    expect([device.phase, other.phase]).toEqual(['locked', 'locked']);
-  });
-
-  test('without an enrolled finger the toggle says why, and the lock asks for the password', async () => {
-    const device = await enabledOn('mia');
-    device.biometrics.availability.mockResolvedValue('notEnrolled');
-    await relaunch(device);
-    const setting = await world.show(device, useBiometricSetting);
-    expect(setting.now).toMatchObject({
-      enabled: false,
-      problem: expect.stringContaining('No face or fingerprint is set up'),
-    });
-    expect([device.phase, device.biometrics.prompt.mock.calls]).toEqual(['locked', []]);
   });
 });

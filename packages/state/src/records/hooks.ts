@@ -27,12 +27,12 @@ interface RecordRows<Row> {
   loaded: boolean;
 }
 
-export interface Notes extends RecordRows<Note> {
+interface Notes extends RecordRows<Note> {
   save(draft: NoteDraft): Promise<void>;
   remove(note: Note): Promise<void>;
 }
 
-export interface Targets extends RecordRows<Target> {
+interface Targets extends RecordRows<Target> {
   /** The target that saving this subject would replace. Ask the user first. */
   find(subject: TargetSubject): Target | undefined;
   /** Pass the target being edited as `editing`: if the draft has another subject, the old one is deleted. */
@@ -40,12 +40,12 @@ export interface Targets extends RecordRows<Target> {
   remove(target: Target): Promise<void>;
 }
 
-export interface Favorites extends RecordRows<Favorite> {
+interface Favorites extends RecordRows<Favorite> {
   has(kind: Favorite['kind'], refId: string): boolean;
   set(kind: Favorite['kind'], refId: string, isFavorite: boolean): Promise<void>;
 }
 
-export interface Preferences {
+interface Preferences {
   defaultBranchId: string | null;
   defaultPeriod: PresetPeriod;
   save(change: PrefsChange): Promise<void>;

@@ -1,4 +1,3 @@
-import type { Api } from '@msd/api';
 import { MAX_SIGN_IN_FAILURES, SIGN_IN_LOCK_MS } from '@msd/domain';
 
 import type { Context } from '../context';
@@ -22,9 +21,6 @@ export async function restoreForm({ platform, dispatch }: Context): Promise<void
 
 export const currentAddress = ({ getState, platform }: Context): string =>
   getState().session.form.address ?? platform.defaultAddress;
-
-/** For the calls that need no token. */
-export const publicApi = (context: Context): Api => context.platform.createApi({ address: currentAddress(context) });
 
 const ADDRESS = /^(?:(https?):\/\/)?([\w.-]+|\[[\da-f:.]+\])(?::(\d{1,5}))?(\/[^\s?#]*)?(?:[?#].*)?$/i;
 const DEFAULT_PORTS: Record<string, string> = { http: '80', https: '443' };
@@ -62,5 +58,6 @@ export async function failAttempt(context: Context, error: unknown): Promise<nev
 
 export async function requestReset(context: Context, serverId: string, username: string): Promise<void> {
   if (username.trim() === '') throw new Error('Enter your username.');
-  await publicApi(context).requestReset({ serverId: serverId.trim(), username: username.trim() });
+  const api = context.platform.createApi({ address: currentAddress(context) });
+  await api.requestReset({ serverId: serverId.trim(), username: username.trim() });
 }

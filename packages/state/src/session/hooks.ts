@@ -43,7 +43,7 @@ function useAddress(): string {
   return useAppSelector(({ session }) => session.form.address) ?? platform.defaultAddress;
 }
 
-export interface SignInState {
+interface SignInState {
   /** Of the last sign-in on this device, to fill the form with. */
   serverId: string;
   username: string;
@@ -72,7 +72,7 @@ export function useSignIn(): SignInState {
   };
 }
 
-export interface UnlockState {
+interface UnlockState {
   /** `prompting`: the system's prompt is up (the store opens it on locking). `offered`: show a button for it. */
   biometrics: 'off' | 'offered' | 'prompting';
   lockoutSeconds: number;
@@ -122,7 +122,7 @@ export const useServerInfo = (serverId: string): ServerInfo | null => usePublicA
 /** One for each role in the demo; none on a real server. */
 export const useDemoSignIns = (): DemoInfo['signIns'] => usePublicAnswer<DemoInfo>(null)?.signIns ?? [];
 
-export interface BiometricSetting {
+interface BiometricSetting {
   enabled: boolean;
   /** Why the toggle is disabled, fit to show. Null if it can be used; undefined until the device has said. */
   problem: string | null | undefined;

@@ -15,7 +15,7 @@ export interface SignInForm {
   lockedUntil: number | null;
 }
 
-export interface BiometricState {
+interface BiometricState {
   enabled: boolean;
   /** The lock may offer it: it is enabled, the device can do it, and tries are left. */
   offered: boolean;

@@ -8,7 +8,7 @@ import { selectQueue } from '../records/selectors';
 
 const DAY_CHECK_MS = 30_000;
 
-export interface SyncStatus {
+interface SyncStatus {
   /** Our backend answers, whatever NetInfo says. */
   online: boolean;
   editsWaiting: number;
