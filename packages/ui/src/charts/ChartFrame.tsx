@@ -160,6 +160,11 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
                 {points[label.index]?.label}
               </SvgText>
             ))}
+            {scale.ticks.length === 1 && (
+              <SvgText {...font} fontSize={fontSize + 2} x={(left + right) / 2} y={yAt(0.5)} textAnchor="middle">
+                Nothing on these dates
+              </SvgText>
+            )}
             {children({ x, y, secondY, slot, left, top: TOP, bottom, picked })}
           </Svg>
         </View>

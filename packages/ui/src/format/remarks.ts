@@ -25,9 +25,12 @@ export interface Change {
   good?: 'up' | 'down' | 'neither';
 }
 
+/** A short range moves to the next line whole, since `Dec 1 –` above `6` reads as two things. */
+const keptTogether = (range: string): string => (range.length <= 18 ? range.replaceAll(' ', '\u00A0') : range);
+
 /** `▲ 6.1% on Feb 1 – 18`, `▼ 0.7 pt` */
 export function changeRemark(format: Formatter, { value, unit = 'percent', against, good = 'up' }: Change): Remark {
-  const basis = typeof against === 'object' ? format.range(against) : against;
+  const basis = typeof against === 'object' ? keptTogether(format.range(against)) : against;
   if (value === null) return { text: basis ? `No comparison with ${basis}` : DASH };
   const rounded = roundTo(value, 1);
   const size = unit === 'points' ? `${format.number(Math.abs(value), 1)} pt` : format.percent(Math.abs(value));

@@ -1,6 +1,7 @@
-import { Children, cloneElement, isValidElement, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 
+import { inReadingOrder } from './readingOrder';
 import type { HeldProps, ListScrollerProps, SidewaysProps } from './viewport';
 
 /** CSS that React Native's types lack. */
@@ -32,22 +33,13 @@ export function AroundList({ children }: SidewaysProps): ReactElement {
 
 export const PIN_TOTALS_AFTER = Infinity;
 
-type RecycledRows = { renderStack?: Map<string, { index: number }> };
-
-/** FlashList leaves a recycled row where it was in the page, but Tab and screen readers follow the page's order. */
-function inReadingOrder(child: ReactNode): ReactNode {
-  if (!isValidElement<RecycledRows>(child) || !child.props.renderStack) return child;
-  const rows = [...child.props.renderStack].sort(([, a], [, b]) => a.index - b.index);
-  return cloneElement(child, { renderStack: new Map(rows) });
-}
-
 export function ListScroller({ parts, children, ...props }: ListScrollerProps): ReactElement {
   return (
     <ScrollView {...props} tabIndex={0} style={BOTH_WAYS} contentContainerStyle={{ minWidth: parts.minWidth }}>
       {parts.above}
       <View {...parts.table} style={{ marginHorizontal: parts.margin }}>
         <View style={STICKY.top}>{parts.head}</View>
-        {Children.map(children, inReadingOrder)}
+        {inReadingOrder(children)}
         <View style={STICKY.bottom}>{parts.foot}</View>
       </View>
       {parts.below}

@@ -12,10 +12,12 @@ interface TileGridProps {
 
 const GAP = SPACE.md;
 const FULL_TILE_WIDTH = 220;
+/** Rows stretch to fill the screen, up to this. */
+const TALLEST_ROW = 240;
 
 /** An upright tablet is filled by six rows of two, and one on its side by four rows of three. */
 function columnsAt(width: number, isUpright: boolean): number {
-  if (width >= 1080) return 4;
+  if (width >= 1400) return 4;
   if (width >= 690 && !isUpright) return 3;
   return width >= 270 ? 2 : 1;
 }
@@ -30,7 +32,10 @@ export function TileGrid({ tiles, wideCard }: TileGridProps): ReactElement {
     cells.slice(row * columns, (row + 1) * columns),
   );
   return (
-    <View onLayout={onLayout} style={styles.grid}>
+    <View
+      onLayout={onLayout}
+      style={[styles.grid, columns > 2 && { maxHeight: rows.length * TALLEST_ROW * window.fontScale }]}
+    >
       {rows.map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {row.map((cell, index) => (
