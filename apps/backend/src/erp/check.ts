@@ -19,7 +19,7 @@ export interface CheckReport {
   entities: { name: EntityName; rows: number | 'not connected' | 'not read'; unmapped: string[] }[];
   /** Each month, and after its months each year. */
   periods: PeriodTotals[];
-  totals: { label: string; amount: string }[];
+  totals: { label: string; amount: string | null }[];
   faults: Fault[];
   /** Rows that load, but may not be what the mapping's author meant. */
   warnings: string[];
@@ -117,7 +117,7 @@ export function checkErp(address: ErpAddress, onProgress?: Progress): Promise<Ch
     const report: CheckReport = { entities, periods: await database.query(PERIODS), totals: [], faults, warnings: [] };
     for (const [entity, label, sql] of TOTALS.filter(([name]) => loaded.has(name))) {
       const [total] = await database.query<{ amount: string | null }>(`SELECT ${sql} AS amount FROM erp.${entity}`);
-      report.totals.push({ label, amount: total?.amount ?? '0.00' });
+      report.totals.push({ label, amount: total?.amount ?? null });
     }
     for (const probe of PROBES.filter(({ needs }) => needs.every((name) => loaded.has(name)))) {
       report.warnings.push(...(await runProbe(database, probe)));

@@ -1,7 +1,7 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 
-import type { EntityState, Fingerprint, Fingerprints } from '../replica/state';
+import { type EntityState, type Fingerprint, type Fingerprints, rowsIn } from '../replica/state';
 
 import type { Entity } from './entities';
 import type { Fault } from './faults';
@@ -48,8 +48,6 @@ const pick = (set: Fingerprints, keep: (bucket: number) => boolean): Fingerprint
 
 const differing = (a: Fingerprints, b: Fingerprints, parts: (keyof Fingerprint)[] = ['size', 'hash']): number[] =>
   bucketsOf(a, b).filter((bucket) => parts.some((part) => a[bucket]?.[part] !== b[bucket]?.[part]));
-
-const rowsIn = (set: Fingerprints): number => Object.values(set).reduce((sum, { size }) => sum + size, 0);
 
 /** Today's fingerprints for the recent days, and for older ones only where rows came or went. */
 async function surveyRecent(survey: Survey, known: Fingerprints, from: number): Promise<Fingerprints> {

@@ -38,7 +38,7 @@ export interface ErpUser {
 /** Serves what an earlier run left at once, and keeps it in step with the ERP. Throws for a bad URL or mapping file. */
 export async function startReplica(options: ReplicaOptions): Promise<RunningReplica> {
   const { erpUrl, mappingDir, dataDir, timeZone, logger, now = () => new Date() } = options;
-  const source = await openSource(erpUrl, timeZone);
+  const source = openSource(erpUrl, timeZone);
   const mapping = await readMapping(mappingDir, source.dialect);
   refuseFaults("The ERP mapping can't be used:", mapping.faults);
 

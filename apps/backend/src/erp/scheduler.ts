@@ -27,8 +27,6 @@ export class Scheduler {
   private stopped = false;
   private fullSyncDue = 0;
   private problems: string[] = [];
-  /** The source's revision at the last pass that read everything without trouble. */
-  private cleanRevision?: string;
 
   constructor(
     private readonly replica: Replica,
@@ -65,7 +63,6 @@ export class Scheduler {
       await this.syncOnce(full || started >= this.fullSyncDue, started);
     } catch (error) {
       this.replica.unreachable = true;
-      this.cleanRevision = undefined;
       if (!this.stopped)
         this.report([`${error instanceof ErpUnavailable ? '' : 'The sync failed: '}${messageOf(error)}`]);
     }
@@ -85,16 +82,11 @@ export class Scheduler {
     }
     const wasReady = replica.ready;
     const now = timing.now();
-    const revision = await setup.source.revision?.();
     if (this.stopped) return;
-    if (!full && wasReady && revision && revision === this.cleanRevision) {
-      return replica.commit({ loads: [], dropped: [], heldBack: [], readAt: now.toISOString() });
-    }
 
     const recentFrom = Number(addDays(calendarIn(setup.timeZone)(now), -RECENT_DAYS).replaceAll('-', ''));
-    const { faults, heldBack, loaded } = await this.sync.run(now.toISOString(), full ? undefined : recentFrom);
+    const { faults, loaded } = await this.sync.run(now.toISOString(), full ? undefined : recentFrom);
     if (full) this.fullSyncDue = started + timing.fullSyncSeconds * 1000;
-    this.cleanRevision = heldBack.length === 0 ? revision : undefined;
     this.report(faults.map((fault) => `ERP fault in ${describeFault(fault)}`));
 
     const took = `${((performance.now() - started) / 1000).toFixed(2)} s`;

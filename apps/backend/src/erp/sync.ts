@@ -33,6 +33,8 @@ export interface SyncResult {
   loaded: Map<EntityName, number>;
 }
 
+type Readings = Map<Entity, Reading>;
+
 /** The ERP can't be reached, or the connection broke. */
 export class ErpUnavailable extends Error {}
 
@@ -42,6 +44,8 @@ export class Sync {
   /** Faulty users are left out rather than held back, so their faults outlast the pass that found them. */
   private userFaults?: Fault[];
   private lastHeldBack: EntityName[] = [];
+  /** The ERP's revision when it was last read without trouble. */
+  private settledRevision?: string;
   private lastTold = performance.now();
 
   constructor(
@@ -54,8 +58,11 @@ export class Sync {
     const folder = join(this.replica.stagingFolder, randomUUID());
     mkdirSync(folder, { recursive: true });
     try {
-      const result = await this.apply(await this.readErp(folder, recentFrom), readAt);
+      const { readings, revision } = await this.readErp(folder, recentFrom);
+      this.settledRevision = undefined;
+      const result = await this.apply(readings, readAt);
       this.lastHeldBack = result.heldBack;
+      if (result.heldBack.length === 0) this.settledRevision = revision;
       return result;
     } finally {
       await rm(this.replica.stagingFolder, { recursive: true, force: true });
@@ -63,13 +70,16 @@ export class Sync {
   }
 
   /** One transaction for all entities, so that they agree with each other. It ends before the replica is written. */
-  private async readErp(folder: string, recentFrom?: number): Promise<Map<Entity, Reading>> {
+  private async readErp(folder: string, recentFrom?: number): Promise<{ readings: Readings; revision?: string }> {
     const { source, entities } = this.setup;
     try {
       return await source.read(async (session) => {
-        const readings = new Map<Entity, Reading>();
+        const readings: Readings = new Map();
+        // A mapping may depend on today's date.
+        const revision = session.revision && `${session.revision} ${recentFrom}`;
+        if (recentFrom && revision && revision === this.settledRevision) return { readings, revision };
         for (const entity of entities) readings.set(entity, await this.readEntity(session, entity, folder, recentFrom));
-        return readings;
+        return { readings, revision };
       });
     } catch (error) {
       throw new ErpUnavailable(`The ERP at ${source.label} can't be read: ${messageOf(error)}`);
@@ -95,10 +105,13 @@ export class Sync {
     }
   }
 
-  private async apply(readings: Map<Entity, Reading>, readAt: string): Promise<SyncResult> {
+  private async apply(readings: Readings, readAt: string): Promise<SyncResult> {
     const result: SyncResult = { faults: [], heldBack: [], loaded: new Map() };
     const loads: Load[] = [];
     const dropped: EntityName[] = [];
+    await this.replica.makeRoom(
+      [...readings.values()].reduce((sum, read) => sum + ('rows' in read ? read.rows : 0), 0),
+    );
     for (const [entity, reading] of readings) {
       const { name } = entity;
       const outcome = reading.outcome === 'changed' ? await this.prepare(entity, reading) : reading;

@@ -24,7 +24,7 @@ export async function withTrialLoad<Result>(
   entities: readonly Entity[],
   work: (database: Queryable, result: SyncResult, states: Replica['states']) => Promise<Result>,
 ): Promise<Result> {
-  const source = await openSource(erpUrl, timeZone);
+  const source = openSource(erpUrl, timeZone);
   const mapping = await readMapping(mappingDir, source.dialect);
   const folder = await mkdtemp(join(tmpdir(), 'metal-sales-'));
   const replica = await Replica.open(folder, '');

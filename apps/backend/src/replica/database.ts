@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { type DuckDBConnection, DuckDBInstance } from '@duckdb/node-api';
@@ -13,6 +13,7 @@ import type { EntityName, Queryable } from './types';
 
 /** Raise it when the same ERP rows would be stored differently, so that existing replicas are rebuilt. */
 const FORMAT = 2;
+const LONG_LOG_BYTES = 8_000_000;
 const SCHEMA = [ENTITY_TABLES, ROLLUP_TABLES, STATE_TABLES].join(';');
 
 export interface Database {
@@ -32,6 +33,11 @@ export interface DatabaseSetup {
 }
 
 const fileIn = (folder: string): string => join(folder, 'replica.duckdb');
+
+export async function hasLongLog(folder: string): Promise<boolean> {
+  const log = await stat(`${fileIn(folder)}.wal`).catch(() => undefined);
+  return (log?.size ?? 0) > LONG_LOG_BYTES;
+}
 
 export function closeDatabase({ connection, instance }: Pick<Database, 'connection' | 'instance'>): void {
   connection.closeSync();
@@ -74,7 +80,9 @@ export async function openDatabase(setup: DatabaseSetup): Promise<Database> {
   } catch (error) {
     const { message } = error as Error;
     if (/Could not set lock|already open|another process/i.test(message)) {
-      throw new Error(`Another server is using ${setup.folder}. Stop it, or give this one its own MSD_DATA_DIR.`);
+      throw new Error(
+        `Another server is using ${setup.folder}. Stop it, or give this one its own MSD_DATA_DIR (MSD_DEMO_DIR for the demo).`,
+      );
     }
     setup.warn(`Rebuilding the replica: ${message.split('\n')[0]}`);
     return createDatabase(setup);

@@ -1,18 +1,21 @@
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { IsoTime } from '@msd/domain';
 
 import { HttpError } from '../errors';
 
-import { closeDatabase, createDatabase, type Database, type DatabaseSetup, openDatabase } from './database';
+import { closeDatabase, createDatabase, type Database, type DatabaseSetup, hasLongLog, openDatabase } from './database';
 import { Generation } from './generation';
+import { MemoryBudget } from './memory';
 import { findMissing } from './missing';
 import { PinnedPool } from './pinnedPool';
-import { type EntityState, markRead, oldestRead } from './state';
+import { type EntityState, markRead, oldestRead, rowsIn } from './state';
 import type { EntityName, Queryable, ReplicaReader, Snapshot } from './types';
 import { type Load, writeChanges } from './writer';
 
 const REQUIRED: readonly EntityName[] = ['branches', 'salespeople', 'users', 'customers', 'sales_facts'];
+const LINGER_MS = 5000;
 const DAMAGE =
   /^(IO Error: (Corrupt|Could not read)|(Serialization|Data Corruption|FATAL) Error)|has been invalidated/i;
 
@@ -30,6 +33,7 @@ export class Replica implements ReplicaReader {
   unreachable = false;
   /** The error that showed the file to be damaged. Nothing is served until `rebuild`. */
   damage?: string;
+  private memory = new MemoryBudget();
   private halted = false;
   private database!: Database;
   private generation?: Generation;
@@ -47,6 +51,7 @@ export class Replica implements ReplicaReader {
     const replica = new Replica(folder, origin, warn);
     replica.database = await openDatabase(replica.setup);
     replica.damage = undefined;
+    await replica.makeRoom(0);
     // The first sync rebuilds or publishes again if this fails.
     await replica.publish([]).catch((error: Error) => warn(`The replica can't be served yet: ${error.message}`));
     return replica;
@@ -100,6 +105,7 @@ export class Replica implements ReplicaReader {
     for (const name of dropped) database.states.delete(name);
     for (const { name, state } of loads) database.states.set(name, state);
     await this.publish(heldBack);
+    if (changed.size > 0 && (await hasLongLog(this.setup.folder))) await this.compact();
   }
 
   /** Starts again from nothing. */
@@ -107,6 +113,12 @@ export class Replica implements ReplicaReader {
     await this.close();
     this.database = await createDatabase(this.setup);
     this.damage = undefined;
+    this.memory = new MemoryBudget();
+  }
+
+  async makeRoom(newRows: number): Promise<void> {
+    this.memory.fit([...this.states.values()].reduce((sum, { fingerprints }) => sum + rowsIn(fingerprints), newRows));
+    await this.memory.apply(this.writer);
   }
 
   /** Ends the writer's work for good, so that closing need not wait for a long load. */
@@ -138,6 +150,15 @@ export class Replica implements ReplicaReader {
     for (const resolve of this.awaitingReady.splice(0)) resolve();
   }
 
+  /**
+   * DuckDB neither empties its log nor frees deleted rows while a transaction sees an older version, and at each commit
+   * the readers' do. So it is asked to once they have moved on; if one lingers, the next sync tries again.
+   */
+  private async compact(): Promise<void> {
+    const movedOn = await Promise.race([this.retiring.then(() => true), sleep(LINGER_MS, false, { ref: false })]);
+    if (movedOn) await this.writer.query('CHECKPOINT');
+  }
+
   private switchTo(next: Generation | undefined): void {
     const retired = this.generation?.retire();
     this.retiring = this.retiring.then(() => retired);
@@ -146,6 +167,7 @@ export class Replica implements ReplicaReader {
 
   private noteError(error: unknown): void {
     const { message } = error as Error;
+    if (message.includes('Out of Memory Error')) this.memory.enlarge();
     if (DAMAGE.test(message)) this.damage ??= message.split('\n')[0];
   }
 }

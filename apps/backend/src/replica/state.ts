@@ -11,6 +11,8 @@ export interface Fingerprint {
 
 export type Fingerprints = Record<number, Fingerprint>;
 
+export const rowsIn = (set: Fingerprints): number => Object.values(set).reduce((sum, { size }) => sum + size, 0);
+
 /** What the replica holds of an entity. */
 export interface EntityState {
   /** The mapping's columns and their types. Fingerprints of different shapes can't be compared. */

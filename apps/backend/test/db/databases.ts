@@ -23,12 +23,12 @@ export interface Client {
 }
 
 async function connectToServer(url: string, engine: EngineName): Promise<Pick<Client, 'run' | 'close'>> {
-  const server = await loadEngine(engine);
+  const server = loadEngine(engine);
   const { driver, cut } = server.link(parseAddress(url, server.options), () => {});
   await driver.init();
   const connection = await driver.acquireConnection();
   return {
-    run: async (sql) => (await connection.executeQuery(CompiledQuery.raw(sql))).rows,
+    run: async (sql) => (await connection.executeQuery<any>(CompiledQuery.raw(sql))).rows,
     async close() {
       await driver.releaseConnection(connection);
       await driver.destroy().catch(cut);

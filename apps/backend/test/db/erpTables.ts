@@ -68,7 +68,7 @@ export async function createErpTables(client: Client, data: ErpData): Promise<vo
 
 /** Copies what a mapping selects from a SQLite ERP, of any size, into `msd_<entity>` tables. */
 export async function copySqliteErp(file: string, mappingDir: string | undefined, client: Client): Promise<void> {
-  const { selects } = await readMapping(mappingDir, (await openSource(`sqlite:${file}`, 'UTC')).dialect);
+  const { selects } = await readMapping(mappingDir, openSource(`sqlite:${file}`, 'UTC').dialect);
   const source = new Sqlite(file, { readonly: true });
   try {
     for (const [entity, { body }] of selects) {

@@ -22,6 +22,11 @@ export interface ThrowawayServer {
   stop(): Promise<void>;
 }
 
+type Tls = { key: string; cert: string };
+
+/** Any other name is one of the server's own settings. */
+type ServerOptions = { tls?: Tls; [setting: string]: unknown };
+
 interface Recipe {
   url: string;
   install: string[];
@@ -94,45 +99,51 @@ async function startServer(recipeFor: (folder: string, port: number) => Recipe):
   return { url, crash, restart, stop };
 }
 
-/** In a zone far from the company's, so that a date that passes through it shows. `settings` are postgresql.conf's. */
-export const startPostgres = (settings: Record<string, string> = {}) =>
+/** Copies of the files that only the server's account can read, as PostgreSQL demands. */
+function adopt(folder: string, tls: Tls): Tls {
+  const [key, cert] = [tls.key, tls.cert].map((file) => {
+    const copy = path.join(folder, path.basename(file));
+    fs.writeFileSync(copy, fs.readFileSync(file), { mode: 0o600 });
+    if (NOBODY) fs.chownSync(copy, NOBODY.uid, NOBODY.gid);
+    return copy;
+  });
+  return { key: key!, cert: cert! };
+}
+
+const toFlags = (settings: object) => Object.entries(settings).map(([name, value]) => `--${name}=${value}`);
+
+// Both run in a zone far from the company's, so that a date that passes through it shows.
+
+export const startPostgres = ({ tls, ...settings }: ServerOptions = {}) =>
   startServer((folder, port) => {
-    const all = { listen_addresses: '127.0.0.1', unix_socket_directories: '', fsync: 'off', timezone: 'Asia/Tokyo' };
-    const flags = Object.entries({ ...all, ...settings }).map(([name, value]) => `--${name}=${value}`);
+    const files = tls && adopt(folder, tls);
+    const flags = toFlags({
+      ...{ port, listen_addresses: '127.0.0.1', unix_socket_directories: '', fsync: 'off', timezone: 'Asia/Tokyo' },
+      ...(files && { ssl: 'on', ssl_key_file: files.key, ssl_cert_file: files.cert }),
+      ...settings,
+    });
     return {
       url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-      install: [
-        'initdb',
-        `--pgdata=${folder}/data`,
-        '-U',
-        'postgres',
-        '-A',
-        'trust',
-        '-E',
-        'UTF8',
-        '--no-locale',
-        '-N',
-      ],
-      run: ['postgres', '-D', `${folder}/data`, '-p', String(port), ...flags],
+      install: ['initdb', '-D', `${folder}/data`, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '-N'],
+      run: ['postgres', '-D', `${folder}/data`, ...flags],
       crashSignal: 'SIGQUIT',
     };
   });
 
-export const startMariaDb = (extraFlags: string[] = []) =>
+export const startMariaDb = ({ tls, ...settings }: ServerOptions = {}) =>
   startServer((folder, port) => {
+    const files = tls && adopt(folder, tls);
     const common = ['--no-defaults', `--datadir=${folder}/data`, '--innodb-log-file-size=16M'];
-    const network = ['--bind-address=127.0.0.1', `--port=${port}`, `--socket=${folder}/socket`];
+    const flags = toFlags({
+      ...{ port, bind_address: '127.0.0.1', socket: `${folder}/socket` },
+      ...{ default_time_zone: '+09:00', character_set_server: 'utf8mb4' },
+      ...(files && { ssl_key: files.key, ssl_cert: files.cert }),
+      ...settings,
+    });
     return {
       url: `mysql://root@127.0.0.1:${port}/mysql`,
       install: ['mariadb-install-db', ...common, '--auth-root-authentication-method=normal', '--skip-test-db'],
-      run: [
-        'mariadbd',
-        ...common,
-        ...network,
-        '--default-time-zone=+09:00',
-        '--character-set-server=utf8mb4',
-        ...extraFlags,
-      ],
+      run: ['mariadbd', ...common, ...flags],
       crashSignal: 'SIGKILL',
     };
   });

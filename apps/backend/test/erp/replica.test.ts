@@ -84,6 +84,23 @@ it('stores each of many quick changes of the same size exactly', async () => {
   }
 });
 
+it('does not grow with the number of syncs', async () => {
+  const erp = await createErp('sqlite');
+  await erp.run(`INSERT INTO msd_sales_facts (date, type, sales, document_no)
+    WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < 30000)
+    SELECT '2025-03-18', 'booking', i, hex(randomblob(50)) FROM n`);
+  const dataDir = scratchFolder();
+  const replica = await openReplica(erp.url, { dataDir });
+  for (let step = 0; step < 6; step++) {
+    await erp.run('UPDATE msd_sales_facts SET sales = sales + 1');
+    await replica.syncNow();
+    const log = fs.statSync(path.join(dataDir, 'replica', 'replica.duckdb.wal'), { throwIfNoEntry: false });
+    expect(log?.size ?? 0).toBeLessThanOrEqual(8_000_000);
+  }
+  const [slots] = await replica.values("SELECT estimated_size FROM duckdb_tables() WHERE table_name = 'sales_facts'");
+  expect(slots).toBeLessThan(6 * 30_000);
+});
+
 describe('a restart', () => {
   async function stoppedReplica() {
     const erp = await createErp('sqlite', { sales_facts: Array.from({ length: 5000 }, (_, sales) => fact({ sales })) });

@@ -111,7 +111,7 @@ export const MSSQL: Engine = {
         // SQL Server has no read-only transaction; this one is always rolled back.
         await batch(`SET LOCK_TIMEOUT ${LOCK_TIMEOUT_MS}; SET DEADLOCK_PRIORITY LOW;
           SET TRANSACTION ISOLATION LEVEL ${snapshots.length > 0 ? 'SNAPSHOT' : 'READ COMMITTED'}; BEGIN TRANSACTION`);
-        return snapshots.length > 0;
+        return { isolated: snapshots.length > 0 };
       },
       end: () => batch('IF @@TRANCOUNT > 0 ROLLBACK'),
       async columns({ prefix, body }, run) {

@@ -75,7 +75,7 @@ export const MYSQL: Engine = {
         await run('START TRANSACTION READ ONLY, WITH CONSISTENT SNAPSHOT');
         const outsideSnapshot = await run(`SELECT 1 FROM information_schema.tables
           WHERE table_schema = database() AND table_type = 'BASE TABLE' AND engine <> 'InnoDB' LIMIT 1`);
-        return outsideSnapshot.length === 0;
+        return { isolated: outsideSnapshot.length === 0 };
       },
       end: (run) => run('ROLLBACK'),
       async columns({ body }) {

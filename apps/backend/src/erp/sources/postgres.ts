@@ -52,6 +52,10 @@ const dialect: Dialect = {
   since: ({ sql, kind }, day) => (isCalendarKind(kind) ? `(${sql} >= '${day}' OR ${sql} IS NULL)` : undefined),
 };
 
+/** Any commit changes the snapshot, but not one in another database that this one reads from. */
+const REVISION = `SELECT txid_current_snapshot()::text || pg_postmaster_start_time() AS revision
+  WHERE NOT EXISTS (SELECT FROM pg_foreign_server) AND NOT EXISTS (SELECT FROM pg_extension WHERE extname = 'dblink')`;
+
 export const POSTGRES: Engine = {
   dialect,
   options: ['host', 'options'],
@@ -77,7 +81,8 @@ export const POSTGRES: Engine = {
           SET LOCAL statement_timeout = ${timeoutMs}; SET LOCAL lock_timeout = ${LOCK_TIMEOUT_MS};
           SET LOCAL idle_in_transaction_session_timeout = ${timeoutMs};
           SET LOCAL jit = off; SET LOCAL cursor_tuple_fraction = 1; SAVEPOINT clean`);
-        return true;
+        const [moment] = await run(REVISION);
+        return { isolated: true, revision: moment?.revision?.toString() };
       },
       end: (run) => run('ROLLBACK'),
       async columns({ body }) {

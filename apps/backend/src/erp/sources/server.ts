@@ -20,8 +20,7 @@ export type Run = (sql: string) => Promise<TextRow[]>;
 /** A pool of one connection, with what Kysely's driver doesn't offer. */
 export interface Link {
   driver: Driver;
-  /** Starts reading, and answers whether all queries will see a single moment. */
-  begin(run: Run, timeZone: string): Promise<boolean>;
+  begin(run: Run, timeZone: string): Promise<Pick<Session, 'isolated' | 'revision'>>;
   end(run: Run): Promise<unknown>;
   columns(select: Subquery, run: Run): Promise<SourceColumn[]>;
   /** Drops the socket without a goodbye, which a server that hangs would never answer. */
@@ -71,7 +70,7 @@ class GuardedLink {
     const run: Run = async (sql) =>
       (await this.guard(() => connection.executeQuery<TextRow>(CompiledQuery.raw(sql)))).rows;
     const result = await work({
-      isolated: await this.guard(() => link.begin(run, timeZone)),
+      ...(await this.guard(() => link.begin(run, timeZone))),
       rows: run,
       hasTable: async (name) => (await run(engine.findTable(name))).length > 0,
       columns: (select) => this.guard(() => link.columns(select, run)),

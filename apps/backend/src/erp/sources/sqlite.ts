@@ -97,13 +97,13 @@ export function openSqlite(file: string): Source {
   return {
     dialect,
     label: `sqlite:${path}`,
-    revision: () => fileRevision(path),
     // The file is opened anew each time, since an export job may have replaced it.
     async read(work) {
       const current = (reader = reader?.running ? reader : new ReaderProcess());
       try {
+        const revision = await fileRevision(path);
         await current.call('begin', path);
-        return await work(sessionOn(current));
+        return await work({ ...sessionOn(current), revision });
       } finally {
         if (current.running) await current.call('end');
       }

@@ -55,6 +55,8 @@ export type TextRow = Record<string, string | number | null>;
 export interface Session {
   /** All its queries see the same moment. */
   isolated: boolean;
+  /** Where the database gives it cheaply: a text that stays the same only while nothing at all is written. */
+  revision?: string;
   hasTable(name: string): Promise<boolean>;
   columns(select: Subquery): Promise<SourceColumn[]>;
   rows(sql: string): Promise<TextRow[]>;
@@ -68,8 +70,6 @@ export interface Source {
   dialect: Dialect;
   /** Says which database this is, with no password. */
   label: string;
-  /** Where it can be had for nothing: a text that stays the same only while the data does. */
-  revision?(): Promise<string | undefined>;
   read<Result>(work: (session: Session) => Promise<Result>): Promise<Result>;
   /** Also ends a read that is under way. */
   close(): Promise<void>;

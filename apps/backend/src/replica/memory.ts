@@ -1,0 +1,31 @@
+import { availableParallelism } from 'node:os';
+
+import type { Queryable } from './types';
+
+const LEAST_MB = 300;
+const MB_PER_MILLION_ROWS = 18;
+/** A thread that sorts or groups needs about this much before it can spill to disk. */
+const MB_PER_THREAD = 75;
+
+/** Left alone, DuckDB fills most of the machine's memory. This gives it what the data needs; the rest spills to disk. */
+export class MemoryBudget {
+  private wantedMb = LEAST_MB;
+  private grantedMb = 0;
+
+  fit(rows: number): void {
+    this.wantedMb = Math.max(this.wantedMb, Math.ceil((rows / 1e6) * MB_PER_MILLION_ROWS));
+  }
+
+  /** After running out, so that no shape of data can fail for good. */
+  enlarge(): void {
+    this.wantedMb = Math.max(this.wantedMb, Math.ceil(this.grantedMb * 1.5));
+  }
+
+  async apply(database: Queryable): Promise<void> {
+    const megabytes = this.wantedMb;
+    if (megabytes === this.grantedMb) return;
+    const threads = Math.min(availableParallelism(), Math.floor(megabytes / MB_PER_THREAD));
+    await database.query(`SET memory_limit = '${megabytes}MB'; SET threads = ${threads}`);
+    this.grantedMb = megabytes;
+  }
+}
