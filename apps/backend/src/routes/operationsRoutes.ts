@@ -1,3 +1,5 @@
+import Joi from 'joi';
+
 import {
   AGED_SORTS,
   JOB_SORTS,
@@ -45,6 +47,7 @@ export const OPERATIONS_ROUTES: ReadRoutes<keyof OperationsReads> = {
     params: readParams({
       date: dateParam,
       workCenter: idParam,
+      perWorkCenter: Joi.number().integer().min(1).empty(''),
       status: choiceParam(JOB_STATUSES),
       ...pageParams(JOB_SORTS),
     }),

@@ -106,6 +106,10 @@ describe('Schedule Inquiry', () => {
     expect(answer.workCenters.map(({ count }) => count)).toEqual([1, 0, 0]);
   });
 
+  test('gives a board the most pressing jobs of each work center', async () => {
+    expect(jobIds(await server.as('owner').read('schedule', { perWorkCenter: 1 }))).toEqual(['J3', 'J1', 'J4']);
+  });
+
   test('takes the promise date of a job with no line from its order', async () => {
     const { rows } = await server.as('owner').read('schedule', { date: '2025-03-19' });
     expect(rows).toMatchObject([{ orderLine: { customerName: "O'Brien Steel", promiseDate: TODAY, partId: null } }]);

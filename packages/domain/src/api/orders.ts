@@ -53,7 +53,8 @@ export interface ScheduleJob {
   orderNo: string | null;
   line: number | null;
   /** Null if the job is for no order, or for one that the user can't see. */
-  orderLine: Pick<OrderLine, 'customerName' | 'partId' | 'partName' | 'qty' | 'uom' | 'promiseDate'> | null;
+  orderLine:
+    (Pick<OrderLine, 'customerName' | 'partId' | 'partName' | 'uom' | 'promiseDate'> & { qty: number | null }) | null;
 }
 
 export interface OrderAnswer extends Page<OrderLine> {
@@ -70,6 +71,8 @@ export interface ScheduleParams extends BranchFilter, PageParams<(typeof JOB_SOR
   date?: IsoDate;
   workCenter?: string;
   status?: JobStatus;
+  /** Keeps only the first so many jobs of each work center, as a board shows them. */
+  perWorkCenter?: number;
 }
 
 export interface ScheduleAnswer extends Page<ScheduleJob> {

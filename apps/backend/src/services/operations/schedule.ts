@@ -13,6 +13,7 @@ import {
 } from '@msd/domain';
 
 import type { ScopedReader } from '../../scope/types';
+import { groupBy } from '../groupBy';
 import { pageOf, parseSort } from '../paging';
 
 import { byName } from './byName';
@@ -47,9 +48,15 @@ export const loadJobsToday = remembered(['schedule_jobs'], async (reader) =>
 );
 
 const BOARD_ORDER: JobStatus[] = ['Held', 'Running', 'Planned', 'Done'];
-const byStatus = (a: ScheduleJob, b: ScheduleJob): number =>
-  BOARD_ORDER.indexOf(a.status) - BOARD_ORDER.indexOf(b.status) ||
-  Number(isAfterPromise(b)) - Number(isAfterPromise(a));
+/** Held jobs lead, then unfinished ones that miss their promise. */
+const urgency = (job: ScheduleJob): number =>
+  job.status !== 'Held' && job.status !== 'Done' && isAfterPromise(job) ? 0.5 : BOARD_ORDER.indexOf(job.status);
+const byStatus = (a: ScheduleJob, b: ScheduleJob): number => urgency(a) - urgency(b);
+
+function firstOfEachCenter(jobs: ScheduleJob[], most = Infinity): ScheduleJob[] {
+  const centers = groupBy(jobs.toSorted(byStatus), ({ workCenter }) => workCenter);
+  return [...centers.values()].flatMap((center) => center.slice(0, most));
+}
 
 function sorted(jobs: ScheduleJob[], sort: ScheduleParams['sort'] = 'workCenter'): ScheduleJob[] {
   const { key, descending } = parseSort(sort);
@@ -66,9 +73,11 @@ export async function scheduleInquiry(reader: ScopedReader, params: SchedulePara
   const isAtCenter = (each: { workCenter: string }): boolean =>
     !workCenter || foldText(each.workCenter) === foldText(workCenter);
 
+  const shown = firstOfEachCenter(jobs.filter(hasStatus).filter(isAtCenter), params.perWorkCenter);
+
   return {
     date,
-    ...pageOf(sorted(jobs.filter(hasStatus).filter(isAtCenter), params.sort), params),
+    ...pageOf(sorted(shown, params.sort), params),
     total: { ...headlineOf(on(date)), afterPromise: jobs.filter(isAfterPromise).length },
     week: Array.from({ length: 7 }, (_, at) => addDays(monday, at)).map((day) => ({
       date: day,

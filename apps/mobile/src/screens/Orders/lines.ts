@@ -23,3 +23,6 @@ export const orderedText = (format: Formatter, { qty, uom }: Pick<OrderLine, 'qt
 /** Each different value once, as a record's lines mostly share it. Null if none has one. */
 export const distinctText = (values: (string | null)[]): string | null =>
   [...new Set(values)].filter(Boolean).join(', ') || null;
+
+/** A bare number needs a word, while `SO-88214` speaks for itself. */
+export const orderLabel = (orderNo: string): string => (/^\d/.test(orderNo) ? `Order ${orderNo}` : orderNo);

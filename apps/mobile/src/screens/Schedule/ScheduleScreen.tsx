@@ -10,8 +10,8 @@ import { OptionMenu, StatusFilter, useLastAnswer } from '../../frame/lists';
 import { Board } from './components/Board';
 import { WeekStrip } from './components/WeekStrip';
 
-/** The board needs some jobs of every work center, so it asks for as many as a page can hold. */
-export const WHOLE_BOARD = { limit: MAX_PAGE_SIZE };
+/** Jobs that need attention come first, so a short card still shows them. */
+export const WHOLE_BOARD = { perWorkCenter: 5, limit: MAX_PAGE_SIZE };
 
 export function ScheduleScreen(): ReactElement {
   const [view, setView] = useViewParams();

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { ScheduleAnswer } from '@msd/domain';
-import { Button, EmptyState, Grid, Text, useFormat } from '@msd/ui';
+import { Button, EmptyState, Text, useFormat } from '@msd/ui';
 
 import { useViewParams } from '../../../frame';
 
+import { Lanes } from './Lanes';
 import { WorkCenterCard } from './WorkCenterCard';
-
-/** Held jobs come first, so a short card still shows what needs attention. */
-const JOBS_PER_CARD = 5;
 
 export function Board({ answer, loadMore }: { answer: ScheduleAnswer; loadMore: () => void }): ReactElement {
   const { rows, rowCount, total, date, workCenters } = answer;
@@ -34,6 +32,24 @@ export function Board({ answer, loadMore }: { answer: ScheduleAnswer; loadMore: 
     total.held > 0 && `${format.number(total.held)} held`,
     total.afterPromise > 0 && `${format.number(total.afterPromise)} after the promise date`,
   ];
+  const cards = workCenters
+    .filter(({ count }) => count > 0)
+    .map(({ value, count }) => {
+      const jobs = rows.filter((job) => job.workCenter === value);
+      const more = (
+        <Button
+          kind="plain"
+          label={`Show all ${format.number(count)}`}
+          onPress={() => setView({ workCenter: value })}
+        />
+      );
+      return {
+        rows: jobs.length,
+        card: (
+          <WorkCenterCard key={value} name={value} count={count} jobs={jobs} showsBranch={showsBranch} more={more} />
+        ),
+      };
+    });
   return (
     <>
       <Text variant="caption" role="status">
@@ -48,26 +64,7 @@ export function Board({ answer, loadMore }: { answer: ScheduleAnswer; loadMore: 
           more={<Button kind="plain" label="Show more" onPress={loadMore} />}
         />
       ) : (
-        <Grid minItemWidth={280}>
-          {workCenters
-            .filter(({ count }) => count > 0)
-            .map(({ value, count }) => (
-              <WorkCenterCard
-                key={value}
-                name={value}
-                count={count}
-                jobs={rows.filter((job) => job.workCenter === value).slice(0, JOBS_PER_CARD)}
-                showsBranch={showsBranch}
-                more={
-                  <Button
-                    kind="plain"
-                    label={`Show all ${format.number(count)}`}
-                    onPress={() => setView({ workCenter: value })}
-                  />
-                }
-              />
-            ))}
-        </Grid>
+        <Lanes cards={cards} />
       )}
     </>
   );

@@ -20,7 +20,7 @@ export function AfterPromiseChip({ job }: { job: ScheduleJob }): ReactElement | 
     <StatusChip
       tone="bad"
       icon="calendar-alert"
-      label={`After promise of ${format.date(job.orderLine?.promiseDate)}`}
+      label={`After the ${format.date(job.orderLine?.promiseDate)} promise`}
     />
   );
 }

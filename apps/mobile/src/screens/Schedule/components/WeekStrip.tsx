@@ -55,7 +55,7 @@ function Day({ date, load, busiest, isChosen, isToday, onPress }: DayProps): Rea
         <View style={{ flex: busiest - jobs }} />
       </View>
       <Text variant="caption" style={styles.count}>
-        {load ? count : ' '}
+        {load ? (isNarrow ? format.number(jobs) : count) : ' '}
         {held > 0 && !isNarrow && <Text variant="caption" tone="watch">{` · ${format.number(held)}\u00a0held`}</Text>}
       </Text>
     </Touchable>
@@ -77,7 +77,7 @@ export function WeekStrip({ date, today, week = [], onChange }: WeekStripProps):
     <Card style={styles.card}>
       <View style={styles.head}>
         <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
-          {format.range({ from: monday, to: addDays(monday, 6) })}
+          Jobs, {format.range({ from: monday, to: addDays(monday, 6) })}
         </Text>
         {date !== today && <Button kind="plain" label="Today" onPress={() => onChange(today)} />}
         <IconButton icon="chevron-left" label="Previous week" onPress={() => onChange(addDays(date, -7))} />

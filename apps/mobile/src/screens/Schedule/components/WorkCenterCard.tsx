@@ -2,39 +2,42 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ScheduleJob } from '@msd/domain';
-import { Card, Icon, SPACE, Text, Toolbar, Touchable, useColors, useFormat } from '@msd/ui';
+import { Card, SPACE, Text, Touchable, useColors, useFormat } from '@msd/ui';
 
 import { useOpen } from '../../../frame';
+import { orderLabel } from '../../Orders/lines';
 
 import { AfterPromiseChip, JobStatusChip } from './JobChips';
 
 function JobRow({ job, showsBranch }: { job: ScheduleJob; showsBranch: boolean }): ReactElement {
   const format = useFormat();
-  const { border } = useColors();
+  const { border, link } = useColors();
   const open = useOpen();
   const { orderNo, line, orderLine } = job;
   const item = [
     orderLine?.uom && format.quantity(orderLine.qty, orderLine.uom),
     orderLine?.partName ?? orderLine?.partId,
   ];
-  const numbers = [
-    `Job ${job.jobId}`,
-    orderNo && `${orderNo}${line === null ? '' : ` line ${line}`}`,
-    showsBranch && job.branchName,
-  ];
+  const order = orderNo && `${orderLabel(orderNo)}${line === null ? '' : `, line ${line}`}`;
   const style = [styles.job, { borderColor: border }];
   const content = (
     <>
-      <View style={styles.text}>
-        <Text variant="strong">{orderLine?.customerName ?? (orderNo ? `Order ${orderNo}` : 'No order')}</Text>
-        {item.some(Boolean) && <Text>{item.filter(Boolean).join(' · ')}</Text>}
-        <Text variant="caption">{numbers.filter(Boolean).join(' · ')}</Text>
-        <Toolbar gap="xs" style={styles.chips}>
-          <JobStatusChip job={job} />
-          <AfterPromiseChip job={job} />
-        </Toolbar>
+      <View style={styles.head}>
+        <Text variant="strong" style={styles.customer}>
+          {orderLine?.customerName ?? `Job ${job.jobId}`}
+        </Text>
+        <JobStatusChip job={job} />
       </View>
-      {orderLine && <Icon name="chevron-right" />}
+      {item.some(Boolean) && <Text>{item.filter(Boolean).join(' · ')}</Text>}
+      <View style={styles.numbers}>
+        <Text variant="caption" style={orderLine && { color: link }}>
+          {order ?? 'No order'}
+        </Text>
+        <Text variant="caption">
+          {[orderLine?.customerName && job.jobId, showsBranch && job.branchName].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <AfterPromiseChip job={job} />
     </>
   );
   return orderNo && orderLine ? (
@@ -79,14 +82,14 @@ export function WorkCenterCard({ name, count, jobs, showsBranch, more }: WorkCen
 const styles = StyleSheet.create({
   card: { paddingBottom: 0, paddingHorizontal: SPACE.md },
   jobs: { marginHorizontal: -SPACE.md },
-  job: {
+  job: { gap: 2, borderTopWidth: 1, paddingVertical: 10, paddingHorizontal: SPACE.md },
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  customer: { flex: 1 },
+  numbers: {
     flexDirection: 'row',
-    alignItems: 'center',
-    borderTopWidth: 1,
-    paddingVertical: 10,
-    paddingLeft: SPACE.md,
-    paddingRight: SPACE.xs,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+    marginBottom: 2,
   },
-  text: { flex: 1, gap: 1 },
-  chips: { marginTop: SPACE.xs },
 });
