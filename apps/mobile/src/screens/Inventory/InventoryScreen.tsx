@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AGED_AFTER_DAYS, AGED_SORTS } from '@msd/domain';
 import { useSession } from '@msd/state';
-import { Columns, EmptyState, Table, Text, Toolbar, useFormat } from '@msd/ui';
+import { Columns, EmptyState, Table, Text, Toolbar, useFormat, useIsNarrow } from '@msd/ui';
 
 import { Screen, sortOf, useOpen, useRefreshControl, useScreenPages, useViewParams } from '../../frame';
 
@@ -21,6 +21,7 @@ export function InventoryScreen(): ReactElement {
   const refreshControl = useRefreshControl(read);
   const seesTurns = useSession()?.role !== 'salesperson';
   const format = useFormat();
+  const isNarrow = useIsNarrow();
   const open = useOpen();
 
   return (
@@ -35,18 +36,14 @@ export function InventoryScreen(): ReactElement {
                 <Breakdown answer={answer} />
                 <AgeProfile answer={answer} />
               </Columns>
-              <Toolbar
-                end={
-                  <Text variant="caption">{`${format.count(answer.rowCount, 'item')} · ${format.moneyWhole(answer.total.agedValue)}`}</Text>
-                }
-              >
+              <Toolbar end={<Text variant="caption">{format.count(answer.rowCount, 'item')}</Text>}>
                 <Text variant="heading" role="heading" aria-level={2}>
                   {AGED_TITLE}
                 </Text>
               </Toolbar>
             </>
           }
-          columns={agedColumns(format, answer)}
+          columns={agedColumns(format, answer, isNarrow)}
           rows={answer.rows}
           rowKey={({ partId, branchId, uom }) => JSON.stringify([partId, branchId, uom])}
           sort={sort ?? DEFAULT_SORT}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { ORDER_STATUSES, type OrdersAnswer } from '@msd/domain';
-import { IconButton, useFitsListDetail, useFormat } from '@msd/ui';
+import { useFitsListDetail, useFormat } from '@msd/ui';
 
 import { oneOf, ReadPane, Screen, useOpen, useScreenPages, useScreenRead, useViewParams } from '../../frame';
-import { CardList, useLastAnswer } from '../../frame/lists';
+import { CardList, PaneTitle, useLastAnswer } from '../../frame/lists';
 
 import { OrderCard } from './components/OrderCard';
 import { OrderDetail } from './components/OrderDetail';
@@ -12,10 +12,10 @@ import { OrderFilters } from './components/OrderFilters';
 import { groupIntoOrders } from './lines';
 
 function OrderPane({ orderNo, onClose }: { orderNo: string; onClose: () => void }): ReactElement {
-  const close = <IconButton icon="close" label="Close order" onPress={onClose} />;
+  const title = <PaneTitle title={`Order ${orderNo}`} onClose={onClose} />;
   return (
-    <ReadPane read={useScreenRead('order', { orderNo })}>
-      {(order) => <OrderDetail order={order} close={close} />}
+    <ReadPane read={useScreenRead('order', { orderNo })} needs="order_lines" above={title}>
+      {(order) => <OrderDetail order={order} />}
     </ReadPane>
   );
 }
@@ -30,8 +30,13 @@ export function OrdersScreen(): ReactElement {
   const fitsBoth = useFitsListDetail();
   const openOrder = fitsBoth ? view.order : undefined;
 
-  const summaryOf = ({ total, rowCount }: OrdersAnswer): string =>
-    `${format.count(rowCount, 'line')} · ${format.moneyWhole(total.openValue)} open${params.q ? ' in this search' : ' in all'}`;
+  function summaryOf({ total, rowCount }: OrdersAnswer): string {
+    const worth = format.moneyWhole(total.openValue);
+    if (params.status || params.late) return format.count(rowCount, 'line');
+    return params.q
+      ? `${format.count(rowCount, 'line')} · ${worth} still open`
+      : `${format.count(rowCount, 'open line')} worth ${worth}, late orders first`;
+  }
 
   return (
     <Screen
@@ -47,6 +52,7 @@ export function OrdersScreen(): ReactElement {
         <CardList
           read={read}
           search={params.q}
+          openKey={openOrder}
           items={groupIntoOrders(answer.rows)}
           keyOf={([{ orderNo }]) => orderNo}
           summary={summaryOf(answer)}

@@ -9,7 +9,7 @@ export function LotsScreen({ route }: ScreenProps<'Lots'>): ReactElement {
   const lots = useLots(route.params.partId);
   return (
     <Screen title="Lots and tags" read={lots.read} needs="stock_items" fill>
-      {(answer) => <PartLots answer={answer} lots={lots} showsBranches />}
+      {(answer) => <PartLots answer={answer} lots={lots} />}
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { IconButton, useFitsListDetail } from '@msd/ui';
+import { useFitsListDetail } from '@msd/ui';
 
 import { ReadPane, Screen, useOpen, useScreenPages, useViewParams } from '../../frame';
-import { CardList, useLastAnswer } from '../../frame/lists';
+import { CardList, PaneTitle, useLastAnswer } from '../../frame/lists';
 
 import { PartCard } from './components/PartCard';
 import { PartLots, useLots } from './components/PartLots';
@@ -11,10 +11,10 @@ import { StockFilters } from './components/StockFilters';
 
 function LotsPane({ partId, onClose }: { partId: string; onClose: () => void }): ReactElement {
   const lots = useLots(partId);
-  const close = <IconButton icon="close" label="Close lots" onPress={onClose} />;
+  const title = <PaneTitle title={lots.read.data?.part?.name ?? partId} onClose={onClose} />;
   return (
-    <ReadPane read={lots.read} fill>
-      {(answer) => <PartLots answer={answer} lots={lots} close={close} />}
+    <ReadPane read={lots.read} needs="stock_items" above={title} fill>
+      {(answer) => <PartLots answer={answer} lots={lots} isBesideList />}
     </ReadPane>
   );
 }
@@ -40,7 +40,7 @@ export function StockScreen(): ReactElement {
       fill
     >
       {({ rows }) => (
-        <CardList read={read} search={q} items={rows} keyOf={({ partId }) => partId}>
+        <CardList read={read} search={q} openKey={openPart} items={rows} keyOf={({ partId }) => partId}>
           {(part) => (
             <PartCard
               part={part}

@@ -26,7 +26,7 @@ export function InventoryCards({ answer, seesTurns }: { answer: InventoryAnswer;
         <FigureCard
           label="Turns"
           value={costOfSales && total.value !== null ? format.number(total.turns, 1) : null}
-          remark={`${format.moneyCompact(costOfSales?.cost)} cost of sales in 12 months, over value now`}
+          remark={`12 months' cost of sales (${format.moneyCompact(costOfSales?.cost)}) ÷ value now`}
         />
       )}
       <FigureCard

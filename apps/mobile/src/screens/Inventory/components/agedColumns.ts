@@ -3,31 +3,42 @@ import type { Column, Formatter } from '@msd/ui';
 
 type AgedColumn = Column<AgedPart, (typeof AGED_SORTS)[number]>;
 
-export function agedColumns(format: Formatter, { today, total }: ReadAnswer<'inventory'>): AgedColumn[] {
+/** On a phone the value comes second, where it shows without scrolling sideways. */
+export function agedColumns(
+  format: Formatter,
+  { today, total }: ReadAnswer<'inventory'>,
+  isNarrow: boolean,
+): AgedColumn[] {
+  const part: AgedColumn = {
+    title: 'Part',
+    sortKey: 'partId',
+    width: 250,
+    cell: (row) => row.name,
+    caption: (row) => (row.partId === row.name ? null : row.partId),
+  };
+  const value: AgedColumn = {
+    title: 'Value',
+    sortKey: 'value',
+    numeric: true,
+    strong: true,
+    cell: (row) => format.moneyWhole(row.value),
+  };
   const weight: AgedColumn = {
     title: 'Weight',
     sortKey: 'weightLb',
     numeric: true,
     cell: (row) => format.weight(row.weightLb),
   };
-  return [
-    {
-      title: 'Part',
-      sortKey: 'partId',
-      width: 260,
-      cell: (row) => row.name,
-      caption: (row) => (row.partId === row.name ? null : row.partId),
-    },
-    { title: 'Aged value', sortKey: 'value', numeric: true, strong: true, cell: (row) => format.moneyWhole(row.value) },
-    { title: 'Quantity', numeric: true, cell: (row) => format.quantity(row.qty, row.uom) },
-    ...(total.weightLb === null ? [] : [weight]),
+  const others: AgedColumn[] = [
+    { title: 'Branch', sortKey: 'branchName', cell: (row) => row.branchName },
     {
       title: 'Oldest received',
       sortKey: 'oldestDate',
-      numeric: true,
       cell: (row) => format.date(row.oldestDate),
-      caption: (row) => format.count(stockAge(row.oldestDate, today), 'day'),
+      caption: (row) => `${format.count(stockAge(row.oldestDate, today), 'day')} ago`,
     },
-    { title: 'Branch', sortKey: 'branchName', cell: (row) => row.branchName },
+    { title: 'Quantity', numeric: true, cell: (row) => format.quantity(row.qty, row.uom) },
+    ...(total.weightLb === null ? [] : [weight]),
   ];
+  return isNarrow ? [part, value, ...others] : [part, ...others, value];
 }

@@ -5,11 +5,11 @@ import type { IsoDate, OrderLine } from '@msd/domain';
 import { SPACE, Text, useColors, useContentWidth, useFormat } from '@msd/ui';
 
 import { RecordCard } from '../../../frame/lists';
-import { distinctText, itemName, orderedText, type OrderLines } from '../lines';
+import { distinctText, itemName, orderedText, orderLabel, type OrderLines } from '../lines';
 
 import { LineChips } from './LineChips';
 
-const ONE_ROW_WIDTH = 780;
+const ONE_ROW_WIDTH = 800;
 
 function LineRow({ line, today }: { line: OrderLine; today: IsoDate }): ReactElement {
   const format = useFormat();
@@ -60,7 +60,7 @@ export function OrderCard({ lines, today, ...opening }: OrderCardProps): ReactEl
     </Text>
   );
   return (
-    <RecordCard title={orderNo} details={details} opens="Order details" {...opening}>
+    <RecordCard title={orderLabel(orderNo)} details={details} opens="Order details" {...opening}>
       {lines.map((line, at) => (
         <LineRow key={at} line={line} today={today} />
       ))}
@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   figure: { minWidth: 84 },
   promise: { minWidth: 156 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
-  chipColumn: { minWidth: 190, justifyContent: 'flex-end' },
+  chipColumn: { minWidth: 200, justifyContent: 'flex-end' },
 });

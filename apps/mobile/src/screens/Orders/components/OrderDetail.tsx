@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type IsoDate, type OrderLine, type ReadAnswer, type ScheduleJob, sumAmounts } from '@msd/domain';
@@ -16,13 +16,13 @@ function LineCard({ line, jobs, today }: { line: OrderLine; jobs: ScheduleJob[];
   const { partId, partName, qty, shippedQty, uom } = line;
   const ordered = format.quantity(qty, uom);
   const facts = [
-    ['Promised', line.promiseDate ? format.weekdayDate(line.promiseDate) : 'No date'],
+    ['Promised', line.promiseDate ? format.date(line.promiseDate) : 'No date'],
     shippedQty === null ? ['Ordered', ordered] : ['Shipped', `${format.quantity(shippedQty, null)} of ${ordered}`],
     ['Value', format.money(line.value)],
   ];
   return (
     <Card testID={`line-${line.line}`}>
-      <Toolbar gap="xs">
+      <Toolbar>
         <View style={styles.item}>
           <Text variant="caption">Line {line.line}</Text>
           {partId && partName ? (
@@ -31,12 +31,14 @@ function LineCard({ line, jobs, today }: { line: OrderLine; jobs: ScheduleJob[];
             partId && <Text variant="heading">{itemName(line)}</Text>
           )}
         </View>
-        <LineChips line={line} today={today} />
+        <Toolbar gap="xs">
+          <LineChips line={line} today={today} />
+        </Toolbar>
       </Toolbar>
       <LineProgress status={line.status} />
       <View style={styles.facts}>
         {facts.map(([label, value]) => (
-          <View key={label} accessible style={styles.fact}>
+          <View key={label} accessible>
             <Text variant="caption">{label}</Text>
             <Text variant="strong">{value}</Text>
           </View>
@@ -47,9 +49,8 @@ function LineCard({ line, jobs, today }: { line: OrderLine; jobs: ScheduleJob[];
   );
 }
 
-/** `close` is given beside the list, where no top bar names the order. */
-export function OrderDetail({ order, close }: { order: ReadAnswer<'order'>; close?: ReactNode }): ReactElement {
-  const { orderNo, customer, rows, jobs, today } = order;
+export function OrderDetail({ order }: { order: ReadAnswer<'order'> }): ReactElement {
+  const { customer, rows, jobs, today } = order;
   const format = useFormat();
   const standing = rows.filter(({ status }) => status !== 'Cancelled');
   const otherJobs = jobs.filter((job) => !rows.some(({ line }) => line === job.line));
@@ -57,7 +58,7 @@ export function OrderDetail({ order, close }: { order: ReadAnswer<'order'>; clos
     <>
       <RecordHeader
         accent="olive"
-        title={close ? `Order ${orderNo}` : undefined}
+
         facts={[
           { label: 'Customer', value: customer ? <CustomerLink customer={customer} /> : rows[0]?.customerId },
           { label: 'Customer PO', value: distinctText(rows.map(({ customerPo }) => customerPo)) },
@@ -65,7 +66,6 @@ export function OrderDetail({ order, close }: { order: ReadAnswer<'order'>; clos
           { label: 'Order value', value: format.money(sumAmounts(standing.map(({ value }) => value))) },
           { label: 'Still open', value: format.money(sumAmounts(rows.map(({ openValue }) => openValue))) },
         ]}
-        actions={close}
       />
       {rows.map((line, at) => (
         <LineCard key={at} line={line} jobs={jobs.filter((job) => job.line === line.line)} today={today} />
@@ -80,7 +80,6 @@ export function OrderDetail({ order, close }: { order: ReadAnswer<'order'>; clos
 }
 
 const styles = StyleSheet.create({
-  item: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, rowGap: SPACE.sm },
-  fact: { flexGrow: 1, flexBasis: 88, maxWidth: 200 },
+  item: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xl, rowGap: SPACE.sm },
 });

@@ -11,9 +11,10 @@ import { BranchStockRows } from './BranchStockRows';
 const NUMBER_KINDS = { heat: 'Heat', tag: 'Tag' };
 
 export function PartCard({ part, ...opening }: { part: StockRow; isOpen: boolean; onOpen: () => void }): ReactElement {
+  const about = [part.description, part.partId].filter((text) => text && text !== part.name).join(' · ');
   const details = (
     <>
-      {part.partId !== part.name && <Text variant="caption">{part.partId}</Text>}
+      {about !== '' && <Text variant="caption">{about}</Text>}
       {part.foundBy.map(({ kind, number }) => (
         <StatusChip key={kind + number} tone="info" label={`${NUMBER_KINDS[kind]} ${number}`} />
       ))}

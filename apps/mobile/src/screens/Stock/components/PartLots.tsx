@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ReadAnswer, Sort } from '@msd/domain';
@@ -18,7 +18,6 @@ interface Lots {
 }
 
 const OLDEST_FIRST = 'receivedDate';
-const ALL_COLUMNS_WIDTH = 800;
 
 export function useLots(partId: string): Lots {
   const [sort, onSort] = useState<Sort<LotSortKey>>(OLDEST_FIRST);
@@ -29,12 +28,11 @@ export function useLots(partId: string): Lots {
 interface PartLotsProps {
   answer: ReadAnswer<'lots'>;
   lots: Lots;
-  /** Not needed beside the list, which has them. */
-  showsBranches?: boolean;
-  close?: ReactNode;
+  /** There the pane names the part, and the list has its branches. */
+  isBesideList?: boolean;
 }
 
-export function PartLots({ answer, lots, showsBranches, close }: PartLotsProps): ReactElement {
+export function PartLots({ answer, lots, isBesideList }: PartLotsProps): ReactElement {
   const { part, rows, rowCount, today, missing } = answer;
   const { partId, read, sort, onSort } = lots;
   const format = useFormat();
@@ -42,18 +40,13 @@ export function PartLots({ answer, lots, showsBranches, close }: PartLotsProps):
   const header = (
     <RecordHeader
       accent="brown"
-      title={part?.name ?? partId}
+      title={isBesideList ? undefined : (part?.name ?? partId)}
       facts={[
         { label: 'Part number', value: partId },
         { label: 'Lots', value: hasLots ? format.number(rowCount) : null },
         { label: 'Description', value: part?.description === part?.name ? null : part?.description },
       ]}
-      actions={
-        <>
-          {part && <FavoriteButton kind="part" refId={partId} compact={!!close} />}
-          {close}
-        </>
-      }
+      actions={part && <FavoriteButton kind="part" refId={partId} />}
     />
   );
   const noLots = part ? (
@@ -64,7 +57,7 @@ export function PartLots({ answer, lots, showsBranches, close }: PartLotsProps):
   return (
     <Table
       label="Lots and tags"
-      columns={lotColumns(format, today, useContentWidth() < ALL_COLUMNS_WIDTH)}
+      columns={lotColumns(format, today, useContentWidth())}
       rows={rows}
       rowKey={(_, at) => `${at}`}
       sort={sort}
@@ -72,7 +65,7 @@ export function PartLots({ answer, lots, showsBranches, close }: PartLotsProps):
       above={
         <>
           {header}
-          {showsBranches && part && (
+          {!isBesideList && part && (
             <Card title="By branch" style={styles.branches}>
               <BranchStockRows part={part} />
             </Card>
