@@ -9,6 +9,10 @@ import type { EntitySelect } from './mapping';
 import { EntityQueries, type Extent, type MappedColumns, matchColumns } from './queries';
 import type { Dialect, Session } from './sources/types';
 
+const READ_ATTEMPTS = 3;
+/** Matches no bucket, so the next sync reads this one again. */
+const READ_AGAIN: Fingerprint = { size: -1, tally: '', hash: '' };
+
 /** Faulty rows, and how their buckets looked. Until one of those changes there is no point in reading them again. */
 export interface Refusal {
   faults: Fault[];
@@ -37,7 +41,12 @@ export interface Extract {
   state: EntityState;
 }
 
-export type Reading = Extract | { outcome: 'unmapped' | 'unchanged' } | { outcome: 'faulty'; faults: Fault[] };
+export interface Faulty {
+  outcome: 'faulty';
+  faults: Fault[];
+}
+
+export type Reading = Extract | Faulty | { outcome: 'unmapped' | 'unchanged' };
 
 type Survey = (extent: Extent, shallow?: boolean) => Promise<Fingerprints>;
 
@@ -54,7 +63,8 @@ async function surveyRecent(survey: Survey, known: Fingerprints, from: number): 
   const isRecent = (bucket: number): boolean => bucket >= from || bucket === 0;
   const isOlder = (bucket: number): boolean => !isRecent(bucket);
   const recent = pick(await survey({ from }), isRecent);
-  if (differing(recent, pick(known, isRecent)).length === 0) return known;
+  const isUnsettled = Object.values(known).some(({ size }) => size === READ_AGAIN.size);
+  if (!isUnsettled && differing(recent, pick(known, isRecent)).length === 0) return known;
 
   // A new recent sale may be an old one with a new date, so the older days are counted before it is taken in.
   const older = pick(known, isOlder);
@@ -104,28 +114,27 @@ export async function extractChanges(session: Session, dialect: Dialect, request
   }
 
   const known = request.known?.shape === shape ? request.known.fingerprints : undefined;
-  const fingerprints =
-    known && queries.byDay && recentFrom ? await surveyRecent(survey, known, recentFrom) : await survey('all');
-  const buckets = known ? differing(fingerprints, known) : 'all';
-  if (buckets.length === 0) return { outcome: 'unchanged' };
+  const surveyAll = (): Promise<Fingerprints> =>
+    known && queries.byDay && recentFrom ? surveyRecent(survey, known, recentFrom) : survey('all');
 
-  const extent: Extent = buckets === 'all' ? buckets : { buckets };
-  const expected = buckets === 'all' ? fingerprints : pick(fingerprints, (bucket) => buckets.includes(bucket));
-  const total = rowsIn(expected);
-  const rows = await writeLines(session.lines(queries.lines(extent)), file, (done) =>
-    request.onProgress?.(done, total),
-  );
+  let fingerprints = await surveyAll();
+  for (let attempt = 1; ; attempt++) {
+    const buckets = known ? differing(fingerprints, known) : 'all';
+    if (buckets.length === 0) return { outcome: 'unchanged' };
+    const total = rowsIn(pick(fingerprints, (bucket) => buckets === 'all' || buckets.includes(bucket)));
+    const lines = session.lines(queries.lines(buckets === 'all' ? buckets : { buckets }));
+    const rows = await writeLines(lines, file, (done) => request.onProgress?.(done, total));
 
-  const unsettled = session.isolated ? [] : differing(await survey(extent), expected);
-  if (rows !== total && unsettled.length === 0) throw new Error(`${rows} rows arrived where ${total} were counted`);
-  // These changed while they were read. A fingerprint that matches nothing has the next sync read them again.
-  for (const bucket of unsettled) fingerprints[bucket] = { size: -1, tally: '', hash: '' };
-  return {
-    outcome: 'changed',
-    file,
-    rows,
-    columns,
-    buckets,
-    state: { shape, fields: [...columns.keys()], fingerprints },
-  };
+    // With no snapshot, a row may have moved between buckets during the read, and would then be held twice.
+    const afterwards = session.isolated ? fingerprints : await surveyAll();
+    const unsettled = differing(afterwards, fingerprints);
+    if (unsettled.length > 0 && known && attempt < READ_ATTEMPTS) {
+      fingerprints = afterwards;
+      continue;
+    }
+    if (rows !== total && unsettled.length === 0) throw new Error(`${rows} rows arrived where ${total} were counted`);
+    const state = { shape, fields: [...columns.keys()], fingerprints: { ...fingerprints } };
+    for (const bucket of unsettled) state.fingerprints[bucket] = READ_AGAIN;
+    return { outcome: 'changed', file, rows, columns, buckets, state };
+  }
 }

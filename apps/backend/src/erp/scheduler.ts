@@ -56,11 +56,12 @@ export class Scheduler {
   private async pass(full: boolean): Promise<void> {
     if (this.stopped) return;
     clearTimeout(this.timer);
-    const interval = this.timing.syncSeconds * 1000;
+    const interval = Math.min(this.timing.syncSeconds, this.timing.fullSyncSeconds) * 1000;
     const started = performance.now();
     const overdue = setTimeout(() => (this.replica.unreachable = true), Math.max(OVERDUE_MS, 2 * interval));
     try {
-      await this.syncOnce(full || started >= this.fullSyncDue, started);
+      await this.syncOnce(full, started);
+      this.replica.unreachable = false;
     } catch (error) {
       this.replica.unreachable = true;
       if (!this.stopped)
@@ -70,7 +71,8 @@ export class Scheduler {
     // A slow ERP gets a rest between passes.
     const took = performance.now() - started;
     const pause = Math.max(interval - took, Math.min(took, interval));
-    if (!this.stopped) this.timer = setTimeout(() => void this.request(false), pause);
+    const isFullNext = performance.now() + pause + interval > this.fullSyncDue;
+    if (!this.stopped) this.timer = setTimeout(() => void this.request(isFullNext), pause);
   }
 
   private async syncOnce(full: boolean, started: number): Promise<void> {

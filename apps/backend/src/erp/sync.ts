@@ -7,8 +7,9 @@ import type { Replica } from '../replica/replica';
 import type { EntityName } from '../replica/types';
 import type { Load } from '../replica/writer';
 
+import { commitLoads } from './commit';
 import { type Entity, USERS } from './entities';
-import { type Extract, extractChanges, type Reading, type Refusal } from './extract';
+import { type Extract, extractChanges, type Faulty, type Reading, type Refusal } from './extract';
 import { count, type Fault, messageOf } from './faults';
 import type { Mapping } from './mapping';
 import type { Session, Source } from './sources/types';
@@ -34,6 +35,11 @@ export interface SyncResult {
 }
 
 type Readings = Map<Entity, Reading>;
+
+const failure = (entity: EntityName, error: unknown): Faulty => ({
+  outcome: 'faulty',
+  faults: [{ entity, problem: messageOf(error) }],
+});
 
 /** The ERP can't be reached, or the connection broke. */
 export class ErpUnavailable extends Error {}
@@ -101,7 +107,7 @@ export class Sync {
       });
     } catch (error) {
       await session.recover().catch(() => Promise.reject(error));
-      return { outcome: 'faulty', faults: [{ entity: name, problem: messageOf(error) }] };
+      return failure(name, error);
     }
   }
 
@@ -114,7 +120,10 @@ export class Sync {
     );
     for (const [entity, reading] of readings) {
       const { name } = entity;
-      const outcome = reading.outcome === 'changed' ? await this.prepare(entity, reading) : reading;
+      const outcome =
+        reading.outcome === 'changed'
+          ? await this.prepare(entity, reading).catch((error) => failure(name, error))
+          : reading;
       if (outcome.outcome === 'faulty') {
         result.faults.push(...outcome.faults);
         result.heldBack.push(name);
@@ -126,7 +135,11 @@ export class Sync {
       if (reading.outcome === 'changed') result.loaded.set(name, reading.rows);
     }
     if (loads.some(({ name }) => name === 'sales_facts')) this.tell('sales_facts', 'Sorting and summing the sales');
-    await this.replica.commit({ loads, dropped, heldBack: result.heldBack, readAt });
+    for (const fault of await commitLoads(this.replica, { loads, dropped, heldBack: result.heldBack, readAt })) {
+      result.faults.push(fault);
+      result.heldBack.push(fault.entity);
+      result.loaded.delete(fault.entity);
+    }
     result.faults.push(...(this.userFaults ?? []));
     return result;
   }
@@ -137,10 +150,7 @@ export class Sync {
     this.setup.onProgress?.(message);
   }
 
-  private async prepare(
-    entity: Entity,
-    extract: Extract,
-  ): Promise<{ outcome: 'staged'; load: Load } | { outcome: 'faulty'; faults: Fault[] }> {
+  private async prepare(entity: Entity, extract: Extract): Promise<{ outcome: 'staged'; load: Load } | Faulty> {
     const { name, fields } = entity;
     const { state, buckets } = extract;
     this.tell(name, `Checking ${name}`);

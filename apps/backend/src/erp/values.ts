@@ -58,7 +58,8 @@ function oneOf(text: string, values: readonly string[]): ValueReader {
 export function cleanText(column: string, { type }: Field, isNumber: boolean): string {
   const padded = `${column} < '!' OR ${column} >= '\u0080' OR ${[' ', '\t', '\u00a0'].map((space) => `suffix(${column}, '${space}')`).join(' OR ')}`;
   const trimmed = `CASE WHEN ${padded} THEN nullif(trim(${column}, ' \t\u00a0\ufeff'), '') ELSE ${column} END`;
-  const text = isNumber && type !== 'amount' && type !== 'rate' ? `regexp_replace(${column}, '\\.0*$', '')` : trimmed;
+  const withoutZeros = `regexp_replace(${column}, '(\\.\\d*[1-9])0+$|\\.0*$', '\\1')`;
+  const text = isNumber && type !== 'amount' && type !== 'rate' ? withoutZeros : trimmed;
   if (type !== 'date') return text;
   return `CASE WHEN ${column} < '1901' AND left(${text}, 10) IN (${NO_DATE.map(literal).join()}) THEN NULL ELSE ${text} END`;
 }

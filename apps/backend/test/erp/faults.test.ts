@@ -66,6 +66,17 @@ describe.each(ENGINES)('faults in %s', (engine) => {
     expect((await replica.status()).stale).toBe(false);
   });
 
+  it('removes a user even when another entity cannot be stored', async () => {
+    const erp = await createErp(engine, { users: [user('ann'), user('bob')] });
+    const replica = await openReplica(erp.url);
+    await erp.insert('sales_facts', Array(2).fill(fact({ sales: 90_000_000_000_000 })));
+    await erp.run("DELETE FROM msd_users WHERE username = 'bob'");
+    await replica.syncNow('recent');
+    expect(await replica.values('SELECT username FROM erp.users')).toEqual(['ann']);
+    expect([await replica.sales(), (await replica.status()).stale]).toEqual([100, true]);
+    expect(replica.log.join()).toContain("sales_facts: can't be stored");
+  });
+
   it('serves the rest when an optional entity’s SELECT fails or lacks a column', async () => {
     const erp = await createErp(engine, { company: [{ name: 'Acme' }] });
     const mappingDir = mappingWith({

@@ -17,6 +17,15 @@ describe.each(ENGINES)('syncing from %s', (engine) => {
     await eventually(async () => expect(await replica.sales()).toBe(123));
   });
 
+  it('picks up an edit to an old sale at the next full sync', async () => {
+    const erp = await createErp(engine, { sales_facts: [fact({ date: '2019-01-01' })] });
+    const replica = await openReplica(erp.url, { fullSyncSeconds: 0.2 });
+    await erp.run("UPDATE msd_sales_facts SET salesperson_id = 'S2'");
+    await eventually(async () =>
+      expect(await replica.values('SELECT salesperson_id FROM erp.sales_facts')).toEqual(['S2']),
+    );
+  });
+
   it('reads only the days and buckets that changed', async () => {
     const erp = await createErp(engine, {
       sales_facts: Array.from({ length: 300 }, (_, index) => fact({ date: addDays('2025-03-18', -(index % 100)) })),

@@ -74,8 +74,12 @@ describe.each(ENGINES)('values from %s', (engine) => {
   it('reads ids that are numbers, and amounts that are doubles', async () => {
     const { column } = await loadFacts(engine, 'd date, a double precision, c decimal(12,2)', [
       { a: 1234567.891, c: 1000 },
+      { c: 10.5 },
     ]);
-    expect([await column('customer_id'), await column('sales')]).toEqual([['1000'], [1234567.891]]);
+    expect([await column('customer_id'), await column('sales')]).toEqual([
+      ['1000', '10.5'],
+      [1234567.891, 1],
+    ]);
   });
 
   it.each([
