@@ -85,6 +85,8 @@ function Scroller(props: ScrollViewProps): ReactElement | null {
 const renderScroller = (props: ScrollViewProps): ReactElement => <Scroller {...props} />;
 
 const KEEP_OFFSET = { disabled: true };
+/** FlashList would lay out the first screenful two rows at a time. */
+const FIRST_SCREENFUL = { initialDrawBatchSize: 14 };
 
 function ListTable<Row>(table: TableProps<Row>): ReactElement {
   const { label, columns, rows, rowKey, sort, onSort, empty, above, below, loadingMore, testID } = table;
@@ -134,6 +136,7 @@ function ListTable<Row>(table: TableProps<Row>): ReactElement {
             ListFooterComponent={hasRows && foot === null ? <BottomEdge shape={shape} /> : null}
             maintainVisibleContentPosition={KEEP_OFFSET}
             onEndReached={table.onEndReached}
+            overrideProps={FIRST_SCREENFUL}
             onEndReachedThreshold={1.5}
             refreshControl={table.refreshControl}
             keyboardShouldPersistTaps="handled"

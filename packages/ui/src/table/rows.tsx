@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { Icon } from '../components/Icon';
@@ -126,9 +126,10 @@ export function BodyRow<Row>({ shape, row, name, onPress, isSelected, isFirst }:
   const colors = useColors();
   const background = isSelected ? colors.tint : colors.surface;
   const style = [useRowStyle(shape, background), !isFirst && styles.top];
-  const cells = (
-    <>
-      {shape.columns.map((column, index) => {
+  // A refresh that changes nothing redraws no cell, as long as the screen keeps its columns.
+  const figures = useMemo(
+    () =>
+      shape.columns.map((column, index) => {
         const caption = column.caption?.(row);
         return (
           <Cell key={column.title} shape={shape} index={index} background={background}>
@@ -140,7 +141,12 @@ export function BodyRow<Row>({ shape, row, name, onPress, isSelected, isFirst }:
             ) : null}
           </Cell>
         );
-      })}
+      }),
+    [shape, row, background],
+  );
+  const cells = (
+    <>
+      {figures}
       {shape.hasChevrons && (
         <View role="cell" style={styles.chevron}>
           {onPress && (

@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SCOREBOARD_SORTS, ScoreboardAnswer, ScoreboardRow, TargetProgress } from '@msd/domain';
-import { type Column, SPACE, TargetBar, Text, useFormat, useIsNarrow } from '@msd/ui';
+import { type Column, type Formatter, SPACE, TargetBar, Text, useFormat, useIsNarrow } from '@msd/ui';
 
 import { sumsColumns } from '../../shared/sumsColumns';
 
+type Figures = Pick<ScoreboardAnswer, 'total' | 'rows'>;
 type ScoreboardColumn = Column<ScoreboardRow, (typeof SCOREBOARD_SORTS)[number]>;
 
 function RankedName({
@@ -37,9 +38,13 @@ function RankedName({
 }
 
 /** Columns that the ERP can't fill are left out; the cards above say so. */
-export function useScoreboardColumns(title: string, { total, rows }: ScoreboardAnswer): ScoreboardColumn[] {
-  const { sales, profit, margin, weight } = sumsColumns(useFormat(), total);
-  const isNarrow = useIsNarrow();
+function scoreboardColumns(
+  format: Formatter,
+  title: string,
+  { total, rows }: Figures,
+  isNarrow: boolean,
+): ScoreboardColumn[] {
+  const { sales, profit, margin, weight } = sumsColumns(format, total);
   // Ranks say nothing of a row that is alone, as a salesperson's is, or before anything is sold.
   const isRanked = rows.length > 1 && rows.some((row) => row.sales !== 0);
   const name: ScoreboardColumn = {
@@ -66,6 +71,15 @@ export function useScoreboardColumns(title: string, { total, rows }: ScoreboardA
   const details = [...(total.cost === null ? [] : [profit, margin]), ...(total.weightLb === null ? [] : [weight])];
   // On a phone the target comes before the details, so that it shows without a swipe.
   return isNarrow ? [name, sales, ofTarget, ...details] : [name, sales, ...details, ofTarget];
+}
+
+export function useScoreboardColumns(title: string, { total, rows }: Figures): ScoreboardColumn[] {
+  const format = useFormat();
+  const isNarrow = useIsNarrow();
+  return useMemo(
+    () => scoreboardColumns(format, title, { total, rows }, isNarrow),
+    [format, title, total, rows, isNarrow],
+  );
 }
 
 const styles = StyleSheet.create({
