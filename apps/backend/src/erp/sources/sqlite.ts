@@ -19,8 +19,9 @@ const dialect: Dialect = {
   line,
   hash: (values) => `CAST(msd_hash(${line(values.map(({ sql }) => sql))}) AS INTEGER)`,
   tally: ({ sql }) => `CAST(${sql} * 100 AS INTEGER) % 1000000007`,
-  day: ({ sql }) => ({ sql: `substr(ltrim(${sql}), 1, 10)`, kind: 'text' }),
-  dayNumber: ({ sql }) => `coalesce(CAST(substr(replace(${sql}, '-', ''), 1, 8) AS INTEGER), 0)`,
+  // The bare column, so that its index spares the sort.
+  day: (date) => date,
+  dayNumber: ({ sql }) => `coalesce(CAST(substr(replace(ltrim(${sql}), '-', ''), 1, 8) AS INTEGER), 0)`,
   // Numbers and padded text sort before any ISO date.
   since: ({ sql }, day) => `(${sql} >= '${day}' OR ${sql} < '1000-' OR ${sql} IS NULL)`,
 };

@@ -41,7 +41,7 @@ export interface Dialect {
   hash(values: Operand[]): string;
   /** A number that is cheaper than `hash`, follows the amount and sums exactly. */
   tally(amount: Operand): string;
-  /** Cheap to group by, and the same for a day's rows. */
+  /** Cheap to group by. No group spans two days. */
   day(date: Operand): Operand;
   /** `day` as the integer YYYYMMDD, or 0 if it is no date. */
   dayNumber(day: Operand): string;
