@@ -14,7 +14,7 @@ import { useDeviceEvents } from './device/useDeviceEvents';
 import { ReportProvider } from './frame/Toast';
 import { Navigator } from './navigation/Navigator';
 import { FailedEdits } from './records/FailedEdits';
-import { NoteEditorProvider } from './screens/Favorites';
+import { NoteDraftProvider, NoteEditor } from './screens/Favorites';
 import { Lock } from './session/Lock';
 import { SignInScreen } from './session/SignInScreen';
 
@@ -34,10 +34,9 @@ function Session(): ReactElement | null {
     <FormatProvider {...locale} currency={session.currency} timeZone={session.timeZone}>
       <Lock>
         <ReportProvider>
-          <NoteEditorProvider>
-            <Navigator />
-            <FailedEdits />
-          </NoteEditorProvider>
+          <Navigator />
+          <NoteEditor />
+          <FailedEdits />
         </ReportProvider>
       </Lock>
     </FormatProvider>
@@ -52,7 +51,9 @@ export function App({ store }: { store: AppStore }): ReactElement {
         <StateProvider store={store}>
           <ThemeProvider>
             <StatusBar style="auto" />
-            <Session />
+            <NoteDraftProvider>
+              <Session />
+            </NoteDraftProvider>
           </ThemeProvider>
         </StateProvider>
       </SafeAreaProvider>

@@ -6,7 +6,7 @@ import { BackHandler, Platform } from 'react-native';
 
 import { FAKE_PASSWORD } from '@msd/api/fake';
 
-import { openSection, pass, renderApp, tap, type } from './renderApp';
+import { openSection, pass, renderApp, signIn, tap, type } from './renderApp';
 
 const sensor = jest.mocked(LocalAuthentication);
 const TOGGLE = 'Unlock with face or fingerprint';
@@ -127,6 +127,23 @@ test('an expired session leads to Sign In, whatever the sensor would say', async
   const app = await withBiometrics();
   await app.leaveFor(8 * 24 * 60);
   expect(title('Sign in')).toBeVisible();
+});
+
+test('a note being typed when the session ends comes back to its author, and to nobody else', async () => {
+  const app = await renderApp({ user: 'mia' });
+  await app.openLink('customers/C1');
+  await tap('Add note');
+  await type('Note', 'Half a thought');
+  app.backend.sessions.clear();
+  await pass(61_000);
+  await signIn('sam');
+  expect(title('Home')).toBeVisible();
+  expect(screen.queryByLabelText('Note', { includeHiddenElements: true })).toBeNull();
+
+  await openSection('Settings');
+  await tap('Sign out');
+  await signIn('mia');
+  expect(screen.getByDisplayValue('Half a thought')).toBeVisible();
 });
 
 test.each([

@@ -9,7 +9,6 @@ import { BranchPicker } from './BranchPicker';
 import { Page } from './Page';
 import { PeriodPicker } from './PeriodPicker';
 import { oldestRefresh, ReadBanners, type WatchedRead } from './ReadBanners';
-import type { FilterKind } from './readFilters';
 import { ReadPane, type ReadPaneProps, WatchContext } from './ReadPane';
 import { Toast } from './Toast';
 import type { ScreenRead } from './useScreenRead';
@@ -17,8 +16,6 @@ import type { ScreenRead } from './useScreenRead';
 interface ScreenProps<Answer extends ErpStatus> extends ReadPaneProps<Answer> {
   title: string;
   read: ScreenRead<Answer>;
-  /** The pickers to show, where they are not those of the read. */
-  filters?: FilterKind;
   /** In the subtitle, in place of the period's dates or "As of now". */
   when?: (answer: Answer) => string;
   /** In the subtitle, before the refresh time. */
@@ -31,7 +28,6 @@ interface ScreenProps<Answer extends ErpStatus> extends ReadPaneProps<Answer> {
 export function Screen<Answer extends ErpStatus>({
   title,
   read,
-  filters = read.filters,
   when,
   note,
   aside,
@@ -61,10 +57,10 @@ export function Screen<Answer extends ErpStatus>({
       // The blank keeps the title in place until the answer comes.
       subtitle={read.data ? subtitle(read.data) : '\u00A0'}
       filters={
-        filters !== 'none' && (
+        read.filters !== 'none' && (
           <>
             <BranchPicker />
-            {filters === 'period' && <PeriodPicker />}
+            {read.filters === 'period' && <PeriodPicker />}
           </>
         )
       }

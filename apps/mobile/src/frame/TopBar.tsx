@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   subtitle: { flexDirection: 'row', flexWrap: 'wrap' },
   indented: { paddingLeft: SPACE.sm },
   filters: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACE.sm },
-  secondRow: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  secondRow: { flexWrap: 'wrap', paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
 });

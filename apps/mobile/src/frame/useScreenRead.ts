@@ -3,7 +3,6 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReadAnswer, ReadName, ReadParams } from '@msd/domain';
 import {
   type PagedReadName,
-  type PagedReadOptions,
   type PagedReadResult,
   type ReadResult,
   useFilters,
@@ -40,8 +39,7 @@ export function useScreenRead<Name extends ReadName>(
 export function useScreenPages<Name extends PagedReadName>(
   name: Name,
   ownParams: ReadParams<Name> | null,
-  { keepPrevious = true }: Pick<PagedReadOptions, 'keepPrevious'> = {},
 ): ScreenPages<ReadAnswer<Name>> {
   const { params, active, extra } = useBinding(name, ownParams);
-  return { ...usePagedRead(name, params, { active, keepPrevious }), ...extra };
+  return { ...usePagedRead(name, params, { active, keepPrevious: true }), ...extra };
 }

@@ -3,7 +3,7 @@ import type { Section } from '../../navigation/section';
 import { FavoritesScreen } from './FavoritesScreen';
 
 export { FavoriteButton } from './components/FavoriteButton';
-export { NoteEditorProvider } from './components/NoteEditor';
+export { NoteDraftProvider, NoteEditor } from './components/NoteEditor';
 export { AddNoteButton, CustomerNotes } from './components/notes';
 
 export const favoritesSection: Section = {

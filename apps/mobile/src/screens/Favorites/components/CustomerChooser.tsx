@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Named } from '@msd/domain';
-import { useFilters, usePagedRead } from '@msd/state';
+import { useFilters, usePagedRead, useSavedCustomers } from '@msd/state';
 import { EmptyState, SearchBox, SPACE, Text, TOUCH_TARGET, Touchable } from '@msd/ui';
 
 import { FormDialog } from '../../../forms/FormDialog';
@@ -18,19 +18,21 @@ export function CustomerChooser({ onChoose, onClose }: CustomerChooserProps): Re
   const [q, setQ] = useState('');
   // The same read as the customer list's, so that what is saved of it serves offline.
   const { data, status, message } = usePagedRead('customers', { ...useFilters().filter, q }, { keepPrevious: true });
+  const saved = useSavedCustomers(q);
+  const matches: (Named & { city?: string | null })[] = data?.rows ?? (status === 'notCached' ? saved : []);
   const waiting = status === 'notCached' ? 'Not available offline' : (message ?? 'Loading…');
 
   return (
     <FormDialog title="Which customer is the note on?" onClose={onClose}>
       <SearchBox autoFocus label="Customer name or number" value={q} onSearch={setQ} />
       <View style={styles.matches}>
-        {data?.rows.slice(0, SHOWN_MATCHES).map(({ id, name, city }) => (
+        {matches.slice(0, SHOWN_MATCHES).map(({ id, name, city }) => (
           <Touchable key={id} onPress={() => onChoose({ id, name })} style={styles.match}>
             <Text variant="strong">{name}</Text>
             <Text variant="caption">{[id, city].filter(Boolean).join(' · ')}</Text>
           </Touchable>
         ))}
-        {!data?.rows.length && <EmptyState compact title={data ? undefined : waiting} />}
+        {matches.length === 0 && <EmptyState compact title={data ? undefined : waiting} />}
       </View>
     </FormDialog>
   );

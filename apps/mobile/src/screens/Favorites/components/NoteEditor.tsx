@@ -2,7 +2,7 @@ import { createContext, type ReactElement, type ReactNode, useContext, useState 
 import { StyleSheet } from 'react-native';
 
 import { MAX_NOTE_LENGTH, type Named, type Note, noteTextProblem } from '@msd/domain';
-import { useNotes } from '@msd/state';
+import { useNotes, useSession, useSignIn } from '@msd/state';
 import { useFormat } from '@msd/ui';
 
 import { FormDialog } from '../../../forms/FormDialog';
@@ -15,11 +15,45 @@ interface NoteSubject {
   note?: Note;
 }
 
-function NoteDialog({ customer, note, onClose }: NoteSubject & { onClose: () => void }): ReactElement {
+interface Draft extends NoteSubject {
+  /** The server and user that it belongs to. */
+  author: string;
+  text: string;
+}
+
+type SetDraft = (draft: Draft | null) => void;
+
+const DraftContext = createContext<Draft | null>(null);
+const SetDraftContext = createContext<SetDraft>(() => undefined);
+
+function useAuthor(): string {
+  const session = useSession();
+  return JSON.stringify([useSignIn().address, session?.serverId, session?.userId]);
+}
+
+/** The draft lives above the session, so that typed text outlasts a pane that closes and a session that expires. */
+export function NoteDraftProvider({ children }: { children: ReactNode }): ReactElement {
+  const [draft, setDraft] = useState<Draft | null>(null);
+  return (
+    <SetDraftContext value={setDraft}>
+      <DraftContext value={draft}>{children}</DraftContext>
+    </SetDraftContext>
+  );
+}
+
+export function useNoteEditor(): (subject: NoteSubject) => void {
+  const author = useAuthor();
+  const setDraft = useContext(SetDraftContext);
+  return (subject) => setDraft({ ...subject, author, text: subject.note?.text ?? '' });
+}
+
+function NoteDialog({ draft }: { draft: Draft }): ReactElement {
+  const { customer, note, text } = draft;
   const format = useFormat();
   const notes = useNotes(customer.id);
-  const [text, setText] = useState(note?.text ?? '');
+  const setDraft = useContext(SetDraftContext);
   const { run, problem, clear } = useAttempt();
+  const onClose = (): void => setDraft(null);
   const length = [...text].length;
 
   return (
@@ -35,7 +69,7 @@ function NoteDialog({ customer, note, onClose }: NoteSubject & { onClose: () => 
         multiline
         defaultValue={text}
         onChangeText={(typed) => {
-          setText(typed);
+          setDraft({ ...draft, text: typed });
           clear();
         }}
         problem={length > MAX_NOTE_LENGTH ? noteTextProblem(text.trim()) : problem}
@@ -46,19 +80,10 @@ function NoteDialog({ customer, note, onClose }: NoteSubject & { onClose: () => 
   );
 }
 
-const EditorContext = createContext<(subject: NoteSubject) => void>(() => undefined);
-
-export const useNoteEditor = (): ((subject: NoteSubject) => void) => useContext(EditorContext);
-
-/** The editor lives above the screens, so that typed text outlasts a turned tablet or a pane that closes. */
-export function NoteEditorProvider({ children }: { children: ReactNode }): ReactElement {
-  const [subject, setSubject] = useState<NoteSubject | null>(null);
-  return (
-    <EditorContext value={setSubject}>
-      {children}
-      {subject && <NoteDialog {...subject} onClose={() => setSubject(null)} />}
-    </EditorContext>
-  );
+export function NoteEditor(): ReactElement | null {
+  const draft = useContext(DraftContext);
+  const author = useAuthor();
+  return draft?.author === author ? <NoteDialog draft={draft} /> : null;
 }
 
 const styles = StyleSheet.create({
