@@ -12,6 +12,12 @@ test.use({ backend: { erp: { ...SMALL_COMPANY, customers: [...SMALL_COMPANY.cust
 const expectTitle = (page: Page, title: string) => expect(page.getByRole('heading', { level: 1 })).toHaveText(title);
 const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
+/** The tab's title changes once the navigator has caught up with the browser's history. */
+async function expectArrival(page: Page, title: string) {
+  await expectTitle(page, title);
+  await expect(page).toHaveTitle(`${title} · Metal Sales`);
+}
+
 for (const viewport of [
   { width: 1180, height: 820 },
   { width: 390, height: 844 },
@@ -28,11 +34,11 @@ for (const viewport of [
 
     for (const title of ['Daily Snapshot', 'Scoreboard', 'Home']) {
       await page.goBack();
-      await expectTitle(page, title);
+      await expectArrival(page, title);
     }
     for (const title of way) {
       await page.goForward();
-      await expectTitle(page, title);
+      await expectArrival(page, title);
     }
     await page.reload();
     await expectTitle(page, 'Settings');
