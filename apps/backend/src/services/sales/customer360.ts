@@ -90,7 +90,7 @@ export async function customer360(reader: ScopedReader, params: SalesFilter & { 
     branch: reader.viewer.branches.find(({ id }) => id === branchId) ?? null,
     salesperson: salesperson ? { id: salesperson.id, name: salesperson.name } : null,
     ...(await loadHistory(reader, account.id, range, year)),
-    ...(await loadOpenWork(reader, { id: account.id })),
+    ...(await loadOpenWork(reader, { id: account.id, name: account.name })),
     topProducts: await loadTopProducts(reader, account.id, year),
     due: reader.has('invoices') ? await loadDue(reader, account.id) : null,
   };

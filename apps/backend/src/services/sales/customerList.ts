@@ -14,7 +14,7 @@ import { orderSql, queryPage } from '../paging';
 
 import { CREDIT_COLUMNS, creditOf, IS_OVER_LIMIT } from './credit';
 import { periodOf } from './period';
-import { accountSales, IS_SLIPPING, SALES_LOST, SLIPPING_COLUMNS } from './slipping';
+import { accountSales, IS_SLIPPING, loadSlipping, SALES_LOST, SLIPPING_COLUMNS } from './slipping';
 import { sortExpressions, type SumColumns, sumColumns, toSums } from './sums';
 
 type Row = Pick<CustomerRow, 'id' | 'name' | 'city' | 'salesLost' | 'overdue'> & SumColumns & CreditStanding;
@@ -34,17 +34,17 @@ const SORTS = {
   creditLeft: '"creditLeft"',
 };
 
-/** Span 2 of `bought` is the period. */
-const BUYING = 'bool_or(span = 2 AND last_sale_date IS NOT NULL) AS buying';
+/** A credit alone is no purchase. */
+const HAS_SALE = 'last_sale_date IS NOT NULL';
 
 export async function customersHeadline(reader: ScopedReader, range: DateRange): Promise<HomeAnswer['customers']> {
-  const [counts] = await reader.query<HomeAnswer['customers']>(
-    `SELECT count(*) FILTER (buying) AS buying, count(*) FILTER ${IS_SLIPPING} AS slipping
-     FROM (SELECT account AS key, ${BUYING}, ${SLIPPING_COLUMNS} FROM bought GROUP BY 1) SEMI JOIN customers USING (key)`,
+  const [counts] = await reader.query<{ buying: number }>(
+    `SELECT count(*) AS buying FROM customers WHERE key IN (SELECT DISTINCT account FROM bought WHERE ${HAS_SALE})`,
     undefined,
-    { bought: accountSales(reader, { ranges: [range] }) },
+    { bought: { basis: 'accounts', by: ['account'], ranges: [range] } },
   );
-  return counts ?? { buying: 0, slipping: 0 };
+  const slipping = (await loadSlipping(reader)).reduce((sum, { rowCount }) => sum + rowCount, 0);
+  return { buying: counts?.buying ?? 0, slipping };
 }
 
 export async function customerList(reader: ScopedReader, params: CustomerListParams): Promise<CustomerListAnswer> {
@@ -59,7 +59,7 @@ export async function customerList(reader: ScopedReader, params: CustomerListPar
       sql: `SELECT id, name, city, ${CREDIT_COLUMNS}, ${closeness} AS closeness, buying, cost, weight_lb, uncosted_sales,
           coalesce(sales, 0) AS sales, coalesce(overdue, 0) AS overdue, CASE WHEN ${IS_SLIPPING} THEN ${SALES_LOST} END AS "salesLost"
         FROM customers
-        LEFT JOIN (SELECT account AS key, ${BUYING}, ${SLIPPING_COLUMNS}, ${sumColumns('span = 2')} FROM bought GROUP BY 1) USING (key)
+        LEFT JOIN (SELECT account AS key, bool_or(span = 2 AND ${HAS_SALE}) AS buying, ${SLIPPING_COLUMNS}, ${sumColumns('span = 2')} FROM bought GROUP BY 1) USING (key)
         LEFT JOIN (SELECT customer_id AS id, sum(open_amount) AS overdue FROM invoices WHERE due_date < $today::DATE GROUP BY 1) USING (id)
         WHERE in_view ${matches ? 'AND id IN (SELECT unnest($all))' : ''}`,
       keep,
@@ -69,7 +69,7 @@ export async function customerList(reader: ScopedReader, params: CustomerListPar
           .join(', ')}`,
       orderBy: `closeness, ${orderSql(params.sort ?? flag?.sort ?? '-sales', SORTS)}, lower(name), id`,
       params: { today: reader.today, ...matches },
-      sales: { bought: accountSales(reader, { ranges: [range] }) },
+      sales: { bought: accountSales(reader, range) },
     },
     params,
   );

@@ -17,6 +17,7 @@ import {
 } from '@msd/domain';
 
 import type { ScopedReader } from '../../scope/types';
+import { remembered } from '../operations/remembered';
 
 import { type SumColumns, sumColumns, toSums, totalOf } from './sums';
 
@@ -34,10 +35,12 @@ interface Backlog {
 
 const recentDays = ({ today }: ScopedReader): DateRange => ({ from: addDays(today, 1 - DAYS_SHOWN), to: today });
 
-const loadActivity = (reader: ScopedReader): Promise<Activity[]> =>
-  reader.query('SELECT * EXCLUDE (span, lines, last_sale_date, branch_name) FROM activity', undefined, {
+// Depends on the facts and the user's reach, as the `customers` view does.
+const loadActivity = remembered(['customers'], (reader) =>
+  reader.query<Activity>('SELECT * EXCLUDE (span, lines, last_sale_date, branch_name) FROM activity', undefined, {
     activity: { ranges: [recentDays(reader)], by: ['date', 'type', 'branch'] },
-  });
+  }),
+);
 
 /** Open orders go by account, so the bookings and shipments that lead back from them do too. */
 const loadBacklog = (reader: ScopedReader): Promise<Backlog[]> =>

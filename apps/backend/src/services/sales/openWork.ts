@@ -1,50 +1,69 @@
-import { type Named, OPEN_ORDER_STATUSES, type OpenOrderSummary, type OpenWork, type Quote } from '@msd/domain';
+import {
+  type Named,
+  OPEN_ORDER_STATUSES,
+  type OpenOrderSummary,
+  type OpenWork,
+  type Quote,
+  sumAmounts,
+} from '@msd/domain';
 
 import type { ScopedReader } from '../../scope/types';
-import { queryPage } from '../paging';
+import { pageOf } from '../paging';
 
 const SHOWN = { limit: 20 };
 
 /** One customer, or all the accounts that a salesperson holds. */
-export type Accounts = { id: string } | { salesperson_id: string };
+type Accounts = Named | { heldBy: string };
 
-const accountsSql = (accounts: Accounts): string =>
-  `(SELECT id, name FROM customers WHERE ${'id' in accounts ? 'id = $id' : 'salesperson_id = $salesperson_id'})`;
-
-const CUSTOMER = '{ id: account.id, name: account.name } AS customer';
+/** Runs `select` on those accounts' rows of `view`, which gain the customer's `name`. */
+async function ofAccounts<Row>(
+  reader: ScopedReader,
+  accounts: Accounts,
+  view: string,
+  select: (rows: string) => string,
+): Promise<(Row & { customer: Named })[]> {
+  const rows =
+    'heldBy' in accounts
+      ? `(SELECT ${view}.*, name FROM ${view} JOIN customers ON id = customer_id WHERE salesperson_id = $heldBy)`
+      : `(SELECT *, $name::VARCHAR AS name FROM ${view} WHERE customer_id = $id)`;
+  const found = await reader.query<Named>(select(rows), {
+    ...accounts,
+    today: reader.today,
+    statuses: OPEN_ORDER_STATUSES,
+  });
+  return found.map(({ id, name, ...row }) => ({ ...(row as Row), customer: { id, name } }));
+}
 
 async function openOrders(reader: ScopedReader, accounts: Accounts): Promise<OpenWork['openOrders']> {
-  type Row = OpenOrderSummary & { customer: Named; late: number };
-  const { rows, rowCount, summary } = await queryPage<Row, { openValue: number; lateLines: number }>(
+  const orders = await ofAccounts<OpenOrderSummary & { late: number }>(
     reader,
-    {
-      sql: `SELECT order_no AS "orderNo", ${CUSTOMER}, min(promise_date) AS "promiseDate",
-          arg_min(status, list_position($statuses, status)) AS status, sum(open_value) AS "openValue",
-          count(*) FILTER (promise_date < $today::DATE) AS late
-        FROM open_lines JOIN ${accountsSql(accounts)} account ON account.id = customer_id GROUP BY 1, 2`,
-      summary: 'coalesce(sum("openValue"), 0) AS "openValue", coalesce(sum(late), 0) AS "lateLines"',
-      orderBy: '"promiseDate" NULLS LAST, "orderNo", customer',
-      params: { ...accounts, today: reader.today, statuses: OPEN_ORDER_STATUSES },
-    },
-    SHOWN,
+    accounts,
+    'open_lines',
+    (lines) => `SELECT order_no AS "orderNo", customer_id AS id, name, min(promise_date) AS "promiseDate",
+        arg_min(status, list_position($statuses, status)) AS status, sum(open_value) AS "openValue",
+        count(*) FILTER (promise_date < $today::DATE) AS late
+      FROM ${lines} GROUP BY ALL ORDER BY "promiseDate" NULLS LAST, "orderNo", id`,
   );
-  return { rows: rows.map(({ late: _late, ...order }) => order), rowCount, ...summary };
+  return {
+    ...pageOf(
+      orders.map(({ late: _late, ...order }) => order),
+      SHOWN,
+    ),
+    openValue: sumAmounts(orders.map(({ openValue }) => openValue)),
+    lateLines: orders.reduce((sum, { late }) => sum + late, 0),
+  };
 }
 
 async function openQuotes(reader: ScopedReader, accounts: Accounts): Promise<OpenWork['openQuotes']> {
-  const { summary, ...page } = await queryPage<Quote, { value: number }>(
+  const quotes = await ofAccounts<Quote>(
     reader,
-    {
-      sql: `SELECT quote_no AS "quoteNo", ${CUSTOMER}, quote_date AS "quoteDate", expires_date AS "expiresDate", value
-        FROM quotes JOIN ${accountsSql(accounts)} account ON account.id = customer_id
-        WHERE coalesce(expires_date >= $today::DATE, true)`,
-      summary: 'coalesce(sum(value), 0) AS value',
-      orderBy: '"expiresDate" NULLS LAST, "quoteNo"',
-      params: { ...accounts, today: reader.today },
-    },
-    SHOWN,
+    accounts,
+    'quotes',
+    (all) => `SELECT quote_no AS "quoteNo", customer_id AS id, name, quote_date AS "quoteDate",
+        expires_date AS "expiresDate", value
+      FROM ${all} WHERE coalesce(expires_date >= $today::DATE, true) ORDER BY "expiresDate" NULLS LAST, "quoteNo"`,
   );
-  return { ...page, ...summary };
+  return { ...pageOf(quotes, SHOWN), value: sumAmounts(quotes.map(({ value }) => value)) };
 }
 
 export const loadOpenWork = async (reader: ScopedReader, accounts: Accounts): Promise<OpenWork> => ({

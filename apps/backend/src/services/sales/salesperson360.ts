@@ -15,7 +15,7 @@ import { queryPage } from '../paging';
 import { loadOpenWork } from './openWork';
 import { type ComparedPeriod, comparedPeriodOf } from './period';
 import { loadProgress } from './progress';
-import { slippingCustomersOf } from './slipping';
+import { loadSlipping } from './slipping';
 import { loadStandings, type Standings } from './standings';
 import { type SumColumns, sumColumns, toSums } from './sums';
 
@@ -42,6 +42,7 @@ async function profileOf(
 ): Promise<SalespersonProfile> {
   const { id, name, branch } = salesperson;
   const { current, prior, goals } = standings.figures(salesperson);
+  const slipping = (await loadSlipping(reader)).find(({ salespersonId }) => salespersonId === id);
   return {
     id,
     name,
@@ -50,8 +51,8 @@ async function profileOf(
     prior,
     progress: (await loadProgress(reader, period, goals, id)).progress,
     topCustomers: await topCustomers(reader, period, id),
-    slipping: await slippingCustomersOf(reader, id, LIST_LENGTH),
-    ...(await loadOpenWork(reader, { salesperson_id: id })),
+    slipping: { rows: slipping?.rows ?? [], rowCount: slipping?.rowCount ?? 0 },
+    ...(await loadOpenWork(reader, { heldBy: id })),
   };
 }
 
@@ -63,7 +64,7 @@ export async function salesperson360(
   const asked = team.find(({ id }) => id === params.id);
   if (params.id !== undefined && !asked) throw forbidden();
   const period = comparedPeriodOf(reader, params);
-  const standings = await loadStandings(reader, period);
+  const standings = await loadStandings(reader, period, asked?.id);
   const shown = asked ?? standings.leader();
   return {
     ...period,

@@ -1,12 +1,14 @@
-import { type Page, SLIPPING_SHARE, type SlippingCustomer, slippingWindows } from '@msd/domain';
+import { type DateRange, type Page, SLIPPING_SHARE, type SlippingCustomer, slippingWindows } from '@msd/domain';
 
 import type { SalesSummary, ScopedReader } from '../../scope/types';
-import { queryPage } from '../paging';
+import { remembered } from '../operations/remembered';
 
-/** Each account's sales in the last 90 days (span 0), the 90 before (span 1), and any further `ranges`. */
-export function accountSales(reader: ScopedReader, more: Partial<SalesSummary> = {}): SalesSummary {
+const SHOWN = 10;
+
+/** Each account's sales in the last 90 days (span 0), the 90 before (span 1), and any further ranges. */
+export function accountSales(reader: ScopedReader, ...ranges: DateRange[]): SalesSummary {
   const { recent, before } = slippingWindows(reader.today);
-  return { basis: 'accounts', by: ['account'], ...more, ranges: [recent, before, ...(more.ranges ?? [])] };
+  return { basis: 'accounts', by: ['account'], ranges: [recent, before, ...ranges] };
 }
 
 export const SLIPPING_COLUMNS = `coalesce(sum(CASE span WHEN 0 THEN sales END), 0) AS "recentSales",
@@ -15,21 +17,14 @@ export const SLIPPING_COLUMNS = `coalesce(sum(CASE span WHEN 0 THEN sales END), 
 export const IS_SLIPPING = `("earlierSales" > 0 AND "recentSales" <= "earlierSales" * ${SLIPPING_SHARE})`;
 export const SALES_LOST = '("earlierSales" - "recentSales")';
 
-export async function slippingCustomersOf(
-  reader: ScopedReader,
-  salesperson: string,
-  limit: number,
-): Promise<Page<SlippingCustomer>> {
-  const { rows, rowCount } = await queryPage<SlippingCustomer>(
-    reader,
-    {
-      sql: `SELECT id, name, "recentSales", "earlierSales"
-        FROM (SELECT account AS key, ${SLIPPING_COLUMNS} FROM bought GROUP BY 1) JOIN customers USING (key)
-        WHERE ${IS_SLIPPING}`,
-      orderBy: `${SALES_LOST} DESC, id`,
-      sales: { bought: accountSales(reader, { where: { assignedTo: salesperson } }) },
-    },
-    { limit },
-  );
-  return { rows, rowCount };
-}
+/** For each holder of accounts: how many are slipping, and the ten that lost most. */
+export const loadSlipping = remembered(['customers'], (reader) =>
+  reader.query<Page<SlippingCustomer> & { salespersonId: string | null }>(
+    `SELECT salesperson_id AS "salespersonId", count(*) AS "rowCount",
+       arg_min({ id: id, name: name, recentSales: "recentSales", earlierSales: "earlierSales" }, (-${SALES_LOST}, id), ${SHOWN}) AS rows
+     FROM (SELECT account AS key, ${SLIPPING_COLUMNS} FROM bought GROUP BY 1) JOIN customers USING (key)
+     WHERE ${IS_SLIPPING} GROUP BY 1`,
+    undefined,
+    { bought: accountSales(reader) },
+  ),
+);

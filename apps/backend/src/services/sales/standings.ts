@@ -41,11 +41,12 @@ function ranked(rows: Omit<ScoreboardRow, 'rank'>[]): ScoreboardRow[] {
   ];
 }
 
-export async function loadStandings(reader: ScopedReader, period: ComparedPeriod): Promise<Standings> {
+/** With `only`, it holds that salesperson's sales alone. */
+export async function loadStandings(reader: ScopedReader, period: ComparedPeriod, only?: string): Promise<Standings> {
   const [salespeople, targets] = await Promise.all([reader.salespeople(), reader.targets(period.range)]);
   const spans = rangesOfLikeTargets(period.range, targets);
   const cells = await reader.query<Cell>('SELECT * EXCLUDE (lines, last_sale_date) FROM sold', undefined, {
-    sold: { ranges: [...spans, period.priorRange], by: ['branch', 'salesperson'] },
+    sold: { ranges: [...spans, period.priorRange], by: ['branch', 'salesperson'], where: { salesperson: only } },
   });
   const current = cells.filter(({ span }) => span < spans.length);
   const prior = cells.filter(({ span }) => span === spans.length);
