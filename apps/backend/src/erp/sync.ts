@@ -15,7 +15,7 @@ import type { Mapping } from './mapping';
 import type { Session, Source } from './sources/types';
 import { stage } from './stage';
 
-const PROGRESS_MS = 2000;
+const PROGRESS_MS = 3000;
 
 export interface SyncSetup {
   source: Source;
@@ -52,7 +52,7 @@ export class Sync {
   private lastHeldBack: EntityName[] = [];
   /** The ERP's revision when it was last read without trouble. */
   private settledRevision?: string;
-  private lastTold = performance.now();
+  private progress?: string;
 
   constructor(
     private readonly replica: Replica,
@@ -63,6 +63,7 @@ export class Sync {
   async run(readAt: string, recentFrom?: number): Promise<SyncResult> {
     const folder = join(this.replica.stagingFolder, randomUUID());
     mkdirSync(folder, { recursive: true });
+    const ticker = setInterval(() => this.progress && this.setup.onProgress?.(this.progress), PROGRESS_MS);
     try {
       const { readings, revision } = await this.readErp(folder, recentFrom);
       this.settledRevision = undefined;
@@ -71,6 +72,8 @@ export class Sync {
       if (result.heldBack.length === 0) this.settledRevision = revision;
       return result;
     } finally {
+      clearInterval(ticker);
+      this.progress = undefined;
       await rm(this.replica.stagingFolder, { recursive: true, force: true });
     }
   }
@@ -95,6 +98,7 @@ export class Sync {
   private async readEntity(session: Session, entity: Entity, folder: string, recentFrom?: number): Promise<Reading> {
     const { source, mapping } = this.setup;
     const { name } = entity;
+    this.tell(name, `Counting ${name}`);
     try {
       return await extractChanges(session, source.dialect, {
         entity,
@@ -145,9 +149,7 @@ export class Sync {
   }
 
   private tell(name: EntityName, message: string): void {
-    if (this.replica.states.has(name) || performance.now() - this.lastTold < PROGRESS_MS) return;
-    this.lastTold = performance.now();
-    this.setup.onProgress?.(message);
+    this.progress = this.replica.states.has(name) ? undefined : message;
   }
 
   private async prepare(entity: Entity, extract: Extract): Promise<{ outcome: 'staged'; load: Load } | Faulty> {

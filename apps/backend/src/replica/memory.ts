@@ -6,6 +6,8 @@ const LEAST_MB = 300;
 const MB_PER_MILLION_ROWS = 18;
 /** A thread that sorts or groups needs about this much before it can spill to disk. */
 const MB_PER_THREAD = 75;
+/** The first load's sort overshoots its limit by half, so it gets a lower one. */
+const FIRST_LOAD_SHARE = 0.75;
 
 /** Left alone, DuckDB fills most of the machine's memory. This gives it what the data needs; the rest spills to disk. */
 export class MemoryBudget {
@@ -18,11 +20,11 @@ export class MemoryBudget {
 
   /** After running out, so that no shape of data can fail for good. */
   enlarge(): void {
-    this.wantedMb = Math.max(this.wantedMb, Math.ceil(this.grantedMb * 1.5));
+    this.wantedMb = Math.max(this.wantedMb, this.grantedMb * 2);
   }
 
-  async apply(database: Queryable): Promise<void> {
-    const megabytes = this.wantedMb;
+  async apply(database: Queryable, isFirstLoad: boolean): Promise<void> {
+    const megabytes = Math.ceil(this.wantedMb * (isFirstLoad ? FIRST_LOAD_SHARE : 1));
     if (megabytes === this.grantedMb) return;
     const threads = Math.min(availableParallelism(), Math.floor(megabytes / MB_PER_THREAD));
     await database.query(`SET memory_limit = '${megabytes}MB'; SET threads = ${threads}`);

@@ -51,7 +51,6 @@ export class Replica implements ReplicaReader {
     const replica = new Replica(folder, origin, warn);
     replica.database = await openDatabase(replica.setup);
     replica.damage = undefined;
-    await replica.makeRoom(0);
     // The first sync rebuilds or publishes again if this fails.
     await replica.publish([]).catch((error: Error) => warn(`The replica can't be served yet: ${error.message}`));
     return replica;
@@ -118,7 +117,7 @@ export class Replica implements ReplicaReader {
 
   async makeRoom(newRows: number): Promise<void> {
     this.memory.fit([...this.states.values()].reduce((sum, { fingerprints }) => sum + rowsIn(fingerprints), newRows));
-    await this.memory.apply(this.writer);
+    await this.memory.apply(this.writer, !this.states.has('sales_facts'));
   }
 
   /** Ends the writer's work for good, so that closing need not wait for a long load. */
@@ -140,6 +139,7 @@ export class Replica implements ReplicaReader {
     if (this.generation && this.unpublished.size === 0) {
       this.generation.freshness = freshness;
     } else {
+      await this.makeRoom(0);
       const missing = await findMissing(writer, states);
       const next = new Generation(await PinnedPool.open(instance, version, this.setup.onError), missing, freshness);
       if (this.generation) await next.inherit(this.generation, this.unpublished);
