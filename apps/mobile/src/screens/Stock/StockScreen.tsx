@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 
 import { useFitsListDetail } from '@msd/ui';
 
@@ -27,6 +27,10 @@ export function StockScreen(): ReactElement {
   const open = useOpen();
   const fitsBoth = useFitsListDetail();
   const openPart = fitsBoth ? view.part : undefined;
+  const showLots = useCallback(
+    (part: string) => (fitsBoth ? setView({ part }) : open.part(part)),
+    [fitsBoth, setView, open],
+  );
   const latest = useLastAnswer(read);
 
   return (
@@ -41,13 +45,7 @@ export function StockScreen(): ReactElement {
     >
       {({ rows }) => (
         <CardList read={read} search={q} openKey={openPart} items={rows} keyOf={({ partId }) => partId}>
-          {(part) => (
-            <PartCard
-              part={part}
-              isOpen={part.partId === openPart}
-              onOpen={() => (fitsBoth ? setView({ part: part.partId }) : open.part(part.partId))}
-            />
-          )}
+          {(part) => <PartCard part={part} isOpen={part.partId === openPart} onOpen={showLots} />}
         </CardList>
       )}
     </Screen>

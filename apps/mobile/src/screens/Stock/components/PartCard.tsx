@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { StockRow } from '@msd/domain';
 import { StatusChip, Text } from '@msd/ui';
@@ -10,7 +10,14 @@ import { BranchStockRows } from './BranchStockRows';
 
 const NUMBER_KINDS = { heat: 'Heat', tag: 'Tag' };
 
-export function PartCard({ part, ...opening }: { part: StockRow; isOpen: boolean; onOpen: () => void }): ReactElement {
+interface PartCardProps {
+  part: StockRow;
+  isOpen: boolean;
+  onOpen: (partId: string) => void;
+}
+
+/** Memoized, since the last results stay on show while the next search is typed. */
+export const PartCard = memo(function PartCard({ part, isOpen, onOpen }: PartCardProps): ReactElement {
   const about = [part.description, part.partId].filter((text) => text && text !== part.name).join(' · ');
   const details = (
     <>
@@ -26,9 +33,10 @@ export function PartCard({ part, ...opening }: { part: StockRow; isOpen: boolean
       details={details}
       opens="Lots and tags"
       action={<FavoriteButton kind="part" refId={part.partId} compact />}
-      {...opening}
+      isOpen={isOpen}
+      onOpen={() => onOpen(part.partId)}
     >
       <BranchStockRows part={part} />
     </RecordCard>
   );
-}
+});
