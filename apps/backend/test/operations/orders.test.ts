@@ -48,6 +48,12 @@ describe('Order Status', () => {
     expect((await server.as('owner').read('orders', params)).rowCount).toBe(expected.length);
   });
 
+  test('answers the longest search that is allowed', async () => {
+    const q = [...'abcdefghijklmnopqrstuvwxyz0123456789', ...Array.from({ length: 42 }, (_, at) => at + 10)].join(' ');
+    expect(await lines('owner', { q })).toEqual([]);
+    expect(await lines('owner', { q: 'd u n e f a b r i c t o s 5 0 1' })).toEqual(['SO-501:1']);
+  });
+
   test('sorts and pages', async () => {
     expect(await lines('owner', { sort: '-value', limit: 2, offset: 1 })).toEqual(['SO-9/B 2:1', '00123:1']);
   });

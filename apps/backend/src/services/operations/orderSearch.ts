@@ -5,11 +5,9 @@ import { searchCustomers } from '../customerSearch';
 
 import { numberTests } from './numberSql';
 
-/** SQL over the columns of `order_lines`. */
 export interface OrderSearch {
-  matches: string;
-  /** Lowest for the order number itself, then for the whole PO or customer. */
-  rank: string;
+  /** The matching `order_lines`, with a `rank` that is lowest for the order number itself, then the whole PO or customer. */
+  sql: string;
   params: SqlParams;
 }
 
@@ -23,20 +21,23 @@ export async function orderSearch(reader: ScopedReader, query: string): Promise<
   const { exact } = await searchCustomers(reader, query);
   const params: SqlParams = { ...whole.params, typed: query.toLowerCase(), exact };
 
+  // One join for all words, since each join takes memory of its own.
+  const wordsHeld = new Map<string, string>();
   const tests: string[] = [];
   for (const [at, word] of searchWords(text).entries()) {
-    const { all } = await searchCustomers(reader, word);
+    for (const id of (await searchCustomers(reader, word)).all) wordsHeld.set(id, `${wordsHeld.get(id) ?? ''}<${at}>`);
     const number = numberTests(`word${at}`, word);
-    Object.assign(params, number.params, { [`customers${at}`]: all });
-    const ofCustomer = all.length > 0 ? `customer_id IN (SELECT unnest($customers${at}))` : 'false';
-    tests.push(`(${ofCustomer} OR ${number.holds('order_no')} OR ${number.holds('customer_po')})`);
+    Object.assign(params, number.params);
+    tests.push(`(contains(words_held, '<${at}>') OR ${number.holds('order_no')} OR ${number.holds('customer_po')})`);
   }
   // SQL leaves letters such as ß unfolded.
   const asTyped = /[^ -~]/.test(query) ? 'contains(lower(customer_po), $typed)' : 'false';
   return {
-    matches: `(${tests.join(' AND ')} OR ${asTyped})`,
-    rank: `CASE WHEN ${whole.equals('order_no')} THEN (lower(order_no) <> $typed)::INTEGER
-      WHEN ${whole.equals('customer_po')} THEN 2 WHEN list_contains($exact, customer_id) THEN 3 ELSE 4 END`,
-    params,
+    sql: `SELECT order_lines.*, CASE WHEN ${whole.equals('order_no')} THEN (lower(order_no) <> $typed)::INTEGER
+        WHEN ${whole.equals('customer_po')} THEN 2 WHEN list_contains($exact, customer_id) THEN 3 ELSE 4 END AS rank
+      FROM order_lines
+      LEFT JOIN (SELECT unnest($customerIds) AS customer_id, unnest($wordsHeld) AS words_held) USING (customer_id)
+      WHERE ${tests.join(' AND ')} OR ${asTyped}`,
+    params: { ...params, customerIds: [...wordsHeld.keys()], wordsHeld: [...wordsHeld.values()] },
   };
 }

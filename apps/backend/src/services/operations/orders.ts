@@ -57,7 +57,7 @@ async function loadPage(
 ): Promise<{ lines: UnnamedLine[]; tallies: StatusTally[] }> {
   const { q, status = null, late, sort, limit = DEFAULT_PAGE_SIZE, offset = 0 } = params;
   const search = q ? await orderSearch(reader, q) : null;
-  const matched = `SELECT *, ${search?.rank ?? 0} AS rank FROM order_lines WHERE ${search?.matches ?? 'true'}`;
+  const matched = search?.sql ?? 'SELECT *, 0 AS rank FROM order_lines';
   const shown = status ? 'status = $status' : search ? 'true' : 'is_open';
   const order = `${sort ? orderSql(sort, SORT_COLUMNS) : MOST_PRESSING}, order_no DESC, line`;
   const [found] = await reader.query<{ lines: UnnamedLine[] | null; tallies: StatusTally[] | null }>(
