@@ -22,3 +22,11 @@ export function daysLate(line: { status: OrderStatus; promiseDate: IsoDate | nul
   const isOpen = OPEN_ORDER_STATUSES.includes(line.status);
   return isOpen && line.promiseDate ? Math.max(0, daysBetween(line.promiseDate, today)) : 0;
 }
+
+export const isAfterPromise = (job: {
+  scheduledDate: IsoDate | null;
+  orderLine: { promiseDate: IsoDate | null } | null;
+}): boolean => {
+  const promiseDate = job.orderLine?.promiseDate;
+  return !!job.scheduledDate && !!promiseDate && job.scheduledDate > promiseDate;
+};
