@@ -44,10 +44,12 @@ export const SALES_ROLLUPS: Rollup[] = [
   INVOICE_LINES,
 ];
 
-export const IS_OPEN_LINE = `status IN (${OPEN_ORDER_STATUSES.map((status) => `'${status}'`).join(', ')})`;
+const IS_OPEN_LINE = `status IN (${OPEN_ORDER_STATUSES.map((status) => `'${status}'`).join(', ')})`;
 
 export const OPEN_VALUE = `CASE WHEN NOT ${IS_OPEN_LINE} THEN 0 WHEN coalesce(shipped_qty, 0) = 0 OR qty = 0 THEN value
   ELSE CAST(value * least(greatest((qty - shipped_qty) / qty, 0), 1) AS DECIMAL(18,4)) END`;
+
+const OPEN_LINES = `SELECT *, ${OPEN_VALUE} AS open_value FROM erp.order_lines WHERE ${IS_OPEN_LINE}`;
 
 const rollupTable = ({ table, keys }: Rollup): string => `
 CREATE TABLE ${table} (
@@ -59,10 +61,7 @@ export const ROLLUP_TABLES = `
 ${SALES_ROLLUPS.map(rollupTable).join('')}
 CREATE TABLE erp.customer_keys (id VARCHAR NOT NULL, key INTEGER NOT NULL);
 CREATE TABLE erp.month_links (date DATE NOT NULL, customer_id VARCHAR, branch_id VARCHAR);
-CREATE TABLE erp.open_lines (
-  order_no VARCHAR, line INTEGER, branch_id VARCHAR, customer_id VARCHAR, status VARCHAR, promise_date DATE,
-  open_value DECIMAL(18,4)
-);
+CREATE TABLE erp.open_lines AS ${OPEN_LINES};
 CREATE TABLE erp.accounts (
   id VARCHAR, name VARCHAR, branch_id VARCHAR, salesperson_id VARCHAR, city VARCHAR, phone VARCHAR,
   credit_limit DECIMAL(18,4), ar_balance DECIMAL(18,4), credit_hold BOOLEAN, open_items DECIMAL(18,4),
@@ -90,11 +89,6 @@ LEFT JOIN (
     UNION SELECT customer_id, branch_id FROM erp.quotes
   ) WHERE branch_id IS NOT NULL GROUP BY 1
 ) links ON links.customer_id = c.id`;
-
-const FILL_OPEN_LINES = `
-INSERT INTO erp.open_lines
-SELECT order_no, line, branch_id, customer_id, status, promise_date, ${OPEN_VALUE} FROM erp.order_lines
-WHERE ${IS_OPEN_LINE}`;
 
 const IN_MONTH = 'date >= $month::DATE AND date < ($month::DATE + INTERVAL 1 MONTH)::DATE';
 
@@ -147,11 +141,9 @@ export async function refreshRollups(transaction: Queryable, { entities, factDay
   await refreshSales(transaction, factDays);
   // A line with no branch of its own follows its customer's.
   if (entities.has('order_lines') || entities.has('customers')) {
-    await transaction.query('DELETE FROM erp.open_lines');
-    await transaction.query(FILL_OPEN_LINES);
+    await transaction.query(`DELETE FROM erp.open_lines; INSERT INTO erp.open_lines ${OPEN_LINES}`);
   }
   if (ACCOUNT_ENTITIES.some((entity) => entities.has(entity))) {
-    await transaction.query('DELETE FROM erp.accounts');
-    await transaction.query(FILL_ACCOUNTS);
+    await transaction.query(`DELETE FROM erp.accounts; ${FILL_ACCOUNTS}`);
   }
 }

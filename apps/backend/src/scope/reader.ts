@@ -5,8 +5,9 @@ import type { Snapshot } from '../replica/types';
 
 import { boundsOf } from './bounds';
 import { coversAll, visibleSalespeople } from './salespeople';
-import { deriveWithin, queryWithin } from './statement';
-import type { ScopedReader, TargetScope, TargetSource, Viewer, VisibleSalesperson } from './types';
+import { deriveWithin, rememberWithin } from './sharing';
+import { queryWithin } from './statement';
+import type { ScopedReader, ScopedSource, TargetScope, TargetSource, Viewer, VisibleSalesperson } from './types';
 
 export interface ScopeOptions {
   branch?: string;
@@ -37,16 +38,21 @@ export async function openScope(snapshot: Snapshot, viewer: Viewer, options: Sco
   let team: Promise<VisibleSalesperson[]> | undefined;
   const salespeople = (): Promise<VisibleSalesperson[]> => (team ??= visibleSalespeople(snapshot, viewer, bounds));
 
-  return {
-    viewer,
+  const source: ScopedSource = {
     today,
+    has: (feature) => !snapshot.missing.includes(feature),
+    query: queryWithin(snapshot, bounds),
+  };
+
+  return {
+    ...source,
+    viewer,
     branches,
     salespeople,
-    has: (feature) => !snapshot.missing.includes(feature),
-    query: (sql, params, sales) => queryWithin(snapshot, bounds, sql, params, sales),
     derive: (derivation) => deriveWithin(snapshot, bounds, derivation),
+    remember: (memo) => rememberWithin(snapshot, bounds, source, memo),
     async findCustomer(id) {
-      const [customer] = await queryWithin<Named>(snapshot, bounds, 'FROM customer_names WHERE id = $id', { id });
+      const [customer] = await source.query<Named>('FROM customer_names WHERE id = $id', { id });
       return customer ?? null;
     },
     async targets({ from, to }) {

@@ -73,9 +73,6 @@ function selection({ basis, where: narrowing = {} }: SalesView, where: Condition
     const id = narrowing[dimension];
     if (id !== undefined) tests.push([KEYS[dimension].column, narrowTo(dimension, id, where)]);
   }
-  if (narrowing.assignedTo !== undefined) {
-    tests.push(['customer_key', ofAccounts(`salesperson_id = ${where.bind(narrowing.assignedTo)}`)]);
-  }
   return { sql: tests.map(([, sql]) => sql).join(' AND '), needs: tests.map(([column]) => column) };
 }
 

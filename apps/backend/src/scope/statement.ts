@@ -1,8 +1,8 @@
-import type { Derivation, Queryable, Snapshot, SqlParams } from '../replica/types';
+import type { Snapshot, SqlParams } from '../replica/types';
 
 import { type Bounds, Conditions } from './bounds';
 import { salesViewSql } from './salesViews';
-import type { SalesView, ScopedDerivation } from './types';
+import type { SalesView, ScopedMemo, ScopedSource } from './types';
 import { type ViewName, VIEWS } from './views';
 
 const VIEW_NAMES = Object.keys(VIEWS) as ViewName[];
@@ -12,7 +12,7 @@ interface Definitions {
   params: SqlParams;
 }
 
-function defineViews(
+export function defineViews(
   snapshot: Snapshot,
   bounds: Bounds,
   names: readonly ViewName[],
@@ -35,36 +35,15 @@ function run<Row>(snapshot: Snapshot, { clauses, params }: Definitions, sql: str
   return snapshot.query(`WITH ${clauses.join(', ')}${rest}`, { ...own, ...params });
 }
 
-export function queryWithin<Row>(
+/** `allowed` limits the views further. */
+export function queryWithin(
   snapshot: Snapshot,
   bounds: Bounds,
-  sql: string,
-  params?: SqlParams,
-  sales?: Record<string, SalesView>,
-): Promise<Row[]> {
-  const words = new Set(sql.match(/\w+/g));
-  const named = VIEW_NAMES.filter((name) => words.has(name));
-  return run(snapshot, defineViews(snapshot, bounds, named, sales), sql, params);
-}
-
-const derivations = new WeakMap<object, Map<string, Derivation<unknown>>>();
-
-export function deriveWithin<Value>(
-  snapshot: Snapshot,
-  bounds: Bounds,
-  scoped: ScopedDerivation<Value>,
-): Promise<Value> {
-  const byScope = derivations.get(scoped) ?? new Map<string, Derivation<unknown>>();
-  derivations.set(scoped, byScope);
-  const definitions = defineViews(snapshot, bounds, scoped.views);
-  const key = JSON.stringify(definitions);
-  const derivation = (byScope.get(key) as Derivation<Value> | undefined) ?? {
-    entities: [...new Set(scoped.views.flatMap((name) => VIEWS[name].entities))],
-    build(current, previous) {
-      const source: Queryable = { query: (sql, params) => run(current, definitions, sql, params) };
-      return scoped.build(source, previous);
-    },
+  allowed: ScopedMemo<unknown>['views'] = [...VIEW_NAMES, 'sales'],
+): ScopedSource['query'] {
+  return (sql, params, sales) => {
+    const words = new Set(sql.match(/\w+/g));
+    const named = VIEW_NAMES.filter((name) => words.has(name) && allowed.includes(name));
+    return run(snapshot, defineViews(snapshot, bounds, named, allowed.includes('sales') ? sales : {}), sql, params);
   };
-  byScope.set(key, derivation);
-  return snapshot.derive(derivation);
 }

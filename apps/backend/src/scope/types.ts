@@ -44,8 +44,8 @@ interface SalesSelection {
    * whom they see, whoever sold. The two differ only for a salesperson.
    */
   basis?: 'credited' | 'accounts';
-  /** By row id, catch-all rows' too. `assignedTo` keeps the accounts that a salesperson holds now. */
-  where?: Partial<Record<SalesDimension | 'assignedTo', string>>;
+  /** By row id, catch-all rows' too. */
+  where?: Partial<Record<SalesDimension, string>>;
 }
 
 /**
@@ -76,16 +76,27 @@ export interface ScopedDerivation<Value> {
   build(source: Queryable, previous: Value | undefined): Promise<Value>;
 }
 
-/** All that a service can read. */
-export interface ScopedReader {
-  viewer: Viewer;
+/** Like a derivation, but loaded only when asked for, and again each day. */
+export interface ScopedMemo<Value> {
+  views: readonly (ViewName | 'sales')[];
+  /** It can reach only `views`, and knows nothing of the user, so its result is safe to share. */
+  load(source: ScopedSource): Promise<Value>;
+}
+
+export interface ScopedSource {
   today: IsoDate;
-  /** The branches in view: the filter's, or all of the user's. */
-  branches: Named[];
   has(feature: ErpFeature): boolean;
   /** The SQL sees only the views of `views.ts` and those of `sales`, all cut to the user and the branch filter. */
   query<Row>(sql: string, params?: SqlParams, sales?: Record<string, SalesView>): Promise<Row[]>;
+}
+
+/** All that a service can read. */
+export interface ScopedReader extends ScopedSource {
+  viewer: Viewer;
+  /** The branches in view: the filter's, or all of the user's. */
+  branches: Named[];
   derive<Value>(derivation: ScopedDerivation<Value>): Promise<Value>;
+  remember<Value>(memo: ScopedMemo<Value>): Promise<Value>;
   /** Those whom the user may see, whatever the branch filter. By name. */
   salespeople(): Promise<VisibleSalesperson[]>;
   /** Null for a customer that is outside the scope or does not exist. */

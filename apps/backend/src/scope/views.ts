@@ -1,4 +1,4 @@
-import { ACCOUNT_ENTITIES, IS_OPEN_LINE, OPEN_VALUE } from '../replica/rollups';
+import { ACCOUNT_ENTITIES, OPEN_VALUE } from '../replica/rollups';
 import type { EntityName } from '../replica/types';
 
 import type { Conditions } from './bounds';
@@ -18,7 +18,7 @@ const ofVisibleAccounts = (entity: EntityName, select: string): View => ({
   sql: (where) => `${select} WHERE ${where.inView()} AND ${where.ofOwnAccount()}`,
 });
 
-const ORDER_LINES = `SELECT *, ${IS_OPEN_LINE} AS is_open, ${OPEN_VALUE} AS open_value FROM erp.order_lines`;
+const ORDER_LINES = `SELECT *, ${OPEN_VALUE} AS open_value FROM erp.order_lines`;
 
 const isVisibleCustomer = (where: Conditions): string =>
   `${where.knownTo(where.bounds.userBranchIds)} AND ${where.isOwn()}`;
@@ -47,14 +47,14 @@ export const VIEWS = {
   },
   stock_items: inView('stock_items'),
   stock_lots: inView('stock_lots'),
-  /** With `is_open` and `open_value`. */
+  /** With `open_value`. */
   order_lines: ofVisibleAccounts('order_lines', ORDER_LINES),
   /** Whatever the branch filter, since a job may run in another branch than its order's. */
   user_order_lines: {
     entities: ['order_lines', 'customers'],
     sql: (where) => `${ORDER_LINES} WHERE ${where.inBranches(where.bounds.userBranchIds)} AND ${where.ofOwnAccount()}`,
   },
-  /** Far smaller: `order_no`, `line`, `branch_id`, `customer_id`, `status`, `promise_date` and `open_value`. */
+  /** The open ones alone, in a far smaller table. */
   open_lines: ofVisibleAccounts('order_lines', 'SELECT * FROM erp.open_lines'),
   quotes: ofVisibleAccounts('quotes', 'SELECT * FROM erp.quotes'),
   /** Open items alone. `due_date` falls back to the invoice date. */

@@ -7,7 +7,7 @@ interface Entry extends Named {
   foldedName: string;
 }
 
-const CUSTOMER_INDEX: ScopedDerivation<Map<string, Entry>> = {
+const CUSTOMER_INDEX: ScopedDerivation<Map<string | null, Entry>> = {
   views: ['customer_names'],
   async build(source, previous) {
     const customers = await source.query<Named>('FROM customer_names');
@@ -19,6 +19,10 @@ const CUSTOMER_INDEX: ScopedDerivation<Map<string, Entry>> = {
     );
   },
 };
+
+/** The customers whom the user may open, by id. */
+export const loadCustomerIndex = (reader: ScopedReader): Promise<ReadonlyMap<string | null, Named>> =>
+  reader.derive(CUSTOMER_INDEX);
 
 export interface CustomerMatches {
   /** Those whose name or number holds every word. */

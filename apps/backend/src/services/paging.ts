@@ -2,6 +2,8 @@ import { DEFAULT_PAGE_SIZE, type Page, type PageParams, type Sort } from '@msd/d
 
 import type { SalesView, ScopedReader, SqlParams } from '../scope/types';
 
+import { byName } from './byName';
+
 type Paging = Omit<PageParams<string>, 'sort'>;
 
 export function parseSort<Key extends string>(sort: Sort<Key>): { key: Key; descending: boolean } {
@@ -13,6 +15,21 @@ export function parseSort<Key extends string>(sort: Sort<Key>): { key: Key; desc
 export function orderSql<Key extends string>(sort: Sort<NoInfer<Key>>, expressions: Record<Key, string>): string {
   const { key, descending } = parseSort(sort);
   return `${expressions[key]} ${descending ? 'DESC' : 'ASC'} NULLS LAST`;
+}
+
+/** The same order in memory. Equal rows keep their places. */
+export function sortRows<Row, Key extends string>(
+  rows: readonly Row[],
+  sort: Sort<Key>,
+  valueOf: (row: Row, key: Key) => number | string | null,
+): Row[] {
+  const { key, descending } = parseSort(sort);
+  return rows.toSorted((a, b) => {
+    const [first, second] = [valueOf(a, key), valueOf(b, key)];
+    if (first === null || second === null) return Number(first === null) - Number(second === null);
+    const order = typeof first === 'string' ? byName(first, String(second)) : first - Number(second);
+    return descending ? -order : order;
+  });
 }
 
 export const pageOf = <Row>(all: Row[], { limit = DEFAULT_PAGE_SIZE, offset = 0 }: Paging): Page<Row> => ({

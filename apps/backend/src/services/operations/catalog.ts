@@ -1,18 +1,19 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { partIndexer, type PartText, type SearchablePart } from '@msd/domain';
+import { partIndexer, partName, type PartText, type SearchablePart } from '@msd/domain';
 
 import type { Queryable, ScopedDerivation, ScopedReader } from '../../scope/types';
 
 interface Catalog {
   fingerprint: string;
   parts: SearchablePart[];
+  byId: Map<string | null, SearchablePart>;
 }
 
 const PARTS_PER_TURN = 200;
 const TEXT_FIELDS = ['form', 'grade', 'size', 'description'] as const;
 
-export const PART_TEXT_COLUMNS = `part_id AS "partId", ${TEXT_FIELDS.map((name) => `min(${name}) AS ${name}`).join(', ')}`;
+const PART_TEXT_COLUMNS = `part_id AS "partId", ${TEXT_FIELDS.map((name) => `min(${name}) AS ${name}`).join(', ')}`;
 
 /** The parts last read under any scope. One is reused only for the very same text, so it tells a scope nothing new. */
 const lastRead = new Map<string, SearchablePart>();
@@ -44,10 +45,24 @@ const CATALOG: ScopedDerivation<Catalog> = {
       `SELECT concat(sum(hash(concat_ws(chr(9), part_id, ${TEXT_FIELDS.map((name) => `coalesce(${name}, '')`)}))))
          AS fingerprint FROM stock_items`,
     );
-    return previous?.fingerprint === fingerprint ? previous : { fingerprint, parts: await readParts(source) };
+    if (previous?.fingerprint === fingerprint) return previous;
+    const parts = await readParts(source);
+    return { fingerprint, parts, byId: new Map(parts.map((part) => [part.partId, part])) };
   },
 };
 
 /** The parts that the branches in view stock, by form, grade and size. */
 export const loadCatalog = async (reader: ScopedReader): Promise<SearchablePart[]> =>
   (await reader.derive(CATALOG)).parts;
+
+export const findPart = async (reader: ScopedReader, partId: string): Promise<PartText | undefined> =>
+  (await reader.derive(CATALOG)).byId.get(partId);
+
+/** Names the parts that the branches in view stock. */
+export async function loadPartNames(reader: ScopedReader): Promise<(partId: string | null) => string | null> {
+  const { byId } = await reader.derive(CATALOG);
+  return (partId) => {
+    const part = byId.get(partId);
+    return part ? partName(part) : null;
+  };
+}

@@ -1,4 +1,5 @@
 import {
+  type AGED_SORTS,
   type AgedPart,
   type InventoryAnswer,
   type InventoryParams,
@@ -15,10 +16,10 @@ import {
 
 import type { ScopedReader } from '../../scope/types';
 import { groupBy } from '../groupBy';
-import { orderSql, queryPage } from '../paging';
-import { loadPartNames } from '../sales/partNames';
+import { pageOf, sortRows } from '../paging';
+import { remembered } from '../remembered';
 
-import { remembered } from './remembered';
+import { loadPartNames } from './catalog';
 import { AGED_STOCK, ageParams, BAND_COLUMNS, sumShare } from './stockAges';
 import { BRANCH_COLUMNS, branchOf, LACKS_WEIGHT, mayTotalWeight } from './stockSql';
 
@@ -109,14 +110,6 @@ async function loadRows(
     .sort((a, b) => (b.value ?? 0) - (a.value ?? 0) || a.name.localeCompare(b.name));
 }
 
-const AGED_ORDER = {
-  value: 'value',
-  partId: '"partId"',
-  branchName: '"branchName"',
-  weightLb: '"weightLb"',
-  oldestDate: '"oldestDate"',
-};
-
 type Gaps = Pick<InventoryAnswer, 'partsWithoutCost' | 'partsWithoutWeight'>;
 
 const loadGaps = remembered(['stock_items'], async (reader): Promise<Gaps> => {
@@ -127,25 +120,24 @@ const loadGaps = remembered(['stock_items'], async (reader): Promise<Gaps> => {
   return { partsWithoutCost: 0, partsWithoutWeight: 0, ...gaps };
 });
 
+const loadAgedStock = remembered(['stock_items', 'stock_lots', 'branches'], (reader) =>
+  reader.query<Omit<AgedPart, 'name'>>(
+    `SELECT part_id AS "partId", ${BRANCH_COLUMNS}, min(uom) AS uom, ${sumShare('on_hand', 'aged')} AS qty,
+       ${sumShare('value', 'aged')} AS value, ${sumShare('weight_lb', 'aged')} AS "weightLb", min(oldest_date) AS "oldestDate"
+     FROM (${AGED_STOCK}) LEFT JOIN branches ON branches.id = branch_id WHERE aged_share > 0
+     GROUP BY part_id, branches.id, branches.name, lower(uom) ORDER BY 6 DESC NULLS LAST, 1, 2, 4`,
+    ageParams(reader.today),
+  ),
+);
+
 async function loadAgedParts(reader: ScopedReader, params: InventoryParams): Promise<Page<AgedPart>> {
-  const { rows, rowCount } = await queryPage<Omit<AgedPart, 'name'>>(
-    reader,
-    {
-      sql: `SELECT part_id AS "partId", ${BRANCH_COLUMNS}, min(uom) AS uom, ${sumShare('on_hand', 'aged')} AS qty,
-          ${sumShare('value', 'aged')} AS value, ${sumShare('weight_lb', 'aged')} AS "weightLb",
-          min(oldest_date) AS "oldestDate"
-        FROM (${AGED_STOCK}) LEFT JOIN branches ON branches.id = branch_id WHERE aged_share > 0
-        GROUP BY part_id, branches.id, branches.name, lower(uom)`,
-      orderBy: `${orderSql(params.sort ?? '-value', AGED_ORDER)}, "partId", "branchId", uom`,
-      params: ageParams(reader.today),
-    },
-    params,
-  );
-  const names = await loadPartNames(
-    reader,
-    rows.map(({ partId }) => partId),
-  );
-  return { rows: rows.map((row) => ({ ...row, name: names.get(row.partId) ?? row.partId })), rowCount };
+  const all = await loadAgedStock(reader);
+  const sorted = params.sort
+    ? sortRows<(typeof all)[number], (typeof AGED_SORTS)[number]>(all, params.sort, (row, key) => row[key])
+    : all;
+  const { rows, rowCount } = pageOf(sorted, params);
+  const nameOf = await loadPartNames(reader);
+  return { rows: rows.map((row) => ({ ...row, name: nameOf(row.partId) ?? row.partId })), rowCount };
 }
 
 export async function inventory(reader: ScopedReader, params: InventoryParams): Promise<InventoryAnswer> {

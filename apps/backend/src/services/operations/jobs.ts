@@ -18,10 +18,11 @@ function orderLineOf(line: number | null, lines: OrderLine[] = []): ScheduleJob[
   return { customerName, partId, partName, qty, uom, promiseDate };
 }
 
-/** The jobs of one day or one order, by date and number. */
+/** The jobs of one day or one order, by date and number. `known` are their orders' lines, if already read. */
 export async function loadJobs(
   reader: ScopedReader,
   of: { date: IsoDate } | { orderNo: string },
+  known?: OrderLine[],
 ): Promise<ScheduleJob[]> {
   const jobs = await reader.query<Omit<ScheduleJob, 'branchName' | 'orderLine'> & { branchId: string | null }>(
     `SELECT job_id AS "jobId", ${WORK_CENTER} AS "workCenter", scheduled_date AS "scheduledDate", status,
@@ -31,7 +32,7 @@ export async function loadJobs(
     of,
   );
   if (jobs.length === 0) return [];
-  const lines = await loadLinesOf(reader, [...new Set(jobs.flatMap(({ orderNo }) => orderNo ?? []))]);
+  const lines = known ?? (await loadLinesOf(reader, [...new Set(jobs.flatMap(({ orderNo }) => orderNo ?? []))]));
   const byOrder = groupBy<OrderLine, string | null>(lines, ({ orderNo }) => orderNo);
   return jobs.map(({ branchId, ...job }) => ({
     ...job,

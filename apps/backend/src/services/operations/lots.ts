@@ -1,9 +1,9 @@
-import { type Lot, LOT_SORTS, type LotsAnswer, type LotsParams, type PartText } from '@msd/domain';
+import { type Lot, LOT_SORTS, type LotsAnswer, type LotsParams } from '@msd/domain';
 
 import type { ScopedReader } from '../../scope/types';
 import { orderSql, queryPage } from '../paging';
 
-import { PART_TEXT_COLUMNS } from './catalog';
+import { findPart } from './catalog';
 import { withBranchStock } from './partStock';
 import { BRANCH_COLUMNS } from './stockSql';
 
@@ -11,11 +11,8 @@ const SORT_COLUMNS = Object.fromEntries(LOT_SORTS.map((key) => [key, `"${key}"`]
 
 export async function partLots(reader: ScopedReader, params: LotsParams): Promise<LotsAnswer> {
   const { partId, sort = 'receivedDate' } = params;
-  const texts = await reader.query<PartText>(
-    `SELECT ${PART_TEXT_COLUMNS} FROM stock_items WHERE part_id = $partId GROUP BY part_id`,
-    { partId },
-  );
-  const [part = null] = await withBranchStock(reader, texts);
+  const text = await findPart(reader, partId);
+  const [part = null] = await withBranchStock(reader, text ? [text] : []);
   const { rows, rowCount } = await queryPage<Omit<Lot, 'uom'>>(
     reader,
     {

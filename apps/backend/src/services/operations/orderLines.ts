@@ -1,7 +1,9 @@
 import type { OrderLine } from '@msd/domain';
 
 import type { ScopedReader } from '../../scope/types';
-import { loadPartNames } from '../sales/partNames';
+import { loadCustomerIndex } from '../customerSearch';
+
+import { loadPartNames } from './catalog';
 
 /** What `withNames` needs of each of `order_lines`. */
 export const LINE = `{
@@ -16,22 +18,12 @@ export const branchNameOf = (reader: ScopedReader, branchId: string | null): str
   reader.viewer.branches.find(({ id }) => id === branchId)?.name ?? null;
 
 export async function withNames(reader: ScopedReader, lines: UnnamedLine[]): Promise<OrderLine[]> {
-  if (lines.length === 0) return [];
-  const [parts, customers] = await Promise.all([
-    loadPartNames(
-      reader,
-      lines.map(({ partId }) => partId),
-    ),
-    reader.query<{ id: string; name: string }>('FROM customer_names WHERE id IN (SELECT unnest($ids))', {
-      ids: [...new Set(lines.flatMap(({ customerId }) => customerId ?? []))],
-    }),
-  ]);
-  const customerNames = new Map<string | null, string>(customers.map(({ id, name }) => [id, name]));
+  const [partNameOf, customers] = await Promise.all([loadPartNames(reader), loadCustomerIndex(reader)]);
   return lines.map(({ branchId, ...line }) => ({
     ...line,
-    customerName: customerNames.get(line.customerId) ?? null,
+    customerName: customers.get(line.customerId)?.name ?? null,
     branchName: branchNameOf(reader, branchId),
-    partName: parts.get(line.partId) ?? null,
+    partName: partNameOf(line.partId),
   }));
 }
 

@@ -13,11 +13,11 @@ import {
 import { forbidden } from '../../errors';
 import type { ScopedReader } from '../../scope/types';
 import { orderSql } from '../paging';
+import { remembered } from '../remembered';
 
 import { loadJobs } from './jobs';
 import { LINE, loadLinesOf, type UnnamedLine, withNames } from './orderLines';
 import { orderSearch } from './orderSearch';
-import { remembered } from './remembered';
 
 interface StatusTally extends OrdersHeadline {
   status: OrderStatus;
@@ -57,8 +57,9 @@ async function loadPage(
 ): Promise<{ lines: UnnamedLine[]; tallies: StatusTally[] }> {
   const { q, status = null, late, sort, limit = DEFAULT_PAGE_SIZE, offset = 0 } = params;
   const search = q ? await orderSearch(reader, q) : null;
-  const matched = search?.sql ?? 'SELECT *, 0 AS rank FROM order_lines';
-  const shown = status ? 'status = $status' : search ? 'true' : 'is_open';
+  const isAllOpen = !status || OPEN_ORDER_STATUSES.includes(status);
+  const matched = search?.sql ?? `SELECT *, 0 AS rank FROM ${isAllOpen ? 'open_lines' : 'order_lines'}`;
+  const shown = status ? 'status = $status' : 'true';
   const order = `${sort ? orderSql(sort, SORT_COLUMNS) : MOST_PRESSING}, order_no DESC, line`;
   const [found] = await reader.query<{ lines: UnnamedLine[] | null; tallies: StatusTally[] | null }>(
     `WITH matched AS ${search ? 'MATERIALIZED' : ''} (${matched}), page AS (
@@ -94,6 +95,6 @@ export async function orderDetail(reader: ScopedReader, { orderNo }: { orderNo: 
     customer: id !== null && name !== null ? { id, name } : null,
     rows,
     rowCount: rows.length,
-    jobs: await loadJobs(reader, { orderNo }),
+    jobs: await loadJobs(reader, { orderNo }, rows),
   };
 }

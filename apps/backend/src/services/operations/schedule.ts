@@ -12,13 +12,13 @@ import {
   weekStart,
 } from '@msd/domain';
 
-import type { ScopedReader } from '../../scope/types';
+import type { ScopedReader, ScopedSource } from '../../scope/types';
+import { byName } from '../byName';
 import { groupBy } from '../groupBy';
 import { pageOf, parseSort } from '../paging';
+import { remembered } from '../remembered';
 
-import { byName } from './byName';
 import { loadJobs, WORK_CENTER } from './jobs';
-import { remembered } from './remembered';
 
 /** How many jobs one work center has in one status on one day. */
 interface Load {
@@ -28,7 +28,7 @@ interface Load {
   jobs: number;
 }
 
-const loadDays = (reader: ScopedReader, from: IsoDate, to: IsoDate): Promise<Load[]> =>
+const loadDays = (reader: ScopedSource, from: IsoDate, to: IsoDate): Promise<Load[]> =>
   reader.query(
     `SELECT scheduled_date AS date, ${WORK_CENTER} AS "workCenter", status, count(*) AS jobs FROM schedule_jobs
      WHERE scheduled_date BETWEEN $from::DATE AND $to::DATE GROUP BY ALL`,

@@ -10,14 +10,14 @@ import {
 } from '@msd/domain';
 
 import type { ScopedReader } from '../../scope/types';
+import { byName } from '../byName';
 import { groupBy } from '../groupBy';
 import { pageOf, parseSort } from '../paging';
+import { remembered } from '../remembered';
 
-import { byName } from './byName';
 import { loadCatalog } from './catalog';
 import { numberTests } from './numberSql';
 import { withBranchStock } from './partStock';
-import { remembered } from './remembered';
 import { LACKS_WEIGHT, mayTotalWeight, weightOf } from './stockSql';
 
 const LOT_NUMBERS_SHOWN = 3;

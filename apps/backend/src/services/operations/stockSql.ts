@@ -1,6 +1,6 @@
 import { KG_PER_LB, type Named, UNASSIGNED } from '@msd/domain';
 
-import type { ScopedReader } from '../../scope/types';
+import type { ScopedReader, ScopedSource } from '../../scope/types';
 
 const LB_PER_UNIT = [
   { units: ['lb', 'lbs', 'pound', 'pounds', '#'], pounds: 1 },
@@ -20,7 +20,7 @@ export const weightOf = (quantity: string): string => times(quantity, POUNDS_EAC
 export const LACKS_WEIGHT = `on_hand <> 0 AND ${POUNDS_EACH} IS NULL`;
 
 /** Without the ERP's weights, a total would cover only the stock counted by weight. */
-export const mayTotalWeight = (reader: ScopedReader, rowsWithoutWeight: number): boolean =>
+export const mayTotalWeight = (reader: ScopedSource, rowsWithoutWeight: number): boolean =>
   reader.has('stock_weight') || rowsWithoutWeight === 0;
 
 export const BRANCH_COLUMNS = `coalesce(branches.id, '${UNASSIGNED.id}') AS "branchId",

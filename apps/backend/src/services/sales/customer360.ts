@@ -13,10 +13,10 @@ import {
 } from '@msd/domain';
 
 import type { ScopedReader } from '../../scope/types';
+import { loadPartNames } from '../operations/catalog';
 
 import { requireAccount } from './credit';
 import { loadOpenWork } from './openWork';
-import { loadPartNames } from './partNames';
 import { periodOf } from './period';
 import { loadDue } from './receivables';
 import { type SumColumns, sumColumns, toSums, totalOf } from './sums';
@@ -65,13 +65,10 @@ async function loadTopProducts(reader: ScopedReader, id: string, year: DateRange
       },
     },
   );
-  const names = await loadPartNames(
-    reader,
-    rows.map(({ partId }) => partId),
-  );
+  const nameOf = await loadPartNames(reader);
   return rows.map((row) => ({
     partId: row.partId,
-    name: names.get(row.partId) ?? row.name,
+    name: nameOf(row.partId) ?? row.name,
     lastSale: row.lastSale,
     ...toSums(reader, row),
   }));

@@ -16,8 +16,8 @@ import {
   UNASSIGNED,
 } from '@msd/domain';
 
-import type { ScopedReader } from '../../scope/types';
-import { remembered } from '../operations/remembered';
+import type { ScopedReader, ScopedSource } from '../../scope/types';
+import { remembered } from '../remembered';
 
 import { type SumColumns, sumColumns, toSums, totalOf } from './sums';
 
@@ -33,10 +33,9 @@ interface Backlog {
   growth: number;
 }
 
-const recentDays = ({ today }: ScopedReader): DateRange => ({ from: addDays(today, 1 - DAYS_SHOWN), to: today });
+const recentDays = ({ today }: ScopedSource): DateRange => ({ from: addDays(today, 1 - DAYS_SHOWN), to: today });
 
-// Depends on the facts and the user's reach, as the `customers` view does.
-const loadActivity = remembered(['customers'], (reader) =>
+const loadActivity = remembered(['sales'], (reader) =>
   reader.query<Activity>('SELECT * EXCLUDE (span, lines, last_sale_date, branch_name) FROM activity', undefined, {
     activity: { ranges: [recentDays(reader)], by: ['date', 'type', 'branch'] },
   }),

@@ -8,10 +8,10 @@ import {
 } from '@msd/domain';
 
 import type { ScopedReader } from '../../scope/types';
+import { loadPartNames } from '../operations/catalog';
 import { orderSql } from '../paging';
 
 import { resolveNarrowing } from './narrowing';
-import { loadPartNames } from './partNames';
 import { periodOf } from './period';
 import { sortExpressions, type SumColumns, toSums } from './sums';
 
@@ -35,10 +35,7 @@ export async function salesLines(reader: ScopedReader, params: SalesLinesParams)
   const rowCount = total?.lines ?? 0;
   const page = { range, where, orderBy: orderSql(sort, SORTS), limit, offset };
   const rows = offset < rowCount ? await reader.query<LineRow>('FROM page ORDER BY position', undefined, { page }) : [];
-  const partNames = await loadPartNames(
-    reader,
-    rows.map(({ part }) => part),
-  );
+  const nameOf = await loadPartNames(reader);
   return {
     period,
     range,
@@ -49,7 +46,7 @@ export async function salesLines(reader: ScopedReader, params: SalesLinesParams)
       date: row.date,
       documentNo: row.document,
       partId: row.part,
-      partName: partNames.get(row.part) ?? null,
+      partName: nameOf(row.part),
       branch: named(row, 'branch'),
       customer: named(row, 'customer'),
       productGroup: named(row, 'productGroup'),

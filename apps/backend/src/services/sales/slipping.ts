@@ -1,12 +1,12 @@
 import { type DateRange, type Page, SLIPPING_SHARE, type SlippingCustomer, slippingWindows } from '@msd/domain';
 
-import type { SalesSummary, ScopedReader } from '../../scope/types';
-import { remembered } from '../operations/remembered';
+import type { SalesSummary, ScopedSource } from '../../scope/types';
+import { remembered } from '../remembered';
 
 const SHOWN = 10;
 
 /** Each account's sales in the last 90 days (span 0), the 90 before (span 1), and any further ranges. */
-export function accountSales(reader: ScopedReader, ...ranges: DateRange[]): SalesSummary {
+export function accountSales(reader: ScopedSource, ...ranges: DateRange[]): SalesSummary {
   const { recent, before } = slippingWindows(reader.today);
   return { basis: 'accounts', by: ['account'], ranges: [recent, before, ...ranges] };
 }
@@ -18,7 +18,7 @@ export const IS_SLIPPING = `("earlierSales" > 0 AND "recentSales" <= "earlierSal
 export const SALES_LOST = '("earlierSales" - "recentSales")';
 
 /** For each holder of accounts: how many are slipping, and the ten that lost most. */
-export const loadSlipping = remembered(['customers'], (reader) =>
+export const loadSlipping = remembered(['customers', 'sales'], (reader) =>
   reader.query<Page<SlippingCustomer> & { salespersonId: string | null }>(
     `SELECT salesperson_id AS "salespersonId", count(*) AS "rowCount",
        arg_min({ id: id, name: name, recentSales: "recentSales", earlierSales: "earlierSales" }, (-${SALES_LOST}, id), ${SHOWN}) AS rows
