@@ -26,11 +26,13 @@ export const recordId = Joi.string().max(MAX_ID_LENGTH);
 /** The ERP's ids are text, though a client may hold one as a number. */
 const erpId = Joi.alternatives(recordId.trim(), Joi.number().integer().cast('string'));
 
-export const instant = Joi.string().custom((text: string, helpers) =>
-  TIME_WITH_ZONE.test(text) && isIsoDate(text.slice(0, 10)) && !Number.isNaN(Date.parse(text))
+export const instant = Joi.string().custom((sent: string, helpers) => {
+  // In a query, the plus of `+00:00` arrives as a space unless it was percent-encoded.
+  const text = sent.replace(/ (?=\d\d:?\d\d$)/, '+');
+  return TIME_WITH_ZONE.test(text) && isIsoDate(text.slice(0, 10)) && !Number.isNaN(Date.parse(text))
     ? new Date(text).toISOString()
-    : helpers.message({ custom: '{#label} must be a time with its zone, such as 2025-03-18T15:42:00.000Z' }),
-);
+    : helpers.message({ custom: '{#label} must be a time with its zone, such as 2025-03-18T15:42:00.000Z' });
+});
 
 const oneOf = (...choices: string[]): Joi.StringSchema =>
   Joi.string()
@@ -68,7 +70,7 @@ export const RECORD_BODIES: Record<RecordKind, Joi.ObjectSchema> = {
   }),
   prefs: record({
     biometricEnabled: Joi.boolean().default(false),
-    defaultBranchId: erpId.allow(null).default(null),
+    defaultBranchId: erpId.allow(null).empty('').default(null),
     defaultPeriod: oneOf(...PRESET_PERIODS).default(DEFAULT_PERIOD),
   }),
 };

@@ -19,6 +19,7 @@ import { stockInquiry } from '../services/operations/stock';
 
 import { choiceParam, dateParam, flagParam, idParam, pageParams, readParams, searchParam } from './params';
 import type { ReadRoutes } from './readRoute';
+import { pageOfWhole } from './wholeList';
 
 export const OPERATIONS_ROUTES: ReadRoutes<keyof OperationsReads> = {
   stock: {
@@ -41,13 +42,19 @@ export const OPERATIONS_ROUTES: ReadRoutes<keyof OperationsReads> = {
       ...pageParams(ORDER_SORTS),
     }),
   },
-  order: { serve: orderDetail, params: readParams({ orderNo: idParam.required() }) },
+  order: {
+    async serve(reader, params) {
+      const order = await orderDetail(reader, params);
+      return { ...order, ...pageOfWhole(order.rows, params) };
+    },
+    params: readParams({ orderNo: idParam.required(), ...pageParams(['line', 'value']) }),
+  },
   schedule: {
     serve: scheduleInquiry,
     params: readParams({
       date: dateParam,
       workCenter: idParam,
-      perWorkCenter: Joi.number().integer().min(1).empty(''),
+      perWorkCenter: Joi.number().integer().min(1),
       status: choiceParam(JOB_STATUSES),
       ...pageParams(JOB_SORTS),
     }),

@@ -1,35 +1,56 @@
 import Joi from 'joi';
 
-import { isIsoDate, MAX_PAGE_SIZE, MAX_SEARCH_LENGTH, type PeriodFilter, PERIODS, rangeProblem } from '@msd/domain';
+import {
+  isIsoDate,
+  type IsoDate,
+  MAX_PAGE_SIZE,
+  MAX_SEARCH_LENGTH,
+  type PeriodFilter,
+  periodRange,
+  PERIODS,
+  rangeProblem,
+} from '@msd/domain';
 
 const MAX_ID_LENGTH = 500;
 const MAX_OFFSET = 100_000_000;
 
-/** An empty value counts as an absent one, as in `?branch=&period=`. */
-const text = Joi.string().trim().empty('');
+const text = Joi.string().trim();
 
 export const idParam = text.max(MAX_ID_LENGTH);
 export const searchParam = text.max(MAX_SEARCH_LENGTH);
-export const flagParam = Joi.boolean().truthy('1').falsy('0').empty('');
+export const flagParam = Joi.boolean().truthy('1').falsy('0');
 
 export const dateParam = text.custom((value: string, { message }) =>
   isIsoDate(value) ? value : message({ custom: '{{#label}} must be a real date, written as YYYY-MM-DD' }),
 );
 
-export const choiceParam = (choices: readonly string[]): Joi.StringSchema => text.valid(...choices).insensitive();
+/** A plus that was not percent-encoded arrives as a space, so it counts for no more than one. */
+const spelling = (choice: string): string => choice.toLowerCase().replace(/[\s_+]/g, '');
+
+/** Matches in any letter case and spacing, such as `Ready to Ship`. */
+export const choiceParam = (choices: readonly string[]): Joi.StringSchema =>
+  text.custom(
+    (value: string, { error }) =>
+      choices.find((choice) => spelling(choice) === spelling(value)) ?? error('any.only', { valids: choices }),
+  );
 
 export const pageParams = (sortKeys: readonly string[]): Joi.SchemaMap => ({
-  limit: Joi.number().integer().min(1).max(MAX_PAGE_SIZE).empty(''),
-  offset: Joi.number().integer().min(0).max(MAX_OFFSET).empty(''),
+  limit: Joi.number().integer().min(1).max(MAX_PAGE_SIZE),
+  offset: Joi.number().integer().min(0).max(MAX_OFFSET),
   sort: choiceParam(sortKeys.flatMap((key) => [key, `-${key}`])),
 });
 
-/** Dates without a period mean a custom one. Beside any other period they are a mistake, so they are refused. */
-function checkPeriod(params: PeriodFilter, { message }: Joi.CustomHelpers): PeriodFilter | Joi.ErrorReport {
-  const hasDates = params.from !== undefined || params.to !== undefined;
-  const period = params.period ?? (hasDates ? 'custom' : undefined);
-  if (period !== 'custom') return hasDates ? message({ custom: '"from" and "to" go with period=custom only' }) : params;
-  const problem = rangeProblem(params);
+function presetProblem(filter: PeriodFilter, today: IsoDate): string | null {
+  const { from, to } = periodRange(filter, today);
+  if ((filter.from ?? from) === from && (filter.to ?? to) === to) return null;
+  return `period=${filter.period} runs from ${from} to ${to}. For other dates, send period=custom.`;
+}
+
+/** Dates without a period mean a custom one. Beside any other period they must be its own, or the request says two things. */
+function checkPeriod(params: PeriodFilter, { message, prefs }: Joi.CustomHelpers): PeriodFilter | Joi.ErrorReport {
+  const { from, to, period = 'custom' } = params;
+  if (!(from ?? to ?? params.period)) return params;
+  const problem = period === 'custom' ? rangeProblem(params) : presetProblem(params, prefs.context?.today);
   return problem ? message({ custom: '{{#problem}}' }, { problem }) : { ...params, period };
 }
 

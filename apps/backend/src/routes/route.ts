@@ -27,8 +27,16 @@ export type Route = { method: 'get' | 'post' | 'put' | 'delete'; path: string } 
   { public: true; handle: PublicHandler } | { public?: false; handle: Handler }
 );
 
-export function validate<Value>(schema: Joi.Schema<Value>, input: unknown): Value {
-  const { value, error } = schema.validate(input);
+/** The path's and the query's parameters. An empty one counts as absent, as in `?branch=&period=`. */
+export function paramsOf({ query, params }: RouterContext): object {
+  const given = Object.entries(query).filter(([, value]) => String(value).trim() !== '');
+  const repeated = given.find(([, value]) => Array.isArray(value));
+  if (repeated) throw badRequest(`"${repeated[0]}" is given more than once`);
+  return { ...Object.fromEntries(given), ...params };
+}
+
+export function validate<Value>(schema: Joi.Schema<Value>, input: unknown, context?: ErpStatus): Value {
+  const { value, error } = schema.validate(input, { context });
   if (error) throw badRequest(error.message);
   return value;
 }

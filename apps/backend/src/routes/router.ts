@@ -14,13 +14,13 @@ import { AUTH_ROUTES } from './authRoutes';
 import type { ReadRoute } from './readRoute';
 import { READ_ROUTES } from './readRoutes';
 import { RECORD_ROUTES } from './recordRoutes';
-import { type Caller, type Route, validate } from './route';
+import { type Caller, paramsOf, type Route, validate } from './route';
 
 const mountRead = (name: ReadName, { params, serve }: ReadRoute<ReadName>): Route => ({
   method: 'get',
   path: READ_PATHS[name],
   async handle(ctx: RouterContext, _backend: Backend, caller: Caller) {
-    const checked = validate(params, { ...ctx.query, ...ctx.params });
+    const checked = validate(params, paramsOf(ctx), caller.status);
     return { ...(await serve(await caller.scope(checked.branch), checked)), ...caller.status };
   },
 });

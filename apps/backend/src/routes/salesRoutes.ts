@@ -26,6 +26,7 @@ import { scoreboard } from '../services/sales/scoreboard';
 
 import { choiceParam, flagParam, idParam, pageParams, readParams, searchParam } from './params';
 import type { ReadRoutes } from './readRoute';
+import { pageOfWhole } from './wholeList';
 
 const NARROWING = { inBranch: idParam, customer: idParam, productGroup: idParam, salesperson: idParam };
 
@@ -47,7 +48,10 @@ export const SALES_ROUTES: ReadRoutes<keyof SalesReads> = {
   },
   salesLines: { serve: salesLines, params: readParams({ ...NARROWING, ...pageParams(SALES_LINE_SORTS) }) },
   salesperson360: { serve: salesperson360, params: readParams({ id: idParam }) },
-  salespeople: { serve: salespeople, params: readParams() },
+  salespeople: {
+    serve: async (reader, params) => pageOfWhole((await salespeople(reader)).rows, params),
+    params: readParams(pageParams(['id', 'name'])),
+  },
   customers: {
     serve: customerList,
     params: readParams({ q: searchParam, only: choiceParam(CUSTOMER_FLAGS), ...pageParams(CUSTOMER_SORTS) }),

@@ -40,6 +40,7 @@ export async function readSlots<Value = AnyRecord>(
     .select(['subject', 'body', 'updated_at'])
     .where((where) => where.and(filter))
     .orderBy('updated_at', 'desc')
+    .orderBy('subject')
     .execute();
   return rows.map(({ subject, body, updated_at }) => ({
     subject,

@@ -1,3 +1,4 @@
+import type { PageParams } from './common';
 import type { OrderAnswer, OrdersAnswer, OrdersParams, ScheduleAnswer, ScheduleParams } from './orders';
 import type { InventoryAnswer, InventoryParams, LotsAnswer, LotsParams, StockAnswer, StockParams } from './stock';
 
@@ -5,7 +6,7 @@ export interface OperationsReads {
   stock: { params: StockParams; answer: StockAnswer };
   lots: { params: LotsParams; answer: LotsAnswer };
   orders: { params: OrdersParams; answer: OrdersAnswer };
-  order: { params: { orderNo: string }; answer: OrderAnswer };
+  order: { params: { orderNo: string } & PageParams<'line' | 'value'>; answer: OrderAnswer };
   schedule: { params: ScheduleParams; answer: ScheduleAnswer };
   inventory: { params: InventoryParams; answer: InventoryAnswer };
 }

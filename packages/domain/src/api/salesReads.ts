@@ -1,4 +1,4 @@
-import type { BranchFilter, SalesFilter } from './common';
+import type { BranchFilter, PageParams, SalesFilter } from './common';
 import type {
   CustomerAnswer,
   CustomerListAnswer,
@@ -29,7 +29,7 @@ export interface SalesReads {
   salesAnalysis: { params: SalesAnalysisParams; answer: SalesAnalysisAnswer };
   salesLines: { params: SalesLinesParams; answer: SalesLinesAnswer };
   salesperson360: { params: Salesperson360Params; answer: Salesperson360Answer };
-  salespeople: { params: BranchFilter; answer: SalespeopleAnswer };
+  salespeople: { params: BranchFilter & PageParams<'id' | 'name'>; answer: SalespeopleAnswer };
   customers: { params: CustomerListParams; answer: CustomerListAnswer };
   customer: { params: SalesFilter & { id: string }; answer: CustomerAnswer };
   receivables: { params: ReceivablesParams; answer: ReceivablesAnswer };
