@@ -44,7 +44,7 @@ export const SALES_ROLLUPS: Rollup[] = [
   INVOICE_LINES,
 ];
 
-const IS_OPEN_LINE = `status IN (${OPEN_ORDER_STATUSES.map((status) => `'${status}'`).join(', ')})`;
+export const IS_OPEN_LINE = `status IN (${OPEN_ORDER_STATUSES.map((status) => `'${status}'`).join(', ')})`;
 
 export const OPEN_VALUE = `CASE WHEN NOT ${IS_OPEN_LINE} THEN 0 WHEN coalesce(shipped_qty, 0) = 0 OR qty = 0 THEN value
   ELSE CAST(value * least(greatest((qty - shipped_qty) / qty, 0), 1) AS DECIMAL(18,4)) END`;
