@@ -36,7 +36,10 @@ whenOnServers(
     const serve = () => {
       const child = spawn(process.execPath, PROGRAM, { cwd, env: { PATH: process.env.PATH, ...env } });
       for (const output of [child.stdout, child.stderr]) output.on('data', (text) => (warnings += text));
-      const exited = once(child, 'exit');
+      const exited = once(child, 'close');
+      void exited.then(
+        ([code, signal]) => signal !== 'SIGKILL' && console.error(`serve ended (${signal ?? code}): ${warnings}`),
+      );
       const kill = () => (child.kill('SIGKILL'), exited);
       afterTest(kill);
       return kill;
