@@ -1,6 +1,6 @@
 import { useRead, useSyncStatus } from '../src';
 
-import { MINUTE, NOW, perform, wait } from './device';
+import { type Device, MINUTE, NOW, perform, wait } from './device';
 import { addNote, editNote, MARCH, open, restart, start, sync, texts, world, writes } from './recordSteps';
 
 describe('an edit', () => {
@@ -198,4 +198,37 @@ test("filters start from the prefs, and never leave the session's branches", asy
   expect(() => screen.now.filters.setRange({ from: '2025-02-01', to: '2025-01-31' })).toThrow('after the end date');
   await perform(() => screen.now.filters.setPeriod('mtd'));
   expect(screen.now.filters.filter).toEqual({});
+});
+
+describe('when the ERP gives a username to somebody new', () => {
+  async function leaveUnsentNote() {
+    const [device, screen] = await start('mia');
+    device.link.trouble = { fail: 'network' };
+    await addNote(screen, 'For my eyes only');
+    return [device, screen] as const;
+  }
+
+  function handOver(device: Device) {
+    world.backend.company.users.get('mia')!.erpUserCode = 'NEW';
+    device.link.trouble = null;
+  }
+
+  test('they neither see nor send what its last holder left on the device', async () => {
+    const [device, screen] = await leaveUnsentNote();
+    await perform(screen.now.signOut);
+    handOver(device);
+    await perform(() => device.signIn('mia'));
+    await sync(device);
+    expect(texts(await open(device))).toEqual([]);
+    expect(device.storage.text).toContain('For my eyes only');
+  });
+
+  test("their password does not unlock its last holder's session", async () => {
+    const [device, screen] = await leaveUnsentNote();
+    await screen.close();
+    await perform(() => device.launch());
+    handOver(device);
+    await perform(() => device.unlock());
+    expect(device.state.session.phase).toBe('signedOut');
+  });
 });

@@ -7,7 +7,7 @@ import { accountName } from '../storage/keys';
 import { watchConnection } from '../sync/callServer';
 import { timeRequest } from '../sync/clock';
 
-import { changeSecrets, openAccount, storeProfile, updateSession } from './account';
+import { changeSecrets, endSession, openAccount, SESSION_ENDED, storeProfile, updateSession } from './account';
 import { reviewBiometrics } from './biometrics';
 import { changeForm, currentAddress, failAttempt, requireFormOpen } from './form';
 import { liftLock, storePresence } from './lock';
@@ -72,6 +72,9 @@ async function checkWithServer(context: Context, account: Account, credentials: 
   const old = account.secrets;
   const timeoutMs = canCheck(context.platform, old.proof) ? UNLOCK_PATIENCE_MS : undefined;
   const { token, session, clockOffset } = await askServer(context, credentials, { address: old.address, timeoutMs });
+  // The username now belongs to somebody else, who must not unlock what its last holder saved.
+  if (context.account === account && accountName(old.address, session) !== old.account)
+    await endSession(context, SESSION_ENDED);
   if (context.account !== account) return retireToken(context, { address: old.address, token });
   account.clockOffset = clockOffset;
   await changeSecrets(context, account, { token });

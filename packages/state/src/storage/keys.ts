@@ -10,9 +10,9 @@ export const SECURE_KEYS = {
 export const FORM_KEY = 'msd/form';
 export const CACHE_ROOT = 'msd/cache/';
 
-/** Names a user on a server. No account's name is the start of another's. */
-export const accountName = (address: string, { serverId, userId }: Session): string =>
-  JSON.stringify([address, serverId, userId]);
+/** Names a person on a server: an ERP can give a username to somebody new. No account's name is the start of another's. */
+export const accountName = (address: string, { serverId, userId, erpUserCode }: Session): string =>
+  JSON.stringify([address, serverId, userId, erpUserCode]);
 
 export const cachePrefix = (account: string): string => `${CACHE_ROOT}${account}/`;
 export const editPrefix = (account: string): string => `msd/edit/${account}/`;

@@ -28,7 +28,7 @@ const SetDraftContext = createContext<SetDraft>(() => undefined);
 
 function useAuthor(): string {
   const session = useSession();
-  return JSON.stringify([useSignIn().address, session?.serverId, session?.userId]);
+  return JSON.stringify([useSignIn().address, session?.serverId, session?.userId, session?.erpUserCode]);
 }
 
 /** The draft lives above the session, so that typed text outlasts a pane that closes and a session that expires. */
