@@ -1,20 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { expect, expectAccessible, openSection, signIn, test } from './support';
+import { DASHBOARDS, expect, expectAccessible, openSection, signIn, test } from './support';
 
 const NOW = '2025-03-18T15:42:00Z';
-const DASHBOARDS = [
-  'Scoreboard',
-  'Daily Snapshot',
-  'Customer 360',
-  'Salesperson 360',
-  'Sales Analysis',
-  'Accounts Receivable',
-  'Stock Inquiry',
-  'Order Status',
-  'Schedule Inquiry',
-  'Inventory',
-];
 
 const ACCOUNTS = {
   dana: { branch_id: 'CHI', customer_id: 'C1', salesperson_id: 'S1' },
@@ -156,6 +144,20 @@ test.describe('with 1,000 salespeople', () => {
     salesperson_id: id,
   }));
   test.use({ backend: { erp: { ...erp, salespeople, sales_facts }, now: NOW } });
+
+  test('rows are drawn during a scroll, and not only once it rests', async ({ page, server }) => {
+    await signIn(page, server, 'owen', 'scoreboard');
+    await expect(rowsOf(page, 'Salespeople').getByText('Seller 0', { exact: true })).toBeVisible();
+    const drawn = await page.getByRole('table', { name: 'Salespeople' }).evaluate(async (table) => {
+      const scroller = table.closest('[tabindex="0"]')!;
+      for (let top = 30; top <= 3000; top += 30) {
+        scroller.scrollTop = top;
+        await new Promise(requestAnimationFrame);
+      }
+      return table.textContent;
+    });
+    expect(drawn).toContain('Seller 60');
+  });
 
   test('a long Scoreboard loads as it scrolls, draws few rows, and is found as it was left', async ({
     page,

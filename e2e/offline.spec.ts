@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { NOW, SMALL_COMPANY } from '../apps/backend/test/smallCompany';
 
-import { expect, openSection, signIn, test } from './support';
+import { DASHBOARDS, expect, openSection, signIn, test } from './support';
 
 const sale = (sales: number) => ({
   ...SMALL_COMPANY.sales_facts[0],
@@ -83,23 +83,13 @@ test('after opening nothing but Home, all ten dashboards and a top account open 
   await savedForOffline(page);
   await context.setOffline(true);
 
-  for (const title of [
-    'Scoreboard',
-    'Daily Snapshot',
-    'Salesperson 360',
-    'Sales Analysis',
-    'Accounts Receivable',
-    'Stock Inquiry',
-    'Order Status',
-    'Schedule Inquiry',
-    'Inventory',
-    'Customer 360',
-  ]) {
+  for (const title of DASHBOARDS) {
     await openSection(page, title);
     await expect(shown(page, 'Offline — data as of'), title).toBeVisible();
     await expect(shown(page, 'Not available offline'), title).toBeHidden();
   }
 
+  await openSection(page, 'Customer 360');
   const { name } = rows[0];
   await page.getByLabel('Search customers').fill(name);
   await expect(shown(page, 'Not available offline')).toBeVisible();

@@ -1,4 +1,4 @@
 export { expect } from '@playwright/test';
 
 export { test } from './fixtures';
-export { expectAccessible, openSection, signIn } from './steps';
+export { DASHBOARDS, expectAccessible, openSection, signIn } from './steps';

@@ -5,6 +5,19 @@ import type { TestServer } from '../../apps/backend/test/harness';
 
 import type { Demo } from './demo';
 
+export const DASHBOARDS = [
+  'Scoreboard',
+  'Daily Snapshot',
+  'Customer 360',
+  'Salesperson 360',
+  'Sales Analysis',
+  'Accounts Receivable',
+  'Stock Inquiry',
+  'Order Status',
+  'Schedule Inquiry',
+  'Inventory',
+];
+
 /**
  * Opens `link` (such as `customers/007`) and signs in: on a test server as a username, and in the demo by the button
  * of a role (`Salesperson`, `Manager`, `Management`). Where the server's clock is fixed, the page's starts from it.

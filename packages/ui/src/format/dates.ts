@@ -73,7 +73,13 @@ export function dateFormatter({ locale, timeZone }: DateSettings): DateFormatter
   // A calendar day is read and written in UTC, so that the device's zone can't move it.
   const day = (pattern: Pattern, date: IsoDate): string => write(pattern, new Date(`${date}T12:00:00Z`), 'UTC');
   const companyDay = calendarIn(timeZone);
-  const isThisYear = (date: IsoDate): boolean => yearOf(date) === yearOf(companyDay(new Date()));
+  // A table asks once for each of its dates, and the year can only turn on a new minute.
+  let known = { minute: NaN, year: '' };
+  function isThisYear(date: IsoDate): boolean {
+    const minute = Math.floor(Date.now() / 60_000);
+    if (minute !== known.minute) known = { minute, year: yearOf(companyDay(new Date())) };
+    return yearOf(date) === known.year;
+  }
   const date = (value: IsoDate): string => day(isThisYear(value) ? 'monthDay' : 'full', value);
 
   function range({ from, to }: DateRange): string {

@@ -27,12 +27,19 @@ function useShape<Row>(
 ): Shape<Row> & { width: number } {
   const { fontScale } = useWindowDimensions();
   const hasChevrons = onRowPress !== undefined;
+  const reserved = hasChevrons ? CHEVRON_WIDTH : 0;
+  const hasRows = rows.length > 0;
+  // As text, so that a further page that fits the same widths keeps the shape, and redraws no cell.
+  const measured = useMemo(
+    () => columnWidths(columns, rows, { available, fontScale, reserved }).join(),
+    [columns, rows, available, fontScale, reserved],
+  );
   return useMemo(() => {
-    const widths = columnWidths(columns, rows, { available, fontScale });
-    const width = rows.length === 0 ? 0 : widths.reduce((sum, each) => sum + each, hasChevrons ? CHEVRON_WIDTH : 0);
+    const widths = measured.split(',').map(Number);
+    const width = hasRows ? widths.reduce((sum, each) => sum + each, reserved) : 0;
     const isFramed = !plain && width + 2 * (SPACE.lg + 1) <= available;
     return { columns, widths, width, hasChevrons, isFramed, scrolls: width > available };
-  }, [columns, rows, available, fontScale, hasChevrons, plain]);
+  }, [columns, measured, hasRows, available, hasChevrons, reserved, plain]);
 }
 
 function bodyRow<Row>(table: TableProps<Row>, shape: Shape<Row>, row: Row, index: number): ReactElement {

@@ -15,6 +15,8 @@ const ELEMENT_WIDTH = 130;
 const WIDEST_WORDS = 190;
 /** The held column leaves the rest of a narrow screen to the others. */
 const HELD_SHARE = 0.42;
+/** Names wrap down to this width where that saves scrolling sideways. */
+const NARROWEST_NAMES = 124;
 const SAMPLE = 100;
 
 function contentWidth(content: ReactNode, fontSize: number): number {
@@ -26,10 +28,10 @@ function contentWidth(content: ReactNode, fontSize: number): number {
 export function columnWidths<Row>(
   columns: readonly Column<Row>[],
   rows: readonly Row[],
-  { available, fontScale }: { available: number; fontScale: number },
+  { available, fontScale, reserved = 0 }: { available: number; fontScale: number; reserved?: number },
 ): number[] {
   const sample = rows.length > 2 * SAMPLE ? [...rows.slice(0, SAMPLE), ...rows.slice(-SAMPLE)] : rows;
-  return columns.map((column, index) => {
+  const widths = columns.map((column, index) => {
     const isEdge = index === 0 || index === columns.length - 1;
     const padding = CELL_PADDING + (isEdge ? EDGE_PADDING : CELL_PADDING);
     const header = textWidth(column.title, TYPE.caption.fontSize) + (column.sortKey ? SORT_ARROW : 0);
@@ -46,4 +48,7 @@ export function columnWidths<Row>(
     const width = Math.max(column.width ?? 0, needed) * fontScale;
     return Math.round(index === 0 ? Math.min(width, Math.max(available * HELD_SHARE, 120)) : width);
   });
+  const [first = 0, ...others] = widths;
+  const room = Math.floor(others.reduce((left, width) => left - width, available - reserved));
+  return room < first && room >= NARROWEST_NAMES * fontScale ? [room, ...others] : widths;
 }

@@ -11,7 +11,12 @@ export const inReadingOrder = (children: ReactNode): ReactNode =>
     return cloneElement(child, { renderStack: new Map(rows) });
   });
 
+/** Without this a browser reports only the start and the end of a scroll, and a list is blank in between. */
+export const EVERY_SCROLL_EVENT = { scrollEventThrottle: 1 };
+
 /** For the `renderScrollComponent` of a FlashList that is not a `Table`. */
 export const renderOrderedScroller = ({ children, ...props }: ScrollViewProps): ReactElement => (
-  <ScrollView {...props}>{Platform.OS === 'web' ? inReadingOrder(children) : children}</ScrollView>
+  <ScrollView {...props} {...EVERY_SCROLL_EVENT}>
+    {Platform.OS === 'web' ? inReadingOrder(children) : children}
+  </ScrollView>
 );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 
-import { inReadingOrder } from './readingOrder';
+import { EVERY_SCROLL_EVENT, inReadingOrder } from './readingOrder';
 import type { HeldProps, ListScrollerProps, SidewaysProps } from './viewport';
 
 /** CSS that React Native's types lack. */
@@ -35,7 +35,13 @@ export const PIN_TOTALS_AFTER = Infinity;
 
 export function ListScroller({ parts, children, ...props }: ListScrollerProps): ReactElement {
   return (
-    <ScrollView {...props} tabIndex={0} style={BOTH_WAYS} contentContainerStyle={{ minWidth: parts.minWidth }}>
+    <ScrollView
+      {...props}
+      {...EVERY_SCROLL_EVENT}
+      tabIndex={0}
+      style={BOTH_WAYS}
+      contentContainerStyle={{ minWidth: parts.minWidth }}
+    >
       {parts.above}
       <View {...parts.table} style={{ marginHorizontal: parts.margin }}>
         <View style={STICKY.top}>{parts.head}</View>
