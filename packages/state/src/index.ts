@@ -2,7 +2,7 @@
 // fit to show to the user.
 
 // Set-up: `createAppStore(platform)` once, and `<StateProvider store>` around the app.
-export type { BiometricAvailability, Biometrics, KeyValueStorage, Platform, SecureStorage } from './platform';
+export type { BiometricAvailability, Biometrics, Platform } from './platform';
 export { StateProvider } from './provider';
 export { webCryptoHasher } from './session/password';
 export { type AppStore, createAppStore } from './store';
@@ -18,16 +18,15 @@ export {
   useSignOut,
   useUnlock,
 } from './session/hooks';
-export type { SessionPhase } from './session/slice';
 
 // Figures: `useRead('scoreboard', { ...useFilters().filter, by: 'branch' }, { active: isFocused })`.
-export { type Filters, useFilters } from './filters/hooks';
+export { useFilters } from './filters/hooks';
 export { usePagedRead, useRead } from './reads/hooks';
 export { useSavedCustomers } from './reads/savedCustomers';
-export type { PagedReadName, PagedReadOptions, PagedReadResult, ReadResult } from './reads/types';
+export type { PagedReadName, PagedReadResult, ReadResult } from './reads/types';
 
 // Records: a save or delete shows at once, resolves when it is stored on the device, and is sent when it can be.
-export type { NoteDraft, TargetDraft } from './records/edits';
+export type { TargetDraft } from './records/edits';
 export { useFailedEdits, useFavorites, useNotes, usePrefs, useTargets } from './records/hooks';
 export type { Listed } from './records/selectors';
 export type { FailedEdit } from './records/types';

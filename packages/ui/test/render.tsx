@@ -3,7 +3,7 @@ import { render } from '@testing-library/react-native';
 import { createFormatter, FormatProvider, ThemeProvider } from '../src';
 
 export const US = { locale: 'en-US', currency: 'USD', timeZone: 'America/Chicago', usesPounds: true };
-export const GERMAN = { locale: 'de-DE', currency: 'EUR', timeZone: 'Europe/Berlin', usesPounds: false };
+const GERMAN = { locale: 'de-DE', currency: 'EUR', timeZone: 'Europe/Berlin', usesPounds: false };
 export const us = createFormatter(US);
 export const german = createFormatter(GERMAN);
 

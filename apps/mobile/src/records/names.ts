@@ -36,7 +36,7 @@ export function useRecordName(kind: Favorite['kind'], id: string): string {
 
 export const SCOPE_NAMES: Record<Target['scope'], string> = { salesperson: 'Salesperson', branch: 'Branch' };
 
-export interface TargetHolder extends Pick<Target, 'scope' | 'scopeId'> {
+interface TargetHolder extends Pick<Target, 'scope' | 'scopeId'> {
   name: string;
   mayEdit: boolean;
 }

@@ -34,8 +34,9 @@ export function UserBadge(): ReactElement | null {
         <Text variant="heading" numberOfLines={2}>
           {session.name}
         </Text>
-        <Text variant="caption" numberOfLines={2}>
-          {ROLE_NAMES[session.role]} · {session.companyName}
+        <Text variant="caption">{ROLE_NAMES[session.role]}</Text>
+        <Text variant="caption" numberOfLines={1}>
+          {session.companyName}
         </Text>
       </View>
     </View>

@@ -15,7 +15,7 @@ import { useAppSelector, useAppStore } from '../provider';
 import { selectBranch, selectFilter } from './selectors';
 import { filterChosen } from './slice';
 
-export interface Filters {
+interface Filters {
   /** Parameters for a read that has a period. Defaults are left out. */
   filter: SalesFilter;
   /** Parameters for a read that is as of now. */

@@ -9,7 +9,7 @@ import { ChartFrame, type ChartPoint, type ChartProps, type Plot } from './Chart
 import type { DrawnSeries } from './keys';
 import { known, linePath } from './scale';
 
-export interface ChartSeries {
+interface ChartSeries {
   name: string;
   /** One for each point. Null is a gap. */
   values: readonly (number | null)[];
@@ -17,7 +17,7 @@ export interface ChartSeries {
   color?: keyof Colors['series'];
 }
 
-export interface BarChartProps extends ChartProps {
+interface BarChartProps extends ChartProps {
   /** What is shown, for screen readers: "Sales by month". */
   label: string;
   points: readonly ChartPoint[];

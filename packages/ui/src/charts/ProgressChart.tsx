@@ -10,7 +10,7 @@ import { ChartFrame, type ChartProps } from './ChartFrame';
 import type { DrawnSeries } from './keys';
 import { known, linePath } from './scale';
 
-export interface ProgressChartProps extends ChartProps {
+interface ProgressChartProps extends ChartProps {
   /** An answer's `progress`. */
   points: readonly ProgressPoint[];
   /** The period's first day, where the totals start from nothing. */

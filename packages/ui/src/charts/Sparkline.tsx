@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { known, linePath } from './scale';
 
-export interface SparklineProps {
+interface SparklineProps {
   /** Nulls are skipped. With fewer than two values there is no trend, and nothing is drawn. */
   values: readonly (number | null)[];
   color: string;

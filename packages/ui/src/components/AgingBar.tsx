@@ -10,7 +10,7 @@ import { SPACE, TOUCH_TARGET } from '../theme/tokens';
 import { Text } from './Text';
 import { toggleState, Touchable } from './Touchable';
 
-export interface ShareBarProps<Id extends string> {
+interface ShareBarProps<Id extends string> {
   /** Up to five, from newest to oldest unless they bring a `color`. `text` is the formatted value. */
   parts: { id: Id; label: string; value: number; text: string; color?: string }[];
   /** False gives the bar alone, as in a table's cell. */

@@ -17,7 +17,7 @@ export function useCardStyle(): StyleProp<ViewStyle> {
   return [styles.card, { backgroundColor: surface, borderColor: border, flexGrow: use(InCell) ? 1 : 0 }];
 }
 
-export interface CardProps {
+interface CardProps {
   title?: string;
   /** Under the title. */
   caption?: string;

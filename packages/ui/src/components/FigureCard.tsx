@@ -10,7 +10,7 @@ import { Figure } from './Figure';
 import { RemarkLabel, Text } from './Text';
 import { toggleState, Touchable } from './Touchable';
 
-export interface FigureCardProps {
+interface FigureCardProps {
   label: string;
   /** Formatted. Null shows "Not connected to your ERP" and nothing below it. */
   value: string | null;

@@ -7,7 +7,7 @@ import { SPACE, TOUCH_TARGET } from '../theme/tokens';
 import { Text, type TextVariant } from './Text';
 import { Touchable } from './Touchable';
 
-export interface LinkTextProps {
+interface LinkTextProps {
   children: string;
   /** Without it the text is plain: for a name that the user may not open. */
   onPress?: () => void;

@@ -7,7 +7,7 @@ import { type Accent, SPACE } from '../theme/tokens';
 import { CARD_PADDING, useCardStyle } from './Card';
 import { Text } from './Text';
 
-export interface RecordHeaderProps {
+interface RecordHeaderProps {
   accent: Accent;
   /** Where the top bar does not name the record already. */
   title?: string;

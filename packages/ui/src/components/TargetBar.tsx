@@ -12,7 +12,7 @@ import { Text } from './Text';
 
 const within = (percent: number): `${number}%` => `${Math.max(0, Math.min(100, percent))}%`;
 
-export interface TargetBarProps {
+interface TargetBarProps {
   progress: TargetProgress;
   /** The bar alone. */
   bare?: boolean;

@@ -7,7 +7,7 @@ import { type Tone, TYPE } from '../theme/tokens';
 
 export type TextVariant = keyof typeof TYPE;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   /** figure 26, title 20, heading 15, body (the default) and strong 14, label 13, caption 12. */
   variant?: TextVariant;
   /** A caption is muted unless it has a tone. */

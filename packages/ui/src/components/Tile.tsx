@@ -21,7 +21,7 @@ export interface Headline {
   trend?: readonly (number | null)[];
 }
 
-export interface TileProps {
+interface TileProps {
   title: string;
   icon: IconName;
   accent: Accent;
@@ -47,7 +47,7 @@ export function Tile({ title, icon, accent, headline, time, compact, onPress, te
       style={[useCardStyle(), styles.tile, compact && styles.compact]}
       testID={testID}
     >
-      <View style={styles.line}>
+      <View style={[styles.line, styles.head]}>
         <IconBadge icon={icon} accent={accent} size={compact ? 28 : 36} />
         <Text variant={compact ? 'label' : 'heading'} style={styles.grow}>
           {title}
@@ -60,7 +60,7 @@ export function Tile({ title, icon, accent, headline, time, compact, onPress, te
           </View>
           {trend && !compact && <Sparkline values={trend} color={colors.accent[accent]} />}
         </View>
-        <Text variant="label" tone="muted" numberOfLines={2} style={styles.caption}>
+        <Text variant="label" tone="muted" style={styles.caption}>
           {caption}
         </Text>
       </View>
@@ -78,6 +78,8 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 6 },
   compact: { padding: SPACE.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  // Room for a title of two lines, so that the figures of a row stay level.
+  head: { minHeight: 36 },
   grow: { flex: 1 },
   middle: { flexGrow: 1, paddingTop: 2 },
   caption: { fontWeight: '400' },

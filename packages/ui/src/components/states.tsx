@@ -15,7 +15,7 @@ interface Action {
   onPress: () => void;
 }
 
-export interface BannerProps {
+interface BannerProps {
   children: ReactNode;
   /** Amber unless given. */
   tone?: Tone;
@@ -44,7 +44,7 @@ export function Banner({ children, tone = 'watch', icon, action, testID }: Banne
   );
 }
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   /** "No matching records" unless given. */
   title?: string;
   /** What to do next. */

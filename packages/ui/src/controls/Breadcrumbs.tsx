@@ -5,7 +5,7 @@ import { Icon } from '../components/Icon';
 import { LinkText } from '../components/LinkText';
 import { SPACE, TOUCH_TARGET } from '../theme/tokens';
 
-export interface BreadcrumbsProps {
+interface BreadcrumbsProps {
   /** From the widest view to the present one, which is never a link. */
   steps: { label: string; onPress?: () => void }[];
 }

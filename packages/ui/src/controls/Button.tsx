@@ -8,7 +8,7 @@ import { useFormat } from '../format/FormatProvider';
 import { useColors } from '../theme/themes';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
 
-export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: IconName;
   /** In place of the label's colour, as for a gold star. */
@@ -49,7 +49,7 @@ export function Button({
   );
 }
 
-export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   /** What it does, for screen readers. */
   label: string;
@@ -65,7 +65,7 @@ export function IconButton({ icon, label, color, style, ...props }: IconButtonPr
   );
 }
 
-export interface FilterChipProps {
+interface FilterChipProps {
   label: string;
   /** How many rows it would show. */
   count?: number;

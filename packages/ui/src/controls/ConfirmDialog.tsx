@@ -8,7 +8,7 @@ import { RADIUS, SPACE } from '../theme/tokens';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 
-export interface ConfirmDialogProps {
+interface ConfirmDialogProps {
   visible: boolean;
   /** The question: "Delete this note?" */
   title: string;

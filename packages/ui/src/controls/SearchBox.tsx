@@ -9,7 +9,7 @@ import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
 
 import { IconButton } from './Button';
 
-export interface SearchBoxProps {
+interface SearchBoxProps {
   /** For screen readers: "Search customers". */
   label: string;
   /** Examples of what to type. The label unless given. */

@@ -6,7 +6,7 @@ import { toggleState, Touchable } from '../components/Touchable';
 import { useColors } from '../theme/themes';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
 
-export interface SegmentedControlProps<Value extends string> {
+interface SegmentedControlProps<Value extends string> {
   /** What is chosen, for screen readers: "Group by". */
   label: string;
   options: readonly { value: Value; label: string }[];

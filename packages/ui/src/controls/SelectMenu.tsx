@@ -17,7 +17,7 @@ export interface SelectOption<Value> {
   count?: number;
 }
 
-export interface SelectMenuProps<Value> {
+interface SelectMenuProps<Value> {
   /** What is chosen: "Branch". Screen readers hear "Branch: Chicago". */
   label: string;
   /** For "all", add an option whose value is null or undefined. */

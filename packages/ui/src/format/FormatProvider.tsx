@@ -4,7 +4,7 @@ import { type DateFormatter, dateFormatter, type DateSettings } from './dates';
 import { type NumberFormatter, numberFormatter, type NumberSettings } from './numbers';
 import { type AmountInput, amountInput } from './typedAmounts';
 
-export type FormatSettings = NumberSettings & DateSettings;
+type FormatSettings = NumberSettings & DateSettings;
 export type Formatter = NumberFormatter & DateFormatter & AmountInput;
 
 export const createFormatter = (settings: FormatSettings): Formatter => ({

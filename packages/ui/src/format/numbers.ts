@@ -3,6 +3,9 @@ import { KG_PER_LB, pricePerWeight, type Sums } from '@msd/domain';
 /** Stands for a figure that does not exist. Every formatter gives it for null. */
 export const DASH = '—';
 
+/** Keeps a figure or a range on one line. Text would otherwise break at a space, and after a minus or a dash. */
+export const unbroken = (text: string): string => text.replaceAll(' ', '\u00A0').replace(/[−–]/g, '$&\u2060');
+
 type Amount = number | null | undefined;
 
 export interface NumberFormatter {

@@ -1,6 +1,6 @@
 import { us } from '../../test/render';
 
-import { changeRemark, paceRemark, targetText, uncostedText } from './remarks';
+import { changeRemark, paceRemark, shownMarginChange, targetText, uncostedText } from './remarks';
 
 test('a change has an arrow, a colour and words for screen readers', () => {
   expect(changeRemark(us, { value: 6.14, against: 'last year' })).toEqual({
@@ -15,6 +15,15 @@ test('a change has an arrow, a colour and words for screen readers', () => {
 test('no change, and no basis for one, have no colour', () => {
   expect(changeRemark(us, { value: -0.04, against: 'last year' })).toEqual({ text: 'Level with last year' });
   expect(changeRemark(us, { value: null, against: 'last year' })).toEqual({ text: 'No comparison with last year' });
+});
+
+test.each([
+  [18.46, 18.44, '▲ 0.1 pt'],
+  [18.44, 18.36, 'No change'],
+  [23.84, 22.96, '▲ 0.8 pt'],
+])('a margin of %s against %s changes by what the printed figures do', (now, before, text) => {
+  const sums = (margin: number) => ({ sales: 10_000, cost: 10_000 - margin * 100, weightLb: 0 });
+  expect(changeRemark(us, { value: shownMarginChange(sums(now), sums(before)), unit: 'points' }).text).toBe(text);
 });
 
 test('400,000 against 450,000 on working day 18 of 22 is 88.9% of target and ahead of pace', () => {

@@ -1,9 +1,16 @@
-import { type DateRange, percentOfPace, percentOfTarget, type Sums, type TargetProgress } from '@msd/domain';
+import {
+  type DateRange,
+  marginPercent,
+  percentOfPace,
+  percentOfTarget,
+  type Sums,
+  type TargetProgress,
+} from '@msd/domain';
 
 import type { Tone } from '../theme/tokens';
 
 import type { Formatter } from './FormatProvider';
-import { DASH, roundTo } from './numbers';
+import { DASH, roundTo, unbroken } from './numbers';
 
 export const NOT_CONNECTED = 'Not connected to your ERP';
 
@@ -16,7 +23,7 @@ export interface Remark {
 }
 
 export interface Change {
-  /** From `percentChange` or `marginChange`. Null where there is nothing to compare with. */
+  /** From `percentChange` or `shownMarginChange`. Null where there is nothing to compare with. */
   value: number | null;
   unit?: 'percent' | 'points';
   /** What it is compared with, as dates or in words. */
@@ -26,7 +33,13 @@ export interface Change {
 }
 
 /** A short range moves to the next line whole, since `Dec 1 –` above `6` reads as two things. */
-const keptTogether = (range: string): string => (range.length <= 18 ? range.replaceAll(' ', '\u00A0') : range);
+const keptTogether = (range: string): string => (range.length <= 18 ? unbroken(range) : range);
+
+/** Points between two margins as they are printed, so that 18.5% against 18.4% never reads 0.0 pt. */
+export function shownMarginChange(current: Sums, prior: Sums): number | null {
+  const [now, before] = [marginPercent(current), marginPercent(prior)];
+  return now === null || before === null ? null : roundTo(roundTo(now, 1) - roundTo(before, 1), 1);
+}
 
 /** `▲ 6.1% on Feb 1 – 18`, `▼ 0.7 pt` */
 export function changeRemark(format: Formatter, { value, unit = 'percent', against, good = 'up' }: Change): Remark {
@@ -34,7 +47,7 @@ export function changeRemark(format: Formatter, { value, unit = 'percent', again
   if (value === null) return { text: basis ? `No comparison with ${basis}` : DASH };
   const rounded = roundTo(value, 1);
   const size = unit === 'points' ? `${format.number(Math.abs(value), 1)} pt` : format.percent(Math.abs(value));
-  if (rounded === 0) return { text: basis ? `Level with ${basis}` : size };
+  if (rounded === 0) return { text: basis ? `Level with ${basis}` : 'No change' };
   const direction = rounded > 0 ? 'up' : 'down';
   const words = basis ? `${size} on ${basis}` : size;
   return {

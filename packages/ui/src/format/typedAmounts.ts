@@ -1,6 +1,6 @@
 import { currencyDigits, type NumberSettings } from './numbers';
 
-export type ParsedAmount = { amount: number; problem: null } | { amount: null; problem: string };
+type ParsedAmount = { amount: number; problem: null } | { amount: null; problem: string };
 
 export interface AmountInput {
   /** Reads an amount as typed in the locale. What could mean two things is refused, with a message for the field. */

@@ -17,7 +17,7 @@ export function columnsFor(width: number, minItemWidth: number, count: number): 
   return Math.max(1, Math.ceil(count / Math.ceil(count / fitting)) || 1);
 }
 
-export interface GridProps {
+interface GridProps {
   /** Unless given, it suits figure cards: four across on a tablet, and two on even a small phone. */
   minItemWidth?: number;
   children: ReactNode;
@@ -42,7 +42,7 @@ export function Grid({ minItemWidth, children }: GridProps): ReactElement {
   );
 }
 
-export interface ColumnsProps {
+interface ColumnsProps {
   /** Each child's share of the width, such as `[3, 2]`. Equal unless given. */
   weights?: number[];
   /** Below this width the children stack. 720 unless given. */

@@ -33,7 +33,7 @@ const MIN_DETAIL_WIDTH = 540;
 /** Whether `ListDetail` has room for both. Where it has not, open the detail as a screen of its own. */
 export const useFitsListDetail = (): boolean => useContentWidth() >= LIST_WIDTH + MIN_DETAIL_WIDTH;
 
-export interface ListDetailProps {
+interface ListDetailProps {
   list: ReactNode;
   /** While null, or where both do not fit, the list has the whole width. */
   detail: ReactNode;

@@ -132,13 +132,16 @@ interface CustomerTableProps {
 function CustomerTable({ answer, paging, only, openId, sort, onSort, onOpen }: CustomerTableProps): ReactElement {
   const format = useFormat();
   const isNarrow = useIsNarrow();
-  const { total, rows, rowCount, missing } = answer;
+  const { total, rows, rowCount, counts, missing } = answer;
   const hasInvoices = !missing.includes('invoices');
   const columns = useMemo(
     () => customerColumns(format, { total, only, isNarrow, hasInvoices }),
     [format, total, only, isNarrow, hasInvoices],
   );
-  const meaning = only ? FILTERS[only].meaning : "Sales come from each account's whole history, whoever sold.";
+  const listed = format.count(rowCount, 'customer');
+  const summary = only
+    ? `${listed}. ${FILTERS[only].meaning}`
+    : `${listed}, ${format.number(counts.buying)} buying in this period. Sales come from each account's whole history, whoever sold.`;
   return (
     <Table
       label="Customers"
@@ -150,7 +153,7 @@ function CustomerTable({ answer, paging, only, openId, sort, onSort, onOpen }: C
       sort={sort}
       onSort={onSort}
       onRowPress={({ id }) => onOpen(id)}
-      above={rowCount > 0 && <Text variant="caption">{`${format.count(rowCount, 'customer')}. ${meaning}`}</Text>}
+      above={rowCount > 0 && <Text variant="caption">{summary}</Text>}
       below={<SumsNotes sums={total} />}
       empty={
         only === 'overdue' && !hasInvoices ? (

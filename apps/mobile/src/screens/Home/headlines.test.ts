@@ -34,7 +34,10 @@ const HOME = {
 
 function words(route, changes = {}, reader = {}) {
   const headline = HEADLINES[route]({ ...HOME, ...changes }, { format, role: 'manager', today: TODAY, ...reader });
-  return headline && [headline.value, headline.caption, headline.remark?.text].join(' | ').replace(/\s/g, ' ');
+  return (
+    headline &&
+    [headline.value, headline.caption, headline.remark?.text].join(' | ').replace(/\s/g, ' ').replaceAll('\u2060', '')
+  );
 }
 
 beforeAll(() => jest.useFakeTimers({ now: new Date('2025-03-18T15:42:00Z') }));

@@ -2,7 +2,6 @@ import {
   addDays,
   ageReceivables,
   type DateRange,
-  marginChange,
   marginPercent,
   percentChange,
   type Period,
@@ -11,7 +10,16 @@ import {
   sumAmounts,
   workingDays,
 } from '@msd/domain';
-import { changeRemark, DASH, type Formatter, type Headline, paceRemark, type Remark, type Tone } from '@msd/ui';
+import {
+  changeRemark,
+  DASH,
+  type Formatter,
+  type Headline,
+  paceRemark,
+  type Remark,
+  shownMarginChange,
+  type Tone,
+} from '@msd/ui';
 
 import type { DashboardRoute } from '../../navigation/routes';
 
@@ -112,7 +120,7 @@ export const HEADLINES: Record<DashboardRoute, (home: Home, reader: Reader) => H
           caption: current.uncostedSales
             ? `Gross margin, without ${format.moneyCompact(current.uncostedSales)} that has no cost`
             : 'Gross margin',
-          remark: changeRemark(format, { value: marginChange(current, prior), unit: 'points', against }),
+          remark: changeRemark(format, { value: shownMarginChange(current, prior), unit: 'points', against }),
           trend: series.filter((step) => workingDays(step) > 0).map(marginPercent),
         };
   },

@@ -35,6 +35,9 @@ const GROUPINGS = [
   { value: 'customer', label: 'By customer' },
 ];
 
+/** Customer 360 also counts accounts that their open orders alone put over the limit. */
+const OVER_LIMIT = 'Owing, over limit';
+
 export function ReceivablesScreen({ navigation }: ScreenProps<'Receivables'>): ReactElement {
   const format = useFormat();
   const [view, setView] = useViewParams();
@@ -94,13 +97,13 @@ export function ReceivablesScreen({ navigation }: ScreenProps<'Receivables'>): R
       {bucket && activeFilter(bucketMeaning(bucket), 'bucket')}
       {isNarrow ? (
         <FilterChip
-          label="Over limit"
+          label={OVER_LIMIT}
           count={read.data?.overall.customersOverLimit}
           selected={overLimit}
           onPress={toggleOverLimit}
         />
       ) : (
-        overLimit && activeFilter('Over limit', 'only')
+        overLimit && activeFilter(OVER_LIMIT, 'only')
       )}
     </Toolbar>
   );
@@ -142,7 +145,6 @@ export function ReceivablesScreen({ navigation }: ScreenProps<'Receivables'>): R
       {(answer) => (
         <AgingTable
           {...{ answer, paging, by, bucket }}
-
           above={summary(answer)}
           sort={sort ?? usualSort}
           onSort={(next) => setView({ sort: next === usualSort ? undefined : next })}

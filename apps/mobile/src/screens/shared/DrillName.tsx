@@ -27,23 +27,16 @@ export function ProfileButton({ kind, record }: ProfileProps): ReactElement | nu
  * A name in a row that drills down. A tap on the name drills too, so the link to the profile is the icon beside it.
  * A phone has no room for that, and gets a `ProfileButton` on the next screen.
  */
-export function DrillName({ kind, record, warning }: ProfileProps & { warning?: string }): ReactElement {
+export function DrillName({ kind, record }: ProfileProps): ReactElement {
   const open = useOpen();
   const { link } = useColors();
   const hasLink = !useIsNarrow() && !isCatchAllId(record.id);
   const { title, icon } = PROFILES[kind];
   return (
     <View style={styles.cell}>
-      <View style={styles.name}>
-        <Text variant="strong" numberOfLines={3}>
-          {record.name}
-        </Text>
-        {warning ? (
-          <Text variant="caption" tone="bad">
-            {warning}
-          </Text>
-        ) : null}
-      </View>
+      <Text variant="strong" numberOfLines={3} style={styles.name}>
+        {record.name}
+      </Text>
       {hasLink && (
         <IconButton
           icon={icon}

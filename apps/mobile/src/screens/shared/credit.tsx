@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { type Aging, type CreditStanding, isOverLimit, overdueShare, subtractAmounts } from '@msd/domain';
-import { FigureCard, type Formatter, type Remark, Text, useFormat } from '@msd/ui';
-
-import { unbroken } from './unbroken';
+import { FigureCard, type Formatter, type Remark, Text, unbroken, useFormat } from '@msd/ui';
 
 export const NO_LIMIT = 'No limit set';
 

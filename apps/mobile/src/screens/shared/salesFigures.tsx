@@ -1,9 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { type DateRange, grossProfit, marginChange, marginPercent, percentChange, type Sums } from '@msd/domain';
-import { changeRemark, FigureCard, NOT_CONNECTED, type Remark, Text, uncostedText, useFormat } from '@msd/ui';
-
-import { unbroken } from './unbroken';
+import { type DateRange, grossProfit, marginPercent, percentChange, type Sums } from '@msd/domain';
+import {
+  changeRemark,
+  FigureCard,
+  NOT_CONNECTED,
+  type Remark,
+  shownMarginChange,
+  Text,
+  unbroken,
+  uncostedText,
+  useFormat,
+} from '@msd/ui';
 
 interface Comparison {
   current: Sums;
@@ -57,7 +65,7 @@ export function MarginFigure({
   withProfit,
 }: Comparison & { withProfit?: boolean }): ReactElement {
   const format = useFormat();
-  const points = marginChange(current, prior);
+  const points = shownMarginChange(current, prior);
   const change: Remark | null = points === null ? null : changeRemark(format, { value: points, unit: 'points' });
   return (
     <FigureCard

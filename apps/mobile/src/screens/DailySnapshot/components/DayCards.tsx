@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { type DailySnapshotAnswer, marginChange, percentChange } from '@msd/domain';
-import { changeRemark, FigureCard, type Formatter, Grid, type Remark, Text, useFormat } from '@msd/ui';
+import { type DailySnapshotAnswer, percentChange } from '@msd/domain';
+import {
+  changeRemark,
+  FigureCard,
+  type Formatter,
+  Grid,
+  type Remark,
+  shownMarginChange,
+  Text,
+  useFormat,
+} from '@msd/ui';
 
 import { type Measure, MEASURES } from '../measures';
 
@@ -11,7 +20,7 @@ function comparison(format: Formatter, { kind, of }: Measure, { current, lastWee
   const against = `last ${format.weekday(lastWeek.date)}`;
   const isRatio = kind === 'ratio';
   const value = isRatio
-    ? marginChange(current.invoiced, lastWeek.invoiced)
+    ? shownMarginChange(current.invoiced, lastWeek.invoiced)
     : percentChange(of(current) ?? 0, of(lastWeek) ?? 0);
   if (value === null) return null;
   // A day under way is not behind just because it has yet to match a whole one.

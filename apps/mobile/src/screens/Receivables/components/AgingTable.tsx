@@ -11,10 +11,9 @@ import {
   type ReceivablesParams,
   type ReceivablesRow,
 } from '@msd/domain';
-import { type Column, DASH, EmptyState, type Formatter, Table, useContentWidth, useFormat } from '@msd/ui';
+import { type Column, DASH, EmptyState, type Formatter, Table, Text, useContentWidth, useFormat } from '@msd/ui';
 
 import { creditWarnings } from '../../shared/credit';
-import { DrillName } from '../../shared/DrillName';
 import type { Paging } from '../../shared/usePaging';
 
 type AgedRow = ReceivablesRow & { aging: Aging };
@@ -23,6 +22,23 @@ type AgingColumn = Column<AgedRow, SortKey>;
 
 const ALL_BUCKETS_WIDTH = 900;
 
+/** The amounts leave no room for a link to the profile, which the customer's invoices have. */
+function Debtor({ name, credit }: ReceivablesRow): ReactElement {
+  const warning = credit && creditWarnings(credit).join(' · ');
+  return (
+    <>
+      <Text variant="strong" numberOfLines={3}>
+        {name}
+      </Text>
+      {warning ? (
+        <Text variant="caption" tone="bad">
+          {warning}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
 const NAME_COLUMNS: Record<NonNullable<ReceivablesParams['by']>, AgingColumn> = {
   branch: { title: 'Branch', sortKey: 'name', strong: true, cell: ({ name }) => name },
   customer: {
@@ -30,9 +46,7 @@ const NAME_COLUMNS: Record<NonNullable<ReceivablesParams['by']>, AgingColumn> = 
     sortKey: 'name',
     width: 180,
     grow: 12,
-    cell: (row) => (
-      <DrillName kind="customer" record={row} warning={row.credit && creditWarnings(row.credit).join(' · ')} />
-    ),
+    cell: (row) => <Debtor {...row} />,
   },
 };
 
@@ -57,7 +71,6 @@ interface AgingTableProps extends Required<Pick<ReceivablesParams, 'by' | 'sort'
   answer: ReadAnswer<'receivables'>;
   paging: Paging;
   bucket: AgingBucketId | undefined;
-
   above: ReactNode;
   onSort: (sort: string) => void;
   onOpen: (row: ReceivablesRow) => void;

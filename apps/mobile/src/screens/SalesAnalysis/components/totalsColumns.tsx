@@ -2,7 +2,6 @@ import {
   type ANALYSIS_SORTS,
   type ComparedSums,
   grossProfit,
-  marginChange,
   type Named,
   percentChange,
   percentOf,
@@ -10,7 +9,7 @@ import {
   type SalesDimension,
   subtractAmounts,
 } from '@msd/domain';
-import type { Column, Formatter, Tone } from '@msd/ui';
+import { type Column, type Formatter, shownMarginChange, type Tone } from '@msd/ui';
 
 import { DrillName } from '../../shared/DrillName';
 import { sumsColumns } from '../../shared/sumsColumns';
@@ -73,7 +72,7 @@ export function totalsColumns(
       figure(format.range(priorRange), ({ prior }) => format.money(prior.sales), 'prior'),
       change('Profit change', 'profitChange', profitChange, format.moneyChange),
       margin,
-      change('Margin change', 'marginChange', (sums) => marginChange(sums, sums.prior), format.points),
+      change('Margin change', 'marginChange', (sums) => shownMarginChange(sums, sums.prior), format.points),
     ];
   }
   return [

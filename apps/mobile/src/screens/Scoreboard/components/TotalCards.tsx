@@ -8,7 +8,7 @@ import {
   pricePerWeight,
   type ScoreboardAnswer,
 } from '@msd/domain';
-import { changeRemark, DASH, FigureCard, Grid, paceRemark, useFormat } from '@msd/ui';
+import { changeRemark, FigureCard, Grid, paceRemark, useFormat } from '@msd/ui';
 
 export function TotalCards({
   scoreboard: { total, prior, priorRange },
@@ -35,7 +35,7 @@ export function TotalCards({
       />
       <FigureCard
         label={total.target ? `Of ${format.moneyCompact(total.target)} target` : 'Of target'}
-        value={total.target ? format.percent(percentOfTarget(total)) : DASH}
+        value={format.percent(percentOfTarget(total))}
         remark={paceRemark(format, total)}
       />
     </Grid>

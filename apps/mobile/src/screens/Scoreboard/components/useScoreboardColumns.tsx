@@ -59,12 +59,13 @@ function scoreboardColumns(
       <TargetBar progress={progress} compact={isNarrow} />
     </View>
   );
+  const hasBars = !isNarrow && [total, ...rows].some((row) => row.target !== null);
   const ofTarget: ScoreboardColumn = {
     title: '% of target',
     sortKey: 'target',
     numeric: true,
-    width: isNarrow ? 104 : 176,
-    grow: 4,
+    width: hasBars ? 176 : isNarrow ? 104 : 124,
+    grow: hasBars ? 4 : 1,
     cell: target,
     total: target(total),
   };
