@@ -135,7 +135,7 @@ export class Replica implements ReplicaReader {
   private async publish(heldBack: readonly EntityName[]): Promise<void> {
     const { instance, version, states, writer } = this.database;
     if (!REQUIRED.every((name) => states.has(name))) return;
-    const freshness = { refreshedAt: await oldestRead(writer), stale: heldBack.some((name) => states.has(name)) };
+    const freshness = { refreshedAt: await oldestRead(writer), stale: heldBack.length > 0 };
     if (this.generation && this.unpublished.size === 0) {
       this.generation.freshness = freshness;
     } else {

@@ -87,11 +87,23 @@ describe.each(ENGINES)('faults in %s', (engine) => {
     const replica = await openReplica(erp.url, { mappingDir });
     expect(await replica.values('SELECT name FROM erp.company')).toEqual(['Acme']);
     expect(await replica.status()).toMatchObject({
-      stale: false,
+      stale: true,
       missing: expect.arrayContaining(['stock_items', 'quotes']),
     });
     expect(replica.log.join()).toMatch(/stock_items: .*no_such_table/);
     expect(replica.log.join()).toContain('quotes, column value: is not in the mapping, which has quote_no, valeu');
+  });
+
+  it('is stale while an entity that has never loaded has a faulty row', async () => {
+    const quote = { quote_no: 'Q1', customer_id: 'C1', value: 5 };
+    const erp = await createErp(engine, { quotes: [quote, { ...quote, value: 6 }] });
+    const replica = await openReplica(erp.url);
+    await replica.syncNow('recent');
+    expect((await replica.status()).stale).toBe(true);
+
+    await erp.run('DELETE FROM msd_quotes WHERE value = 6');
+    await replica.syncNow('recent');
+    expect(await replica.status()).toMatchObject({ stale: false, missing: expect.not.arrayContaining(['quotes']) });
   });
 
   it('is not ready until every required entity has loaded', async () => {
