@@ -148,7 +148,9 @@ describe('a session', () => {
     const token = await tokenOf('tia');
     const password = 'Größe'.padEnd(70, '!');
     const hash = await hashPassword(password);
-    await withAccount(server.backend.store, 'tia', (db) => savePasswordHash(db, 'tia', hash));
+    await withAccount(server.backend.store, 'tia', (db) =>
+      savePasswordHash(db, { userId: 'tia', erpUserCode: 'TIA' }, hash),
+    );
     expect((await sessionOf(token)).status).toBe(401);
     expect((await server.signIn('tia', password.normalize('NFD'))).status).toBe(200);
     expect((await server.signIn('tia', `${password}more`)).status).toBe(401);

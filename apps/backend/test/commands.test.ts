@@ -26,7 +26,7 @@ describe('user', () => {
   it('lists passwords and reset requests, and sets a password while the server runs', async () => {
     const token = await server.as('tia').token();
     await server.request('POST', '/auth/reset', { body: { username: 'tia' } });
-    await server.backend.store.db.deleteFrom('accounts').where('user_id', '=', 'hal').execute();
+    await server.backend.store.db.deleteFrom('accounts').where('user_id', 'like', '%hal%').execute();
     const { stdout } = await run(['user', 'list']);
     expect(stdout).toMatch(/^hal +hal Lee +manager +none$/m);
     expect(stdout).toMatch(new RegExp(`^tia +tia Lee +salesperson +set +${NOW}$`, 'm'));
@@ -43,6 +43,54 @@ describe('user', () => {
     ['sam', '', /No password/],
   ])('refuses to give %s the password %j', async (username, input, cause) => {
     expect(await run(['user', 'set-password', username], input)).toMatchObject(failure(cause));
+  });
+});
+
+describe('a username or code that changes hands', () => {
+  const join = (username: string, erp_user_code: string) => {
+    server.erp.insert('users', [{ username, erp_user_code, role: 'management' }]);
+    return server.sync();
+  };
+  const leave = (username: string) => server.erp.run('DELETE FROM msd_users WHERE username = ?', username);
+  const notesOf = async (username: string, password?: string) => {
+    const { token } = (await server.signIn(username, password)).body;
+    return (await server.request('GET', '/notes', { token })).body.rows;
+  };
+
+  it("gives the newcomer nothing of the leaver's", async () => {
+    await join('jsmith', '7');
+    const leaver = server.as('jsmith');
+    await leaver.put('/notes/n', note('private'));
+    leave('jsmith');
+    await join('jsmith', '9');
+    await join('newcomer', '7');
+    expect((await leaver.get('/notes')).status).toBe(401);
+    for (const username of ['jsmith', 'newcomer']) expect((await server.signIn(username)).status).toBe(401);
+    expect((await run(['user', 'list'])).stdout).toMatch(/^jsmith .* none$[^]*^jsmith +7$/m);
+
+    await run(['user', 'set-password', 'jsmith'], 'a password of my own');
+    expect(await notesOf('jsmith', 'a password of my own')).toEqual([]);
+  });
+
+  it('erases an account whose username and code are both to be reused', async () => {
+    await join('desk', 'DESK');
+    await server.as('desk').put('/notes/n', note('private'));
+    expect(await run(['user', 'remove', 'desk'])).toMatchObject({ status: 0 });
+    expect([(await server.as('desk').get('/notes')).status, (await server.signIn('desk')).status]).toEqual([401, 401]);
+    server.setNow(NOW);
+    expect((await server.as('desk').get('/notes')).body.rows).toEqual([]);
+  });
+
+  it('keeps the password and records of a renamed person once they are transferred', async () => {
+    await join('ann.old', '11');
+    await server.as('ann.old').put('/notes/n', note('mine'));
+    const transfer = (code: string) => run(['user', 'transfer', 'Ann.Old', code, 'ann.new']);
+    await join('ann.new', '12');
+    expect(await transfer('11')).toMatchObject(failure(/still has "ann.old"/));
+    leave('ann.old');
+    expect(await transfer('10')).toMatchObject(failure(/no account/));
+    expect(await transfer('11')).toMatchObject({ status: 0 });
+    expect(await notesOf('ann.new')).toEqual([{ id: 'n', ownerId: 'ann.new', ...note('mine') }]);
   });
 });
 

@@ -5,10 +5,12 @@ import path from 'node:path';
 import bcrypt from 'bcrypt';
 import type { Logger } from 'winston';
 
-import { normalizeName, READ_PATHS, type ReadAnswer, type ReadName, type ReadParams } from '@msd/domain';
+import { READ_PATHS, type ReadAnswer, type ReadName, type ReadParams } from '@msd/domain';
 
+import { findViewer } from '../src/scope/directory';
 import { startServer } from '../src/server';
 import { type Environment, readSettings } from '../src/settings';
+import { keyOf } from '../src/store/person';
 
 import { createTestErp, type ErpData } from './testErp';
 
@@ -91,9 +93,11 @@ export async function startTestServer({
   const tokens = new Map<string, Promise<string>>();
 
   async function addAccount(username: string) {
+    const viewer = await server.backend.replica.read((snapshot) => findViewer(snapshot, username));
+    if (!viewer) return;
     await server.backend.store.db
       .insertInto('accounts')
-      .values({ user_id: normalizeName(username), password_hash: QUICK_HASH })
+      .values({ user_id: keyOf(viewer), password_hash: QUICK_HASH })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }

@@ -82,6 +82,13 @@ it('explains a bad password and keeps the link good for exactly one more use', a
   expect(racing.map(({ status }) => status).sort()).toEqual([200, 410]);
 });
 
+it('does not let a link set the password of the next holder of the username', async () => {
+  await askFor('sam');
+  server.erp.run("UPDATE msd_users SET erp_user_code = 'NEW' WHERE username = 'sam'");
+  await server.sync();
+  await submit(lastLink(), NEW_PASSWORD).expect(410);
+});
+
 it('shows a username as text', async () => {
   await askFor(MARKUP_USER.username);
   const { text } = await request(server.url).get(lastLink()).expect(200);

@@ -3,8 +3,9 @@ import { type IsoTime, normalizeName, type ServerInfo, type Session } from '@msd
 import type { Backend } from '../backend';
 import { HttpError } from '../errors';
 import type { Snapshot } from '../replica/types';
-import { findCompany } from '../scope/directory';
+import { findCompany, findViewer } from '../scope/directory';
 import type { Viewer } from '../scope/types';
+import type { Person } from '../store/person';
 
 export const isThisServer = ({ settings }: Backend, serverId: string): boolean =>
   normalizeName(serverId) === normalizeName(settings.serverId);
@@ -13,6 +14,12 @@ export const isThisServer = ({ settings }: Backend, serverId: string): boolean =
 export function readErp<Result>({ replica }: Backend, work: (snapshot: Snapshot) => Promise<Result>): Promise<Result> {
   if (!replica.ready) throw new HttpError(503, 'not_ready', 'The server has not read the ERP yet. Try again shortly.');
   return replica.read(work);
+}
+
+/** Null if they have left the ERP, even if somebody else has their username now. */
+export async function findProfile(snapshot: Snapshot, { userId, erpUserCode }: Person): Promise<Viewer | null> {
+  const viewer = await findViewer(snapshot, userId);
+  return viewer?.erpUserCode === erpUserCode ? viewer : null;
 }
 
 export async function describeServer({ settings }: Backend, snapshot: Snapshot): Promise<ServerInfo> {

@@ -3,10 +3,11 @@ import { normalizeName } from '@msd/domain';
 import type { Backend } from '../backend';
 import { HttpError } from '../errors';
 import { findViewer } from '../scope/directory';
+import { keyOf, type Person, type PersonKey, personOf } from '../store/person';
 import type { Db } from '../store/schema';
 
 import { savePasswordHash, withAccount } from './accounts';
-import { describeServer, readErp } from './profile';
+import { describeServer, findProfile, readErp } from './profile';
 import { RESET_LINK_MINUTES } from './resetMail';
 import { digest, hashPassword, newToken } from './secrets';
 
@@ -31,7 +32,7 @@ export async function requestReset(backend: Backend, username: string): Promise<
   const request = { requested_at: now.toISOString(), token_hash: mailer && email ? digest(token) : null };
   const accepted = await store.db
     .insertInto('reset_requests')
-    .values({ user_id: userId, ...request })
+    .values({ user_id: keyOf(viewer), ...request })
     .onConflict((conflict) =>
       conflict
         .column('user_id')
@@ -43,7 +44,7 @@ export async function requestReset(backend: Backend, username: string): Promise<
   if (accepted && email) mailer?.send({ userId, name, email }, token);
 }
 
-async function holderOf(db: Db, token: string, now: Date): Promise<string | undefined> {
+async function holderOf(db: Db, token: string, now: Date): Promise<PersonKey | undefined> {
   const row = await db
     .selectFrom('reset_requests')
     .select('user_id')
@@ -54,17 +55,17 @@ async function holderOf(db: Db, token: string, now: Date): Promise<string | unde
 }
 
 /** Whose link this is, if it is still good and the ERP still has them. */
-export async function findResetUser(backend: Backend, token: string): Promise<string | undefined> {
-  const userId = await holderOf(backend.store.db, token, backend.now());
-  return userId && (await readErp(backend, (snapshot) => findViewer(snapshot, userId)))?.userId;
+export async function findResetUser(backend: Backend, token: string): Promise<Person | null> {
+  const holder = await holderOf(backend.store.db, token, backend.now());
+  return holder ? readErp(backend, (snapshot) => findProfile(snapshot, personOf(holder))) : null;
 }
 
 /** False if the link was used or ran out in the meantime. */
-export async function finishReset(backend: Backend, userId: string, token: string, password: string): Promise<boolean> {
+export async function finishReset(backend: Backend, person: Person, token: string, password: string): Promise<boolean> {
   const hash = await hashPassword(password);
-  return withAccount(backend.store, userId, async (db) => {
-    if ((await holderOf(db, token, backend.now())) !== userId) return false;
-    await savePasswordHash(db, userId, hash);
+  return withAccount(backend.store, person.userId, async (db) => {
+    if ((await holderOf(db, token, backend.now())) !== keyOf(person)) return false;
+    await savePasswordHash(db, person, hash);
     return true;
   });
 }

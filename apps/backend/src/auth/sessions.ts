@@ -1,20 +1,21 @@
 import type { IsoTime } from '@msd/domain';
 
+import { keyOf, type Person, personOf } from '../store/person';
 import type { Db } from '../store/schema';
 
 import { digest, newToken } from './secrets';
 
 export interface StoredSession {
   token: string;
-  userId: string;
+  person: Person;
   expiresAt: IsoTime;
 }
 
-export async function startSession(db: Db, userId: string, expiry: Date): Promise<StoredSession> {
-  const session = { token: newToken(), userId, expiresAt: expiry.toISOString() };
+export async function startSession(db: Db, person: Person, expiry: Date): Promise<StoredSession> {
+  const session = { token: newToken(), person, expiresAt: expiry.toISOString() };
   await db
     .insertInto('sessions')
-    .values({ token_hash: digest(session.token), user_id: userId, expires_at: session.expiresAt })
+    .values({ token_hash: digest(session.token), user_id: keyOf(person), expires_at: session.expiresAt })
     .execute();
   return session;
 }
@@ -26,7 +27,7 @@ export async function findSession(db: Db, token: string, now: Date): Promise<Sto
     .where('token_hash', '=', digest(token))
     .executeTakeFirst();
   if (!row || Date.parse(row.expires_at) <= now.getTime()) return undefined;
-  return { token, userId: row.user_id, expiresAt: row.expires_at };
+  return { token, person: personOf(row.user_id), expiresAt: row.expires_at };
 }
 
 export async function endSession(db: Db, token: string): Promise<void> {

@@ -23,16 +23,17 @@ export async function signIn(backend: Backend, { serverId, username, password }:
   const [viewer, server] = await readErp(backend, (snapshot) =>
     Promise.all([findViewer(snapshot, userId), describeServer(backend, snapshot)]),
   );
-  const hash = viewer ? await findPasswordHash(store.db, userId) : undefined;
+  const hash = viewer ? await findPasswordHash(store.db, viewer) : undefined;
   const matches = await passwordMatches(password, hash);
 
   // Decided under the lock: of guesses sent all at once, only five learn whether they were right.
   const stored = await withAccount(store, userId, async (db) => {
     const now = backend.now();
     const failures = await checkLockout(db, userId, now);
-    if (!matches || hash !== (await findPasswordHash(db, userId))) return saveFailures(db, userId, failures + 1, now);
+    const isRight = viewer && matches && hash === (await findPasswordHash(db, viewer));
+    if (!isRight) return saveFailures(db, userId, failures + 1, now);
     await clearFailures(db, userId);
-    return startSession(db, userId, new Date(now.getTime() + settings.sessionDays * MS_A_DAY));
+    return startSession(db, viewer, new Date(now.getTime() + settings.sessionDays * MS_A_DAY));
   });
   if (!stored || !viewer) throw refusal('Wrong username or password.');
   return { token: stored.token, session: describeSession(backend, server, viewer, stored.expiresAt) };

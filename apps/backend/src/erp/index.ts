@@ -30,6 +30,7 @@ export interface RunningReplica {
 
 export interface ErpUser {
   username: string;
+  erpUserCode: string;
   name: string;
   role: Role;
   email: string | null;
@@ -61,6 +62,8 @@ export async function startReplica(options: ReplicaOptions): Promise<RunningRepl
 export function readErpUsers(address: ErpAddress): Promise<ErpUser[]> {
   return withTrialLoad(address, [USERS], (database, { faults, heldBack }) => {
     if (heldBack.length > 0) refuseFaults("The ERP's users can't be read:", faults);
-    return database.query<ErpUser>('SELECT username, name, role, email FROM erp.users ORDER BY username');
+    return database.query<ErpUser>(
+      'SELECT username, erp_user_code AS "erpUserCode", name, role, email FROM erp.users ORDER BY username',
+    );
   });
 }

@@ -16,7 +16,7 @@ const NOTES: Record<EntityName, [rows: string, columns: Record<string, string>]>
     'One row for each person who may sign in. Leave out those who have left.',
     {
       username: 'typed at sign-in, in any letter case',
-      erp_user_code: "the user's code in the ERP",
+      erp_user_code: "the person's lasting code in the ERP, never given to anybody else",
       branch_ids: "the branches that the user may see, such as 'CHI,HOU'; management sees all",
       salesperson_id: 'needed for the role salesperson',
       email: 'where password reset links go',

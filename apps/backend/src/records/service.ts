@@ -53,7 +53,7 @@ export async function listRecords(
 ): Promise<Required<RecordList<RecordKind>>> {
   const slots = await (kind === 'targets'
     ? visibleTargets(backend, reader)
-    : readSlots(backend.store.db, placeOf(kind, reader.viewer.userId)));
+    : readSlots(backend.store.db, placeOf(kind, reader.viewer)));
   return {
     rows: slots.flatMap(({ record }) => record ?? []),
     markers: slots.filter(({ record }) => !record).map(({ subject, updatedAt }) => ({ subject, updatedAt })),
@@ -75,7 +75,7 @@ export async function putRecord(
   const problem = 'month' in body && targetMonthProblem(body.month, reader.today);
   if (problem) throw badRequest(problem);
 
-  return writeRecord(store, placeOf(kind, ownerId), {
+  return writeRecord(store, placeOf(kind, reader.viewer), {
     id: body.id,
     subject,
     sentAt: body.updatedAt,
@@ -94,7 +94,7 @@ export async function deleteRecord(
   kind: RecordKind,
   { id, updatedAt }: { id: string; updatedAt?: IsoTime },
 ): Promise<WriteAnswer<RecordKind>> {
-  return writeRecord(store, placeOf(kind, reader.viewer.userId), {
+  return writeRecord(store, placeOf(kind, reader.viewer), {
     id,
     // An unknown id is marked as a note is, by itself, which holds off an older PUT that is still on its way.
     subject: JSON.stringify(kind === 'prefs' ? [] : [id]),

@@ -32,14 +32,14 @@ function answerPage(ctx: Context, status: number, html: string): string {
 
 async function serveResetPage(ctx: Context, backend: Backend): Promise<string> {
   const token = String(ctx.query.token);
-  const userId = await findResetUser(backend, token);
-  if (!userId) return answerPage(ctx, 410, RESET_EXPIRED_PAGE);
-  if (ctx.method !== 'POST') return resetForm(userId, null);
+  const person = await findResetUser(backend, token);
+  if (!person) return answerPage(ctx, 410, RESET_EXPIRED_PAGE);
+  if (ctx.method !== 'POST') return resetForm(person.userId, null);
 
   const { password, repeated } = validate(RESET_FORM, ctx.request.body);
   const problem = passwordProblem(password) ?? (password === repeated ? null : 'The two passwords differ.');
-  if (problem) return answerPage(ctx, 400, resetForm(userId, problem));
-  const changed = await finishReset(backend, userId, token, password);
+  if (problem) return answerPage(ctx, 400, resetForm(person.userId, problem));
+  const changed = await finishReset(backend, person, token, password);
   return changed ? RESET_DONE_PAGE : answerPage(ctx, 410, RESET_EXPIRED_PAGE);
 }
 

@@ -2,11 +2,10 @@ import { Router, type RouterContext } from '@koa/router';
 
 import { calendarIn, READ_PATHS, type ReadName, type Target } from '@msd/domain';
 
-import { readErp } from '../auth/profile';
+import { findProfile, readErp } from '../auth/profile';
 import { findSession } from '../auth/sessions';
 import type { Backend } from '../backend';
 import { HttpError } from '../errors';
-import { findViewer } from '../scope/directory';
 import { openScope } from '../scope/reader';
 import type { TargetSource } from '../scope/types';
 
@@ -50,7 +49,7 @@ export function createRouter(backend: Backend): Router {
     if (!session) throw signedOut();
 
     return readErp(backend, async (snapshot) => {
-      const viewer = await findViewer(snapshot, session.userId);
+      const viewer = await findProfile(snapshot, session.person);
       if (!viewer) throw signedOut();
       const { refreshedAt, stale, missing } = snapshot;
       const today = dateOf(now);

@@ -3,7 +3,10 @@ import { sql } from 'kysely';
 import { readCounter } from './counters';
 import type { Store } from './schema';
 
-/** Each entry takes the store one format further. Add to the end, in SQL that SQLite and PostgreSQL both accept. */
+/**
+ * Each entry takes the store one format further. Add to the end, in SQL that SQLite and PostgreSQL both accept, and
+ * put a sample of the new format in `test/stores`.
+ */
 const MIGRATIONS: string[][] = [
   [
     `INSERT INTO counters (name, value) VALUES ('targets', 0)`,

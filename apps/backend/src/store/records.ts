@@ -1,6 +1,7 @@
 import { type IsoTime, type RecordKind, type RecordTypes, resolveWrite, type WriteAnswer } from '@msd/domain';
 
 import { noteTargetChange } from './counters';
+import { keyOf, type Person } from './person';
 import type { Db, RecordPlace, Store } from './schema';
 
 type AnyRecord = RecordTypes[RecordKind];
@@ -25,11 +26,11 @@ export interface Write {
   authorize?(subject: string): void;
 }
 
+export const TARGETS: RecordPlace = { kind: 'targets', space: '' };
+
 /** Targets belong to the company; everything else, ids included, to its owner alone. */
-export const placeOf = (kind: RecordKind, userId: string): RecordPlace => ({
-  kind,
-  space: kind === 'targets' ? '' : userId,
-});
+export const placeOf = (kind: RecordKind, owner: Person): RecordPlace =>
+  kind === 'targets' ? TARGETS : { kind, space: keyOf(owner) };
 
 export async function readSlots<Value = AnyRecord>(
   db: Db,

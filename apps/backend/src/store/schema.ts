@@ -2,20 +2,22 @@ import type { Kysely } from 'kysely';
 
 import type { IsoTime, RecordKind } from '@msd/domain';
 
+import type { PersonKey } from './person';
+
 /** Where a record lives. `space` is its owner, or empty for what belongs to the company. */
 export interface RecordPlace {
   kind: RecordKind;
-  space: string;
+  space: PersonKey | '';
 }
 
 /** Times are ISO text in UTC, which sorts and compares alike in both databases. */
 export interface Tables {
   counters: { name: 'format' | 'targets'; value: number };
-  accounts: { user_id: string; password_hash: string };
-  sessions: { token_hash: string; user_id: string; expires_at: IsoTime };
+  accounts: { user_id: PersonKey; password_hash: string };
+  sessions: { token_hash: string; user_id: PersonKey; expires_at: IsoTime };
   /** Keyed by a hash, as people sometimes type their password into the username field. */
   sign_in_failures: { name_hash: string; failures: number; failed_at: IsoTime };
-  reset_requests: { user_id: string; requested_at: IsoTime; token_hash: string | null };
+  reset_requests: { user_id: PersonKey; requested_at: IsoTime; token_hash: string | null };
   /** `body` is the record as JSON, or null for a delete marker. */
   records: RecordPlace & { subject: string; body: string | null; updated_at: IsoTime };
   /** Every id that was ever written, as JSON text, and the subject that it stands for. */

@@ -1,7 +1,7 @@
 import type { Target } from '@msd/domain';
 
 import { readCounter } from './counters';
-import { placeOf, readSlots, type Slot } from './records';
+import { readSlots, type Slot, TARGETS } from './records';
 import type { Store } from './schema';
 
 /** All of the company's targets and their markers, unfiltered. */
@@ -14,7 +14,7 @@ export function cacheTargets({ db }: Store): TargetSlots {
   return async () => {
     const revision = await readCounter(db, 'targets');
     if (loaded?.revision === revision) return loaded.slots;
-    const slots = await readSlots<Target>(db, placeOf('targets', ''));
+    const slots = await readSlots<Target>(db, TARGETS);
     loaded = { revision, slots };
     return slots;
   };
