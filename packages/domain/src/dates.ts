@@ -22,29 +22,30 @@ export interface DateRange {
 }
 
 /** Midnight on the device's own calendar, for pickers and formatters. */
-export const toLocalDate = (date: IsoDate): Date => parseISO(date);
+export const toLocalDate = (date: IsoDate): Date =>
+  new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8, 10)));
 export const fromLocalDate = (date: Date): IsoDate => formatISO(date, { representation: 'date' });
 
 export const isIsoDate = (text: string): boolean => /^[12]\d{3}-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
 export const isIsoMonth = (text: string): boolean => isIsoDate(`${text}-01`);
 
-export const addDays = (date: IsoDate, days: number): IsoDate => fromLocalDate(addLocalDays(parseISO(date), days));
+export const addDays = (date: IsoDate, days: number): IsoDate => fromLocalDate(addLocalDays(toLocalDate(date), days));
 
 /** A day that the other month lacks becomes that month's last. */
 export const addMonths = (date: IsoDate, months: number): IsoDate =>
-  fromLocalDate(addLocalMonths(parseISO(date), months));
+  fromLocalDate(addLocalMonths(toLocalDate(date), months));
 
 export const daysBetween = (from: IsoDate, to: IsoDate): number =>
-  differenceInCalendarDays(parseISO(to), parseISO(from));
+  differenceInCalendarDays(toLocalDate(to), toLocalDate(from));
 
 export const earlier = (a: IsoDate, b: IsoDate): IsoDate => (a < b ? a : b);
 export const later = (a: IsoDate, b: IsoDate): IsoDate => (a > b ? a : b);
 
 export const monthOf = (date: IsoDate): IsoMonth => date.slice(0, 7);
-export const weekStart = (date: IsoDate): IsoDate => fromLocalDate(startOfISOWeek(parseISO(date)));
+export const weekStart = (date: IsoDate): IsoDate => fromLocalDate(startOfISOWeek(toLocalDate(date)));
 export const monthStart = (date: IsoDate): IsoDate => `${monthOf(date)}-01`;
 export const monthEnd = (date: IsoDate): IsoDate => addDays(addMonths(monthStart(date), 1), -1);
-export const quarterStart = (date: IsoDate): IsoDate => fromLocalDate(startOfQuarter(parseISO(date)));
+export const quarterStart = (date: IsoDate): IsoDate => fromLocalDate(startOfQuarter(toLocalDate(date)));
 export const yearStart = (date: IsoDate): IsoDate => `${date.slice(0, 4)}-01-01`;
 
 export const monthRange = (month: IsoMonth): DateRange => ({ from: `${month}-01`, to: monthEnd(`${month}-01`) });
@@ -63,7 +64,7 @@ export function monthsTouched({ from, to }: DateRange): IsoMonth[] {
 
 /** Monday to Friday. */
 export const workingDays = ({ from, to }: DateRange): number =>
-  from > to ? 0 : differenceInBusinessDays(addLocalDays(parseISO(to), 1), parseISO(from));
+  from > to ? 0 : differenceInBusinessDays(addLocalDays(toLocalDate(to), 1), toLocalDate(from));
 
 /** Gives the calendar day on which an instant falls in `timeZone`. */
 export function calendarIn(timeZone: string): (instant: Date) => IsoDate {

@@ -32,12 +32,6 @@ export function marginPercent(sums: Sums): number | null {
   return profit === null || sums.sales <= 0 ? null : percentOf(profit, costedSales(sums));
 }
 
-/** In percentage points. */
-export function marginChange(current: Sums, prior: Sums): number | null {
-  const [now, before] = [marginPercent(current), marginPercent(prior)];
-  return now === null || before === null ? null : now - before;
-}
-
 const LB_PER_PRICE_UNIT = { cwt: 100, kg: 1 / KG_PER_LB };
 
 export const pricePerWeight = (

@@ -34,6 +34,9 @@ function numberRank(number: string, key: string, sought: NumberSought): number {
 
 const lotRank = ({ number }: LotNumber, sought: NumberSought): number => numberRank(number, numberKey(number), sought);
 
+const lotsMatching = (lots: LotNumber[], sought: NumberSought): LotNumber[] =>
+  lots.filter((lot) => lotRank(lot, sought) !== RANK.none);
+
 /** `a36` is not a piece of the number `PL-A360`: there it would be a different grade. */
 function cutsOwnGrade({ terms }: SearchablePart, { text }: NumberSought): boolean {
   const start = ` ${numberKey(text.slice(text.lastIndexOf(' ') + 1))}`;
@@ -60,12 +63,15 @@ async function matchReadings(
     const lots = lotsByPart?.get(part.partId) ?? NO_LOTS;
     let rank = RANK.none;
     let best: NumberSought | undefined;
-    for (const [at, reading] of readings.entries()) {
-      const next = readingRank(part, lots, reading) + 2 * at;
-      if (next < rank) [rank, best] = [next, reading.number];
+    let lateness = 0;
+    for (const reading of readings) {
+      const next = readingRank(part, lots, reading) + 2 * lateness++;
+      if (next >= rank) continue;
+      rank = next;
+      best = reading.number;
     }
     if (rank === RANK.none) continue;
-    matches.push({ part, rank, foundBy: lots.filter((lot) => best && lotRank(lot, best) !== RANK.none) });
+    matches.push({ part, rank, foundBy: best ? lotsMatching(lots, best) : NO_LOTS });
   }
   return matches.sort((a, b) => a.rank - b.rank);
 }
@@ -77,6 +83,7 @@ export async function searchParts(
   findLotNumbers: LotNumberSource,
 ): Promise<PartMatch[]> {
   const text = query.trim();
+  if (text === '') return parts.map((part) => ({ part, foundBy: NO_LOTS }));
   for (const readings of readMetalQuery(text)) {
     const matches = await matchReadings(parts, readings, findLotNumbers);
     if (matches.length > 0) return matches;

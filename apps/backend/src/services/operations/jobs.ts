@@ -1,42 +1,43 @@
 import { type IsoDate, type OrderLine, type ScheduleJob, UNASSIGNED } from '@msd/domain';
 
 import type { ScopedReader } from '../../scope/types';
-import { groupBy } from '../groupBy';
+import { loadCustomerIndex } from '../customerSearch';
 
-import { branchNameOf, loadLinesOf } from './orderLines';
+import { loadPartNames } from './catalog';
+import { branchNameOf } from './orderLines';
 
 export const WORK_CENTER = `coalesce(work_center, '${UNASSIGNED.name}')`;
 
-/** A job that names no line is for the whole order, and so is due with its earliest line. */
-function orderLineOf(line: number | null, lines: OrderLine[] = []): ScheduleJob['orderLine'] {
-  const named = lines.find((each) => each.line === line);
-  const customerName = (named ?? lines[0])?.customerName;
-  if (customerName === undefined) return null;
-  const { partId = null, partName = null, qty = null, uom = null } = named ?? {};
-  const promised = lines.filter((each) => (line === null ? each.status !== 'Cancelled' : each === named));
-  const [promiseDate = null] = promised.flatMap((each) => each.promiseDate ?? []).sort();
-  return { customerName, partId, partName, qty, uom, promiseDate };
-}
+type JobRow = Omit<ScheduleJob, 'branchName' | 'orderLine'> &
+  Pick<OrderLine, 'customerId' | 'partId' | 'uom' | 'promiseDate'> & {
+    branchId: string | null;
+    qty: number | null;
+    hasOrder: boolean;
+  };
 
-/** The jobs of one day or one order, by date and number. `known` are their orders' lines, if already read. */
+const ofNamedLine = (column: string): string => `min(ordered.${column}) FILTER (ordered.line = job.line)`;
+
+/** The jobs of one day or one order, by date and number. One that names no line is due with its order's earliest. */
 export async function loadJobs(
   reader: ScopedReader,
   of: { date: IsoDate } | { orderNo: string },
-  known?: OrderLine[],
 ): Promise<ScheduleJob[]> {
-  const jobs = await reader.query<Omit<ScheduleJob, 'branchName' | 'orderLine'> & { branchId: string | null }>(
-    `SELECT job_id AS "jobId", ${WORK_CENTER} AS "workCenter", scheduled_date AS "scheduledDate", status,
-       branch_id AS "branchId", order_no AS "orderNo", line
-     FROM schedule_jobs WHERE ${'date' in of ? 'scheduled_date = $date::DATE' : 'order_no = $orderNo'}
-     ORDER BY scheduled_date NULLS LAST, length(job_id), job_id, line`,
+  const [partNameOf, customers] = await Promise.all([loadPartNames(reader), loadCustomerIndex(reader)]);
+  const jobs = await reader.query<JobRow>(
+    `SELECT job_id AS "jobId", ${WORK_CENTER} AS "workCenter", scheduled_date AS "scheduledDate", job.status,
+       job.branch_id AS "branchId", job.order_no AS "orderNo", job.line, count(ordered.line) > 0 AS "hasOrder",
+       coalesce(${ofNamedLine('customer_id')}, arg_min(customer_id, ordered.line)) AS "customerId",
+       ${ofNamedLine('part_id')} AS "partId", ${ofNamedLine('qty')} AS qty, ${ofNamedLine('uom')} AS uom,
+       min(promise_date) FILTER (coalesce(ordered.line = job.line, ordered.status <> 'Cancelled')) AS "promiseDate"
+     FROM schedule_jobs job LEFT JOIN user_order_lines ordered
+       ON ordered.order_no = ${'date' in of ? 'job.order_no' : '$orderNo'}
+     WHERE ${'date' in of ? 'scheduled_date = $date::DATE' : 'job.order_no = $orderNo'}
+     GROUP BY 1, 2, 3, 4, 5, 6, 7 ORDER BY 3 NULLS LAST, length(job_id), 1, 7`,
     of,
   );
-  if (jobs.length === 0) return [];
-  const lines = known ?? (await loadLinesOf(reader, [...new Set(jobs.flatMap(({ orderNo }) => orderNo ?? []))]));
-  const byOrder = groupBy<OrderLine, string | null>(lines, ({ orderNo }) => orderNo);
-  return jobs.map(({ branchId, ...job }) => ({
-    ...job,
-    branchName: branchNameOf(reader, branchId),
-    orderLine: orderLineOf(job.line, byOrder.get(job.orderNo)),
-  }));
+  return jobs.map(({ branchId, hasOrder, customerId, partId, qty, uom, promiseDate, ...job }) => {
+    const customerName = customers.get(customerId)?.name ?? null;
+    const orderLine = { customerName, partId, partName: partNameOf(partId), qty, uom, promiseDate };
+    return { ...job, branchName: branchNameOf(reader, branchId), orderLine: hasOrder ? orderLine : null };
+  });
 }

@@ -95,6 +95,6 @@ export async function orderDetail(reader: ScopedReader, { orderNo }: { orderNo: 
     customer: id !== null && name !== null ? { id, name } : null,
     rows,
     rowCount: rows.length,
-    jobs: await loadJobs(reader, { orderNo }, rows),
+    jobs: await loadJobs(reader, { orderNo }),
   };
 }

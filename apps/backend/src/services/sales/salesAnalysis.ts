@@ -30,7 +30,8 @@ const SORTS = {
   prior: BEFORE.sales,
   change: `${NOW.sales} - ${BEFORE.sales}`,
   profitChange: `${NOW.profit} - ${BEFORE.profit}`,
-  marginChange: `${NOW.margin} - ${BEFORE.margin}`,
+  // The app shows the difference of the two margins as printed, to a tenth of a point.
+  marginChange: `round(1000 * ${NOW.margin}) - round(1000 * ${BEFORE.margin})`,
 };
 
 const toCompared = (reader: ScopedReader, row: Partial<ComparedColumns>): ComparedSums => ({
