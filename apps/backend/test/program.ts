@@ -18,11 +18,13 @@ interface ProgramOptions {
   env?: Environment;
   input?: string;
   timeout?: number;
+  /** Node's arguments, to run a bundle in place of the sources. */
+  program?: string[];
 }
 
-function launch(args: string[], { cwd, env, input = '', timeout }: ProgramOptions) {
+function launch(args: string[], { cwd, env, input = '', timeout, program = PROGRAM }: ProgramOptions) {
   const inherited = Object.entries(process.env).filter(([name]) => !name.startsWith('MSD_'));
-  const child = spawn(process.execPath, [...PROGRAM, ...args], {
+  const child = spawn(process.execPath, [...program, ...args], {
     cwd,
     env: { ...Object.fromEntries(inherited), ...env },
     timeout,
