@@ -29,6 +29,8 @@ it('names every missing setting at once', () => {
 
 it.each([
   ['MSD_TIME_ZONE', 'Chicago'],
+  ['MSD_TIME_ZONE', 'EST'],
+  ['MSD_TIME_ZONE', 'bst'],
   ['MSD_CURRENCY', '$'],
   ['MSD_PORT', '70000'],
   ['MSD_HOST', 'http://127.0.0.1'],

@@ -34,9 +34,11 @@ const text = Joi.string().trim().empty('');
 const folder = text.custom((value: string) => path.resolve(value));
 const number = Joi.number().empty(text.valid(''));
 const seconds = number.min(0.1).max(7 * SECONDS_A_DAY);
-const timeZone = text.custom(
-  (value: string) => Intl.DateTimeFormat('en', { timeZone: value }).resolvedOptions().timeZone,
-);
+/** Intl takes BST for Bangladesh and EST for Panama, which has no summer time. */
+const MISLEADING_ZONE = /^(?!GMT|[CEW]ET)[A-Z]{2}T$/i;
+const timeZone = text
+  .pattern(MISLEADING_ZONE, { invert: true })
+  .custom((value: string) => Intl.DateTimeFormat('en', { timeZone: value }).resolvedOptions().timeZone);
 const url = (schemes: string): Joi.StringSchema =>
   text.pattern(new RegExp(`^(${schemes})://`, 'i')).custom((value: string) => new URL(value).href);
 
@@ -51,7 +53,7 @@ const RULES: { [Key in keyof Settings]-?: [name: string, schema: Joi.Schema, exp
   mappingDir: ['MSD_MAPPING_DIR', folder, 'a folder'],
   dataDir: ['MSD_DATA_DIR', folder.default(() => path.resolve('data')), 'a folder'],
   storeUrl: ['MSD_STORE_URL', text.pattern(/^postgres(ql)?:\/\//i), 'a postgres:// address'],
-  timeZone: ['MSD_TIME_ZONE', timeZone.required(), "the company's time zone, such as America/Chicago"],
+  timeZone: ['MSD_TIME_ZONE', timeZone.required(), "the full name of the company's time zone, such as America/Chicago"],
   currency: [
     'MSD_CURRENCY',
     text
