@@ -3,7 +3,7 @@ import type { ErpData } from './harness';
 export const NOW = '2025-03-18T15:00:00.000Z';
 export const minutesOn = (minutes: number) => new Date(Date.parse(NOW) + minutes * 60_000).toISOString();
 
-const user = (username: string, role: string, branch_ids: string, salesperson_id?: string) => ({
+export const user = (username: string, role: string, branch_ids: string, salesperson_id?: string) => ({
   username,
   erp_user_code: username.toUpperCase(),
   name: `${username} Lee`,

@@ -20,7 +20,7 @@ export type PresetPeriod = (typeof PRESET_PERIODS)[number];
 export type Period = (typeof PERIODS)[number];
 
 export const DEFAULT_PERIOD: PresetPeriod = 'mtd';
-export const MAX_RANGE_YEARS = 10;
+const MAX_RANGE_YEARS = 10;
 
 /** `from` and `to` go with `custom` alone. */
 export interface PeriodFilter {

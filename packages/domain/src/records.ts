@@ -57,8 +57,8 @@ export const recordSubject = <Kind extends RecordKind>(kind: Kind, record: Recor
   JSON.stringify(SUBJECTS[kind](record));
 
 export const MAX_NOTE_LENGTH = 2000;
-export const MAX_TARGET_AMOUNT = 1e10;
-export const MAX_TARGET_MONTHS_BACK = 24;
+const MAX_TARGET_AMOUNT = 1e10;
+const MAX_TARGET_MONTHS_BACK = 24;
 
 export function noteTextProblem(text: string): string | null {
   if (text.trim() === '') return 'A note cannot be empty.';

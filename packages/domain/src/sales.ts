@@ -17,7 +17,7 @@ export interface Sums {
 export const HOUSE_ACCOUNTS = { id: '~house', name: 'House accounts' } as const;
 export const UNASSIGNED = { id: '~unassigned', name: 'Unassigned' } as const;
 export const OTHER_ACCOUNTS = { id: '~other', name: 'Other accounts' } as const;
-export const CATCH_ALL_ROWS = [HOUSE_ACCOUNTS, UNASSIGNED, OTHER_ACCOUNTS];
+const CATCH_ALL_ROWS = [HOUSE_ACCOUNTS, UNASSIGNED, OTHER_ACCOUNTS];
 
 export const isCatchAllId = (id: string): boolean => CATCH_ALL_ROWS.some((row) => row.id === id);
 

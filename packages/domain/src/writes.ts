@@ -1,6 +1,6 @@
 import type { IsoTime } from './dates';
 
-export const MAX_CLOCK_LEAD_MS = 5 * 60_000;
+const MAX_CLOCK_LEAD_MS = 5 * 60_000;
 
 /** `superseded`: a later write to the same subject stands. `replayed`: this very write was seen before. */
 export type WriteOutcome = 'applied' | 'replayed' | 'superseded';

@@ -1,9 +1,7 @@
-import type { ErpFeature } from '@msd/domain';
+import { type ErpFeature, OPTIONAL_ENTITIES } from '@msd/domain';
 
 import type { EntityState } from './state';
 import type { EntityName, Queryable } from './types';
-
-const OPTIONAL_ENTITIES = ['stock_items', 'stock_lots', 'order_lines', 'quotes', 'schedule_jobs', 'invoices'] as const;
 
 const COLUMNS: [ErpFeature, EntityName, string][] = [
   ['cost', 'sales_facts', 'cost'],

@@ -1,18 +1,7 @@
-import type { ErpFeature, IsoTime } from '@msd/domain';
+import type { ErpFeature, IsoTime, OptionalEntity } from '@msd/domain';
 
 export type EntityName =
-  | 'branches'
-  | 'salespeople'
-  | 'users'
-  | 'customers'
-  | 'sales_facts'
-  | 'stock_items'
-  | 'stock_lots'
-  | 'order_lines'
-  | 'quotes'
-  | 'schedule_jobs'
-  | 'invoices'
-  | 'company';
+  'branches' | 'salespeople' | 'users' | 'customers' | 'sales_facts' | OptionalEntity | 'company';
 
 /** Bound to `$name`. An array binds as `VARCHAR[]`. Names that the SQL does not use are ignored. */
 export type SqlParams = Record<string, string | number | boolean | null | readonly string[]>;

@@ -1,16 +1,9 @@
 import { addDays } from '@msd/domain';
 
+import { user } from '../smallCompany';
+
 export const TODAY = '2025-03-18';
 export const NOW = `${TODAY}T15:00:00Z`;
-
-const user = (username, role, branch_ids, salesperson_id = null) => ({
-  username,
-  erp_user_code: username,
-  name: username,
-  role,
-  branch_ids,
-  salesperson_id,
-});
 
 const PLATE = {
   part_id: 'PL/250 A',

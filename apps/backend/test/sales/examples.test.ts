@@ -1,17 +1,10 @@
 import { ageReceivables, grossProfit, marginPercent, percentOfPace, percentOfTarget } from '@msd/domain';
 
 import { startTestServer } from '../harness';
+import { user } from '../smallCompany';
 
 const NOW = '2025-04-24T18:00:00.000Z';
 
-const user = (username, role, branch_ids, salesperson_id = null) => ({
-  username,
-  erp_user_code: username,
-  name: username,
-  role,
-  branch_ids,
-  salesperson_id,
-});
 const customer = (id, name, more = {}) => ({
   id,
   name,

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { user } from '../smallCompany';
+
 export const TODAY = '2025-03-18';
 export const shift = (date: string, days: number) =>
   new Date(Date.parse(date) + days * 86_400_000).toISOString().slice(0, 10);
@@ -20,15 +22,6 @@ const branch = pick(...BRANCHES, ...BRANCHES, 'BX', null);
 const customer = pick(...CUSTOMERS, 'CX', null);
 const salesperson = pick(...SALESPEOPLE, 'SX', null);
 const branchList = fc.subarray(BRANCHES).map((ids) => ids.join(', '));
-
-const user = (username, role, branch_ids, salesperson_id = null) => ({
-  username,
-  erp_user_code: username,
-  name: username,
-  role,
-  branch_ids,
-  salesperson_id,
-});
 
 export const randomErp = fc
   .record({

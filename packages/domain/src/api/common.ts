@@ -5,20 +5,18 @@ export const DEFAULT_PAGE_SIZE = 100;
 export const MAX_PAGE_SIZE = 500;
 export const MAX_SEARCH_LENGTH = 200;
 
+export const OPTIONAL_ENTITIES = [
+  'stock_items',
+  'stock_lots',
+  'order_lines',
+  'quotes',
+  'schedule_jobs',
+  'invoices',
+] as const;
+export type OptionalEntity = (typeof OPTIONAL_ENTITIES)[number];
+
 /** What an ERP mapping may lack: an optional entity, or a column or fact type that figures rest on. */
-export type ErpFeature =
-  | 'stock_items'
-  | 'stock_lots'
-  | 'order_lines'
-  | 'quotes'
-  | 'schedule_jobs'
-  | 'invoices'
-  | 'cost'
-  | 'weight'
-  | 'stock_weight'
-  | 'parts_sold'
-  | 'bookings'
-  | 'shipments';
+export type ErpFeature = OptionalEntity | 'cost' | 'weight' | 'stock_weight' | 'parts_sold' | 'bookings' | 'shipments';
 
 /** Carried by every answer that comes from the ERP. */
 export interface ErpStatus {

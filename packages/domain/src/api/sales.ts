@@ -16,7 +16,7 @@ export interface ProgressPoint {
   target: number | null;
 }
 
-export const SUMS_SORTS = ['name', 'sales', 'profit', 'margin', 'weight'] as const;
+const SUMS_SORTS = ['name', 'sales', 'profit', 'margin', 'weight'] as const;
 
 export const SCOREBOARD_GROUPINGS = ['salesperson', 'branch'] as const;
 export const SCOREBOARD_SORTS = [...SUMS_SORTS, 'target'] as const;
