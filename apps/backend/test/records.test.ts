@@ -144,6 +144,19 @@ describe('ownership and scope', () => {
     expect((await sam.put('/favorites/f', { kind: 'customer', refId: id, ...at(0) })).status).toBe(403);
   });
 
+  it('lets a note be edited after its account has gone to a colleague, but no new one be written', async () => {
+    server.erp.insert('customers', [{ id: 'C3', name: 'Handed On', branch_id: 'CHI', salesperson_id: 'S1' }]);
+    await server.sync();
+    const write = (id: string, minutes: number, customerId = 'C3') =>
+      sam.put(`/notes/${id}`, { ...note(`at ${minutes}`, minutes), customerId });
+    await write('n', 0);
+    server.erp.run("UPDATE msd_customers SET salesperson_id = 'S2' WHERE id = 'C3'");
+    await server.sync();
+    const replies = [await write('n', 1), await write('n', 2, 'C2'), await write('new', 3)];
+    expect(replies.map(({ status }) => status)).toEqual([200, 403, 403]);
+    expect(await rows(sam, 'notes')).toMatchObject([{ text: 'at 1' }]);
+  });
+
   it('shows a target to those in its scope, and lets only its managers change it', async () => {
     await mia.put('/targets/rep', target(100));
     await mia.put('/targets/branch', target(900, 1, { scope: 'branch', scopeId: 'CHI' }));

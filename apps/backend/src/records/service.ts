@@ -70,12 +70,17 @@ export async function putRecord(
   const subject = recordSubject(kind, body);
   const authorize = await subjectGuard(reader, kind);
   authorize(subject);
+  const place = placeOf(kind, reader.viewer);
   const customerId = customerOf(body);
-  if (customerId !== null && !(await reader.findCustomer(customerId))) throw forbidden();
+  if (customerId !== null && !(await reader.findCustomer(customerId))) {
+    // A note stays its writer's to edit after the account has gone to a colleague.
+    const [held] = await readSlots(store.db, { ...place, subject });
+    if (!held?.record || customerOf(held.record) !== customerId) throw forbidden();
+  }
   const problem = 'month' in body && targetMonthProblem(body.month, reader.today);
   if (problem) throw badRequest(problem);
 
-  return writeRecord(store, placeOf(kind, reader.viewer), {
+  return writeRecord(store, place, {
     id: body.id,
     subject,
     sentAt: body.updatedAt,
