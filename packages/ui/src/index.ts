@@ -16,6 +16,7 @@ export { currentState, toggleState, Touchable } from './components/Touchable';
 export { Breadcrumbs } from './controls/Breadcrumbs';
 export { Button, FilterChip, IconButton } from './controls/Button';
 export { ConfirmDialog } from './controls/ConfirmDialog';
+export { useBorrowedFocus } from './controls/keyboard';
 export { SearchBox } from './controls/SearchBox';
 export { SegmentedControl } from './controls/SegmentedControl';
 export { SelectMenu, type SelectOption } from './controls/SelectMenu';

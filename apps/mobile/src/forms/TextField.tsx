@@ -33,7 +33,17 @@ export function TextField({ label, problem, hint, style, ...props }: TextFieldPr
         aria-label={label}
         {...(Platform.OS === 'web' && { 'aria-invalid': Boolean(problem) })}
         placeholderTextColor={colors.muted}
-        style={[styles.input, { fontFamily, borderColor, color: colors.text, backgroundColor: colors.surface }, style]}
+        style={[
+          styles.input,
+          {
+            fontFamily,
+            borderColor,
+            outlineColor: colors.primary,
+            color: colors.text,
+            backgroundColor: colors.surface,
+          },
+          style,
+        ]}
       />
       <Problem>{problem}</Problem>
       {hint && !problem ? <Text variant="caption">{hint}</Text> : null}

@@ -11,7 +11,7 @@ import { RefreshControl, type RefreshControlProps, ScrollView, StyleSheet, View 
 
 import type { ErpFeature, ErpStatus } from '@msd/domain';
 import type { ReadResult } from '@msd/state';
-import { EmptyState, NotConnected, Skeleton, SPACE, useColors } from '@msd/ui';
+import { Card, EmptyState, NotConnected, Skeleton, SPACE, useColors } from '@msd/ui';
 
 import { CrashBoundary, Crashed, Drawn } from './CrashBoundary';
 import type { WatchedRead } from './ReadBanners';
@@ -121,7 +121,12 @@ export function ReadPane<Answer extends ErpStatus>({
     if (!data) return status === 'loading' ? <Skeleton shape={skeleton} /> : scrolling(<NoAnswer read={read} />);
     const lacking = [needs].flat().find((feature) => data.missing.includes(feature));
     if (lacking) return scrolling(<NotConnected what={FEATURE_NAMES[lacking]} />);
-    if (isEmpty?.(data)) return scrolling(<EmptyState message="Try another search or filter." />);
+    if (isEmpty?.(data))
+      return scrolling(
+        <Card>
+          <EmptyState message="Try another search or filter." />
+        </Card>,
+      );
     return fill ? children(data) : scrolling(children(data));
   }
 

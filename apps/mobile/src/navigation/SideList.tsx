@@ -6,7 +6,7 @@ import {
   type NavigationState,
   type ParamListBase,
 } from '@react-navigation/native';
-import { type ReactElement, useContext, useEffect } from 'react';
+import { memo, type ReactElement, useContext, useEffect } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,7 +14,7 @@ import type { ReadAnswer } from '@msd/domain';
 import { useFilters, useRead, useSession } from '@msd/state';
 import { currentState, Icon, RADIUS, SPACE, Text, TOUCH_TARGET, Touchable, useColors, useFormat } from '@msd/ui';
 
-import { CrashBoundary, Drawn } from '../frame/CrashBoundary';
+import { CrashBoundary } from '../frame/CrashBoundary';
 import { shortHeadline } from '../screens/Home';
 import { UserBadge } from '../session/UserBadge';
 
@@ -33,9 +33,13 @@ interface ItemProps {
   onPress: () => void;
 }
 
+/** Not worked out again on each step from screen to screen. */
+const HeadlineFigure = memo(function HeadlineFigure({ route, home }: { route: string; home: ReadAnswer<'home'> }) {
+  return shortHeadline(route, home, useFormat());
+});
+
 function Item({ section: { route, title, icon }, home, isCurrent, onPress }: ItemProps): ReactElement {
   const colors = useColors();
-  const format = useFormat();
   const current = isCurrent && { color: colors.onPrimary };
   return (
     <Touchable
@@ -50,7 +54,7 @@ function Item({ section: { route, title, icon }, home, isCurrent, onPress }: Ite
         {home && (
           <CrashBoundary source={home} fallback={() => null}>
             <Text variant="caption" numeric style={current}>
-              <Drawn draw={() => shortHeadline(route, home, format)} />
+              <HeadlineFigure route={route} home={home} />
             </Text>
           </CrashBoundary>
         )}

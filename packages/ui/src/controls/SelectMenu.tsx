@@ -9,6 +9,7 @@ import { useColors } from '../theme/themes';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
 
 import { Button } from './Button';
+import { MENU_KEYS } from './keyboard';
 import { Overlay } from './Overlay';
 
 export interface SelectOption<Value> {
@@ -90,6 +91,7 @@ export function SelectMenu<Value>({
         <Overlay label={label} onDismiss={() => setIsOpen(false)}>
           <View
             role="menu"
+            {...MENU_KEYS}
             aria-label={label}
             style={[
               styles.menu,

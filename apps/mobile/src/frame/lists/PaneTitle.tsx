@@ -1,16 +1,19 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, SPACE, Text } from '@msd/ui';
+import { IconButton, SPACE, Text, useBorrowedFocus } from '@msd/ui';
 
 /** Names the record that is open beside a list. For a `ReadPane`'s `above`, so that it can be closed in any state. */
 export function PaneTitle({ title, onClose }: { title: string; onClose: () => void }): ReactElement {
+  // Tab would otherwise reach the pane only after the whole list.
+  const close = useRef<View>(null);
+  useBorrowedFocus(close);
   return (
     <View style={styles.row}>
       <Text variant="title" role="heading" aria-level={2} style={styles.title}>
         {title}
       </Text>
-      <IconButton icon="close" label="Close details" onPress={onClose} />
+      <IconButton ref={close} icon="close" label="Close details" onPress={onClose} />
     </View>
   );
 }

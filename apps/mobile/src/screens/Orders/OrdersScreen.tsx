@@ -45,7 +45,9 @@ export function OrdersScreen(): ReactElement {
       needs="order_lines"
       isEmpty={({ rows }) => rows.length === 0}
       above={!latest?.missing.includes('order_lines') && <OrderFilters params={params} answer={latest} />}
-      aside={openOrder && <OrderPane orderNo={openOrder} onClose={() => setView({ order: undefined })} />}
+      aside={
+        openOrder && <OrderPane key={openOrder} orderNo={openOrder} onClose={() => setView({ order: undefined })} />
+      }
       fill
     >
       {(answer) => (

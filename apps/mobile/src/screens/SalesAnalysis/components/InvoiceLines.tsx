@@ -8,7 +8,7 @@ import {
   type SalesLine,
   type Sums,
 } from '@msd/domain';
-import { type Column, EmptyState, type Formatter, Table, Text, useFormat } from '@msd/ui';
+import { type Column, EmptyState, type Formatter, Table, Text, useFormat, useIsNarrow } from '@msd/ui';
 
 import { CustomerLink, PartLink, SalespersonLink, sortOf, useViewParams } from '../../../frame';
 import { SumsNotes } from '../../shared/salesFigures';
@@ -30,7 +30,7 @@ function ProductName({ line: { partId, partName, productGroup } }: { line: Sales
 }
 
 /** What the breadcrumbs already say is the same on every line, and is left out. */
-function lineColumns(format: Formatter, total: Sums, narrowedTo: Breadcrumb[]): LineColumn[] {
+function lineColumns(format: Formatter, total: Sums, narrowedTo: Breadcrumb[], isNarrow: boolean): LineColumn[] {
   const varies = (wanted: SalesDimension): boolean => narrowedTo.every(({ dimension }) => dimension !== wanted);
   const { sales, profit, margin, weight } = sumsColumns(format, total);
   const columns: (LineColumn | false)[] = [
@@ -42,6 +42,8 @@ function lineColumns(format: Formatter, total: Sums, narrowedTo: Breadcrumb[]): 
       cell: ({ date }) => format.date(date),
       caption: ({ documentNo }) => documentNo,
     },
+    // On a phone the amount comes before the names, so that it shows without a swipe.
+    isNarrow && sales,
     varies('customer') && {
       title: 'Customer',
       width: 150,
@@ -49,7 +51,7 @@ function lineColumns(format: Formatter, total: Sums, narrowedTo: Breadcrumb[]): 
       cell: ({ customer }) => <CustomerLink customer={customer} variant="body" numberOfLines={3} />,
     },
     { title: 'Product', width: 150, grow: 8, cell: (line) => <ProductName line={line} /> },
-    sales,
+    !isNarrow && sales,
     profit,
     margin,
     { ...weight, caption: (line) => (line.weightLb ? format.pricePerWeight(line) : null) },
@@ -77,7 +79,11 @@ export function InvoiceLines({ answer, paging }: InvoiceLinesProps): ReactElemen
   const format = useFormat();
   const [view, setView] = useViewParams();
   const { total, narrowedTo, range, rows, rowCount } = answer;
-  const columns = useMemo(() => lineColumns(format, total, narrowedTo), [format, total, narrowedTo]);
+  const isNarrow = useIsNarrow();
+  const columns = useMemo(
+    () => lineColumns(format, total, narrowedTo, isNarrow),
+    [format, total, narrowedTo, isNarrow],
+  );
   return (
     <Table
       label="Invoice lines"

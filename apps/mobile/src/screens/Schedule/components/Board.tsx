@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ScheduleAnswer } from '@msd/domain';
-import { Button, EmptyState, Text, useFormat } from '@msd/ui';
+import { Button, Card, EmptyState, Text, useFormat } from '@msd/ui';
 
 import { useViewParams } from '../../../frame';
 
@@ -13,16 +13,20 @@ export function Board({ answer, loadMore }: { answer: ScheduleAnswer; loadMore: 
   const [{ workCenter }, setView] = useViewParams();
   const format = useFormat();
   if (rowCount === 0) {
-    return total.jobs > 0 ? (
-      <EmptyState
-        message="No job on this day meets the filters."
-        action={{ label: 'Clear filters', onPress: () => setView({ workCenter: undefined, status: undefined }) }}
-      />
-    ) : (
-      <EmptyState
-        icon="calendar-blank-outline"
-        message={`Nothing is scheduled for ${format.weekdayDate(date)}. Choose another day above.`}
-      />
+    return (
+      <Card>
+        {total.jobs > 0 ? (
+          <EmptyState
+            message="No job on this day meets the filters."
+            action={{ label: 'Clear filters', onPress: () => setView({ workCenter: undefined, status: undefined }) }}
+          />
+        ) : (
+          <EmptyState
+            icon="calendar-blank-outline"
+            message={`Nothing is scheduled for ${format.weekdayDate(date)}. Choose another day above.`}
+          />
+        )}
+      </Card>
     );
   }
 
