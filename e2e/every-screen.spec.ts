@@ -1,0 +1,136 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { NOW, TODAY, yard } from '../apps/backend/test/operations/yard';
+
+import { DASHBOARDS, expect, expectAccessible, openSection, signIn, test } from './support';
+
+/** Each account has another seller or branch, so that no two roles see the same totals. */
+const ACCOUNTS = [
+  { customer_id: 'C1', salesperson_id: 'S1', branch_id: 'CHI', amount: 12_345.67 },
+  { customer_id: 'C2', salesperson_id: 'S2', branch_id: 'CHI', amount: 234_567.89 },
+  { customer_id: 'C3', salesperson_id: 'S2', branch_id: 'GAR', amount: 1_456_789.01 },
+];
+
+const base = yard();
+const erp = {
+  ...base,
+  sales_facts: [
+    ...base.sales_facts,
+    ...ACCOUNTS.flatMap(({ amount, ...account }, index) => [
+      { ...account, date: TODAY, type: 'invoice', product_group: 'Carbon', sales: amount, cost: amount / (index + 2) },
+      { ...account, date: TODAY, type: 'booking', product_group: 'Carbon', sales: amount / 2, cost: 0 },
+    ]),
+  ],
+  invoices: ACCOUNTS.map(({ customer_id, amount }) => ({
+    invoice_no: `I-${customer_id}`,
+    customer_id,
+    invoice_date: '2025-01-02',
+    due_date: '2025-02-01',
+    open_amount: amount / 4,
+  })),
+};
+
+test.use({ backend: { erp, now: NOW } });
+
+const LINKS = [
+  ...['', 'scoreboard', 'daily-snapshot', 'customers', 'customers/C1', 'salesperson', 'sales-analysis'],
+  ...['sales-analysis?by=lines', 'receivables', 'receivables?by=customer', 'receivables/C1', 'stock', 'stock/7'],
+  ...['orders', 'orders/00123', 'schedule', 'inventory'],
+];
+const refreshed = (page: Page) => page.getByTestId('subtitle').filter({ hasText: 'Refreshed', visible: true });
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test.describe(`in the ${colorScheme} theme`, () => {
+    test.use({ colorScheme });
+
+    test('axe finds nothing on any screen or form', async ({ page, server }) => {
+      test.slow();
+      const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
+      const check = (name: string, shown: Locator) =>
+        test.step(name, async () => {
+          await expect(shown).toBeVisible();
+          await expectAccessible(page);
+        });
+
+      await page.goto(`${server.url}/app/`);
+      await check('Sign In', page.getByLabel('Username'));
+      await signIn(page, server, 'owner');
+      for (const link of LINKS) {
+        await page.goto(`${server.url}/app/${link}`);
+        await check(link || 'Home', refreshed(page));
+      }
+      for (const [title, action] of [
+        ['Home', 'Custom'],
+        ['Favorites & Notes', 'Add note'],
+        ['Targets', 'New target'],
+      ]) {
+        await openSection(page, title!);
+        await check(title!, page.getByRole('button', { name: action, exact: true }));
+        await press(action!);
+        await check(action!, page.getByRole('dialog'));
+        await page.keyboard.press('Escape');
+      }
+      await openSection(page, 'Settings');
+      await check('Settings', page.getByRole('button', { name: 'Sign out' }));
+    });
+  });
+}
+
+/** Finds on each dashboard the figure that its tile gives. */
+const FIGURES: Record<string, RegExp> = {
+  Scoreboard: /^Total\n(\S+)/m,
+  'Daily Snapshot': /^Bookings\n(\S+)/m,
+  'Customer 360': /(\S+) buying/,
+  'Salesperson 360': /^Sales\n(\S+)/m,
+  'Sales Analysis': /^Gross margin\n(\S+)/m,
+  'Accounts Receivable': /^Open\n(\S+)/m,
+  'Stock Inquiry': /parts · (\S+) tn available/,
+  'Order Status': /open lines? worth (\S+),/,
+  'Schedule Inquiry': /^(\S+) jobs? on /m,
+  Inventory: /^Inventory value\n(\S+)/m,
+};
+
+/** A tile shows money in three digits, so `$1.7M` stands for `$1,703,702.57`. */
+function inThreeDigits(figure: string) {
+  const size = figure.includes('M') ? 1e6 : figure.includes('K') ? 1e3 : 1;
+  return Number((Number(/[\d,.]+/.exec(figure)![0].replaceAll(',', '')) * size).toPrecision(3));
+}
+
+for (const user of ['sam', 'chicago', 'owner']) {
+  test(`each of the ten tiles equals the figure on its dashboard, for ${user}`, async ({ page, server }) => {
+    await signIn(page, server, user);
+    for (const title of DASHBOARDS) {
+      const tile = page.getByTestId(/^tile-/).filter({ hasText: title });
+      const onTile = inThreeDigits((await tile.getAttribute('aria-label'))!.split(', ')[1]!);
+      expect(onTile, title).toBeGreaterThan(0);
+      await tile.click();
+      await expect(page).toHaveTitle(`${title} · Metal Sales`);
+      await expect(async () => {
+        const figure = FIGURES[title]!.exec(await page.getByRole('main').innerText())![1]!;
+        expect(inThreeDigits(figure), title).toBe(onTile);
+      }).toPass({ timeout: 20_000 });
+      await openSection(page, 'Home');
+    }
+  });
+}
+
+test('the keyboard goes into a menu, a pane and a dialog, and comes back to where it was', async ({ page, server }) => {
+  const button = (name: string) => page.getByRole('button', { name, exact: true });
+  await signIn(page, server, 'owner', 'orders');
+
+  await button('Branch: All branches').press('Enter');
+  await expect(page.getByRole('menuitem', { name: 'All branches' })).toBeFocused();
+  for (const key of ['ArrowUp', 'ArrowUp', 'Enter']) await page.keyboard.press(key);
+  await expect(button('Branch: Chicago')).toBeFocused();
+
+  await button('Order details: Order 00123').press('Enter');
+  await expect(button('Close details')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(button('Order details: Order 00123')).toBeFocused();
+
+  await page.goto(`${server.url}/app/customers/C1`);
+  await button('New note').press('Enter');
+  await expect(page.getByRole('textbox', { name: 'Note' })).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(button('New note')).toBeFocused();
+});
