@@ -66,12 +66,17 @@ test('a part far down the list stays in sight when it opens', async ({ page, ser
     await expect(part).toBeInViewport({ timeout: 300 });
   }).toPass();
   await page.mouse.wheel(0, -9000);
-  await expect(part).not.toBeInViewport();
-  const middle = page.getByRole('button', { name: /^Lots and tags/ }).nth(2);
-  const name = (await middle.getAttribute('aria-label'))!;
-  await middle.click();
+  await expect(part).not.toBeAttached();
+  const name = (await page
+    .getByRole('button', { name: /^Lots and tags/ })
+    .nth(2)
+    .getAttribute('aria-label'))!;
+  const middle = page.getByRole('button', { name, exact: true });
+  // Cards are recycled as they scroll into view, so the tap waits until that is over.
+  await middle.hover();
+  await middle.click({ delay: 50 });
   await expect(page.getByRole('button', { name: 'Close details' })).toBeVisible();
-  await expect(page.getByRole('button', { name, exact: true })).toBeInViewport();
+  await expect(middle).toBeInViewport();
 });
 
 test('late orders come first, and an order shows its progress and jobs', async ({ page, server }) => {

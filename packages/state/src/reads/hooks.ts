@@ -114,9 +114,11 @@ export function usePagedRead<Name extends PagedReadName>(
   const key = readKey(request);
   const { id, send, ...result } = useHeldRead<ReadAnswer<Name>>(key, active);
   const { data, fetchedAt, status } = result;
-  const hasMore = isPage(data) && firstPageOf(request).offset + data.rows.length < data.rowCount;
+  const loaded = isPage(data) ? data.rows.length : 0;
+  const hasMore = isPage(data) && firstPageOf(request).offset + loaded < data.rowCount;
 
-  const [loadingMore, track] = useBusy(id);
+  // Loading ends with the render that brings the rows: a list tells of each end only once, and may do so right then.
+  const [loadingMore, track] = useBusy(`${id}/${loaded}`);
   const [pagedKey, setPagedKey] = useState<string | null>(null);
   const loadMore = useCallback(() => {
     if (!hasMore || loadingMore) return;
