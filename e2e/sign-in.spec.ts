@@ -72,7 +72,7 @@ test('the demo signs in each role with one tap, and signing out leads back to Ho
   for (const role of ['Salesperson', 'Manager', 'Management']) {
     await page.getByRole('button', { name: `${role}:` }).click();
     await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
-    await expect(page.getByTestId('side-list')).toContainText(`${role} · `);
+    await expect(page.getByTestId('side-list').getByText(role, { exact: true })).toBeVisible();
     await expect(page.getByRole('link', { name: 'Targets' })).toHaveCount(role === 'Salesperson' ? 0 : 1);
     await openSection(page, 'Settings');
     await page.getByRole('button', { name: 'Sign out' }).click();
