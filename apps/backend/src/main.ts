@@ -1,3 +1,5 @@
+import './threadPool';
+
 import { Command } from 'commander';
 
 import { description, name, version } from '../../../package.json';

@@ -25,7 +25,7 @@ export function passwordProblem(password: string): string | null {
 
 const lanes: Promise<unknown>[] = [Promise.resolve(), Promise.resolve()];
 
-/** Two at a time: bcrypt shares Node's four threads with the replica, and a rush of sign-ins must not stall reads. */
+/** Two at a time: bcrypt shares Node's thread pool with the replica, and a rush of sign-ins must not stall reads. */
 function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
   const result = Promise.resolve(lanes.shift()).then(work);
   lanes.push(result.catch(() => {}));

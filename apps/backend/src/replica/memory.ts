@@ -6,7 +6,7 @@ const LEAST_MB = 300;
 const MB_PER_MILLION_ROWS = 18;
 /** A thread that sorts or groups needs about this much before it can spill to disk. */
 const MB_PER_THREAD = 75;
-/** Requests already run side by side. Splitting each among threads costs more than it saves on less data. */
+/** Requests already run side by side. A second thread shortens a search; more pay off only on more data. */
 const ROWS_PER_THREAD = 10_000_000;
 /** The first load's sort overshoots its limit by half, so it gets a lower one. */
 const FIRST_LOAD_SHARE = 0.75;
@@ -30,7 +30,7 @@ export class MemoryBudget {
 
   async apply(database: Queryable, isFirstLoad: boolean): Promise<void> {
     const megabytes = Math.ceil(this.wantedMb * (isFirstLoad ? FIRST_LOAD_SHARE : 1));
-    const worthwhile = isFirstLoad ? Infinity : Math.max(1, Math.round(this.rows / ROWS_PER_THREAD));
+    const worthwhile = isFirstLoad ? Infinity : Math.max(2, Math.round(this.rows / ROWS_PER_THREAD));
     const threads = Math.min(availableParallelism(), Math.floor(megabytes / MB_PER_THREAD), worthwhile);
     if (megabytes === this.grantedMb && threads === this.threads) return;
     await database.query(`SET memory_limit = '${megabytes}MB'; SET threads = ${threads}`);

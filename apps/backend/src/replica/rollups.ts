@@ -1,5 +1,6 @@
 import { type IsoDate, monthStart, OPEN_ORDER_STATUSES } from '@msd/domain';
 
+import { JOBS_TABLE, REFRESH_JOBS } from './jobs';
 import type { EntityName, Queryable } from './types';
 
 /** What one sync changed. `factDays` includes days whose facts took a new branch from their customer. */
@@ -62,6 +63,7 @@ ${SALES_ROLLUPS.map(rollupTable).join('')}
 CREATE TABLE erp.customer_keys (id VARCHAR NOT NULL, key INTEGER NOT NULL);
 CREATE TABLE erp.month_links (date DATE NOT NULL, customer_id VARCHAR, branch_id VARCHAR);
 CREATE TABLE erp.open_lines AS ${OPEN_LINES};
+${JOBS_TABLE}
 CREATE TABLE erp.accounts (
   id VARCHAR, name VARCHAR, branch_id VARCHAR, salesperson_id VARCHAR, city VARCHAR, phone VARCHAR,
   credit_limit DECIMAL(18,4), ar_balance DECIMAL(18,4), credit_hold BOOLEAN, open_items DECIMAL(18,4),
@@ -139,8 +141,8 @@ async function refreshSales(transaction: Queryable, days: ReplicaChanges['factDa
 /** Runs inside the sync's transaction, after the entities are written. */
 export async function refreshRollups(transaction: Queryable, { entities, factDays }: ReplicaChanges): Promise<void> {
   await refreshSales(transaction, factDays);
-  // A line with no branch of its own follows its customer's.
-  if (entities.has('order_lines') || entities.has('customers')) {
+  if (entities.has('order_lines') || entities.has('schedule_jobs')) await transaction.query(REFRESH_JOBS);
+  if (entities.has('order_lines')) {
     await transaction.query(`DELETE FROM erp.open_lines; INSERT INTO erp.open_lines ${OPEN_LINES}`);
   }
   if (ACCOUNT_ENTITIES.some((entity) => entities.has(entity))) {

@@ -39,10 +39,11 @@ function presentValue(type: DuckDBType): Convert {
     }
     case DuckDBTypeId.STRUCT: {
       const entries = type.entryNames.map((name) => [name, converter(type.typeForEntry(name))] as const);
-      return (value) =>
-        Object.fromEntries(
-          entries.map(([name, entry]) => [name, entry((value as DuckDBStructValue).entries[name] ?? null)]),
-        );
+      return (value) => {
+        const fields: Record<string, unknown> = {};
+        for (const [name, entry] of entries) fields[name] = entry((value as DuckDBStructValue).entries[name] ?? null);
+        return fields;
+      };
     }
     default:
       return (value) => value;

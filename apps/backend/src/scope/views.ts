@@ -49,7 +49,7 @@ export const VIEWS = {
   stock_lots: inView('stock_lots'),
   /** With `open_value`. */
   order_lines: ofVisibleAccounts('order_lines', ORDER_LINES),
-  /** Whatever the branch filter, since a job may run in another branch than its order's. */
+  /** Whatever the branch filter, so that an order opens whole. */
   user_order_lines: {
     entities: ['order_lines', 'customers'],
     sql: (where) => `${ORDER_LINES} WHERE ${where.inBranches(where.bounds.userBranchIds)} AND ${where.ofOwnAccount()}`,
@@ -63,14 +63,13 @@ export const VIEWS = {
     `SELECT * REPLACE (coalesce(due_date, invoice_date) AS due_date)
      FROM (SELECT * FROM erp.invoices WHERE open_amount <> 0)`,
   ),
+  /** `order_line` has the line's customer, part, quantity and promise, or is null if the user may not see it. */
   schedule_jobs: {
     entities: ['schedule_jobs', 'order_lines', 'customers'],
-    sql: (where) => {
-      const jobs = `SELECT * FROM (SELECT * FROM erp.schedule_jobs WHERE ${where.inView()}) job`;
-      if (!where.bounds.salesperson) return jobs;
-      return `${jobs} SEMI JOIN (SELECT order_no, line FROM erp.order_lines WHERE ${where.ofOwnAccount()}) own
-        ON own.order_no = job.order_no AND (job.line IS NULL OR own.line = job.line)`;
-    },
+    sql: (where) => `SELECT job_id, work_center, scheduled_date, status, branch_id, order_no, line,
+        CASE WHEN found AND ${where.inBranches(where.bounds.userBranchIds, 'order_branch_id')} THEN
+          { customerId: customer_id, partId: part_id, qty: qty, uom: uom, promiseDate: promise_date } END AS order_line
+      FROM erp.jobs WHERE ${where.inView()} AND ${where.ofOwnAccount()}`,
   },
 } satisfies Record<string, View>;
 

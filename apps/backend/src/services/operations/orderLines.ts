@@ -27,11 +27,11 @@ export async function withNames(reader: ScopedReader, lines: UnnamedLine[]): Pro
   }));
 }
 
-/** Every line of these orders that the user may see. */
-export async function loadLinesOf(reader: ScopedReader, orderNos: string[]): Promise<OrderLine[]> {
+/** Every line of the order that the user may see. */
+export async function loadLinesOf(reader: ScopedReader, orderNo: string): Promise<OrderLine[]> {
   const lines = await reader.query<UnnamedLine>(
-    `SELECT unnest(${LINE}) FROM user_order_lines WHERE order_no IN (SELECT unnest($orderNos)) ORDER BY order_no, line`,
-    { orderNos },
+    `SELECT unnest(${LINE}) FROM user_order_lines WHERE order_no = $orderNo ORDER BY line`,
+    { orderNo },
   );
   return withNames(reader, lines);
 }

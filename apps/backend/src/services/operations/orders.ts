@@ -87,7 +87,7 @@ export async function orderStatus(reader: ScopedReader, params: OrdersParams): P
 }
 
 export async function orderDetail(reader: ScopedReader, { orderNo }: { orderNo: string }): Promise<OrderAnswer> {
-  const rows = await loadLinesOf(reader, [orderNo]);
+  const rows = await loadLinesOf(reader, orderNo);
   if (rows.length === 0 && reader.has('order_lines')) throw forbidden();
   const { customerId: id = null, customerName: name = null } = rows[0] ?? {};
   return {

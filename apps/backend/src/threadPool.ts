@@ -1,0 +1,6 @@
+import { availableParallelism } from 'node:os';
+
+const MOST_QUERIES = 16;
+
+// Each running query holds a thread of Node's pool, which is sized when first used: so this is imported first.
+process.env.UV_THREADPOOL_SIZE ??= String(Math.max(3, Math.min(availableParallelism(), MOST_QUERIES)) + 1);
