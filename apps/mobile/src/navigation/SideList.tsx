@@ -6,7 +6,7 @@ import {
   type NavigationState,
   type ParamListBase,
 } from '@react-navigation/native';
-import { memo, type ReactElement, useContext, useEffect } from 'react';
+import { memo, type ReactElement, useContext, useDeferredValue, useEffect } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -72,8 +72,8 @@ export function SideList({ state, navigation }: DrawerContentComponentProps): Re
   const isOpen = getDrawerStatusFromState(state) === 'open';
   const isShown = hasSideList || isOpen;
   const current = sectionOf(SECTIONS, findFocusedRoute(state)?.name) ?? DASHBOARDS[0];
-  // Home shows these figures itself.
-  const showsFigures = isShown && current?.route !== 'Home';
+  // Home shows these figures itself. On leaving it they follow the new screen's first frame.
+  const showsFigures = useDeferredValue(isShown && current?.route !== 'Home');
   const home = useRead('home', useFilters().filter, { active: showsFigures }).data;
 
   // A drawer left open while the tablet turns would swallow the next Back.

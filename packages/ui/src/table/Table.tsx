@@ -93,7 +93,7 @@ const renderScroller = (props: ScrollViewProps): ReactElement => <Scroller {...p
 
 const KEEP_OFFSET = { disabled: true };
 /** FlashList would lay out the first screenful two rows at a time. */
-const FIRST_SCREENFUL = { initialDrawBatchSize: 14 };
+const FIRST_SCREENFUL = { initialDrawBatchSize: 10 };
 
 function ListTable<Row>(table: TableProps<Row>): ReactElement {
   const { label, columns, rows, rowKey, sort, onSort, empty, above, below, loadingMore, testID } = table;

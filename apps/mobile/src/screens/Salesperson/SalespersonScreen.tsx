@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
 import type { ReadAnswer, SalespersonProfile } from '@msd/domain';
 import { useRead, useSession } from '@msd/state';
@@ -84,6 +84,8 @@ function Profile({ answer, salesperson, onPick }: ProfileProps): ReactElement {
   const navigation = useNavigation();
   const { salespeople, priorRange, today } = answer;
   const { id, current, prior, openOrders, openQuotes } = salesperson;
+  // The figures and the chart need not wait for the four tables below them.
+  const showsLists = useDeferredValue(true, false);
   return (
     <>
       <RecordHeader
@@ -120,14 +122,18 @@ function Profile({ answer, salesperson, onPick }: ProfileProps): ReactElement {
           height={160}
         />
       </Card>
-      <Columns>
-        <TopCustomersCard salesperson={salesperson} />
-        <SlippingCard salesperson={salesperson} />
-      </Columns>
-      <Columns>
-        <OpenOrdersCard orders={openOrders} today={today} namesCustomers />
-        <OpenQuotesCard quotes={openQuotes} namesCustomers />
-      </Columns>
+      {showsLists && (
+        <>
+          <Columns>
+            <TopCustomersCard salesperson={salesperson} />
+            <SlippingCard salesperson={salesperson} />
+          </Columns>
+          <Columns>
+            <OpenOrdersCard orders={openOrders} today={today} namesCustomers />
+            <OpenQuotesCard quotes={openQuotes} namesCustomers />
+          </Columns>
+        </>
+      )}
     </>
   );
 }
