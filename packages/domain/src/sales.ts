@@ -1,4 +1,4 @@
-import { KG_PER_LB, percentOf, subtractAmounts, sumAmounts } from './amounts';
+import { KG_PER_LB, percentOf, roundTo, subtractAmounts, sumAmounts, toUnits } from './amounts';
 import { addDays, type DateRange, type IsoDate } from './dates';
 
 export const FACT_TYPES = ['booking', 'shipment', 'invoice'] as const;
@@ -32,6 +32,17 @@ export function marginPercent(sums: Sums): number | null {
   return profit === null || sums.sales <= 0 ? null : percentOf(profit, costedSales(sums));
 }
 
+export function profitChange(current: Sums, prior: Sums): number | null {
+  const [now, before] = [grossProfit(current), grossProfit(prior)];
+  return now === null || before === null ? null : subtractAmounts(now, before);
+}
+
+/** Points between two margins as they are printed, so that 18.5% against 18.4% never reads 0.0 pt. */
+export function shownMarginChange(current: Sums, prior: Sums): number | null {
+  const [now, before] = [marginPercent(current), marginPercent(prior)];
+  return now === null || before === null ? null : roundTo(roundTo(now, 1) - roundTo(before, 1), 1);
+}
+
 const LB_PER_PRICE_UNIT = { cwt: 100, kg: 1 / KG_PER_LB };
 
 export const pricePerWeight = (
@@ -56,6 +67,10 @@ export function addSums(zero: Sums, all: readonly Sums[]): Sums {
 export const SLIPPING_DAYS = 90;
 /** A customer is slipping who bought at most this share of what they bought before. */
 export const SLIPPING_SHARE = 0.75;
+
+/** Scaled up to whole units first, so that a customer at exactly the share counts. */
+export const isSlipping = ({ recentSales, earlierSales }: Record<'recentSales' | 'earlierSales', number>): boolean =>
+  earlierSales > 0 && toUnits(recentSales) <= toUnits(earlierSales) * SLIPPING_SHARE;
 
 export const slippingWindows = (today: IsoDate): { recent: DateRange; before: DateRange } => ({
   recent: { from: addDays(today, 1 - SLIPPING_DAYS), to: today },

@@ -22,14 +22,7 @@ export { SegmentedControl } from './controls/SegmentedControl';
 export { SelectMenu, type SelectOption } from './controls/SelectMenu';
 export { createFormatter, FormatProvider, type Formatter, useFormat } from './format/FormatProvider';
 export { DASH, unbroken } from './format/numbers';
-export {
-  changeRemark,
-  NOT_CONNECTED,
-  paceRemark,
-  type Remark,
-  shownMarginChange,
-  uncostedText,
-} from './format/remarks';
+export { changeRemark, NOT_CONNECTED, paceRemark, type Remark, uncostedText } from './format/remarks';
 export { ListDetail, Stack, Toolbar, useFitsListDetail } from './layout/containers';
 export { Columns, Grid } from './layout/Grid';
 export { useContentWidth, useIsNarrow, useMeasuredWidth } from './layout/width';

@@ -1,4 +1,10 @@
-import { type DuckDBConnection, type DuckDBPreparedStatement, LIST, VARCHAR } from '@duckdb/node-api';
+import {
+  type DuckDBConnection,
+  type DuckDBMaterializedResult,
+  type DuckDBPreparedStatement,
+  LIST,
+  VARCHAR,
+} from '@duckdb/node-api';
 
 import { toRows } from './rows';
 import type { Queryable, SqlParams } from './types';
@@ -21,9 +27,12 @@ function bind(statement: DuckDBPreparedStatement, params: SqlParams): void {
   }
 }
 
-export async function execute<Row>(statement: DuckDBPreparedStatement, params: SqlParams = {}): Promise<Row[]> {
+export async function execute(
+  statement: DuckDBPreparedStatement,
+  params: SqlParams = {},
+): Promise<DuckDBMaterializedResult> {
   bind(statement, params);
-  return toRows(await statement.run());
+  return statement.run();
 }
 
 /** Runs scripts of one or more statements, one script at a time, and answers with the last statement's rows. */
@@ -34,7 +43,7 @@ export function scriptRunner(connection: DuckDBConnection, onError: (error: unkn
     let rows: Row[] = [];
     for (let index = 0; index < statements.count; index++) {
       const statement = await statements.prepare(index);
-      rows = await execute<Row>(statement, params).finally(() => statement.destroySync());
+      rows = toRows(await execute(statement, params).finally(() => statement.destroySync()));
     }
     return rows;
   }

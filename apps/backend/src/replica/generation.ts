@@ -1,6 +1,7 @@
 import type { ErpFeature, IsoTime } from '@msd/domain';
 
 import type { PinnedPool } from './pinnedPool';
+import { toColumns, toRows } from './rows';
 import type { Derivation, EntityName, Snapshot } from './types';
 
 export interface Freshness {
@@ -27,7 +28,8 @@ export class Generation {
       refreshedAt: this.freshness.refreshedAt,
       stale: this.freshness.stale || unreachable,
       missing: this.missing,
-      query: (sql, params) => this.hold(() => this.pool.query(sql, params)),
+      query: (sql, params) => this.hold(async () => toRows(await this.pool.run(sql, params))),
+      queryColumns: (sql, params) => this.hold(async () => toColumns(await this.pool.run(sql, params))),
       derive: (derivation) => this.derive(derivation),
     };
     return this.hold(() => work(snapshot));

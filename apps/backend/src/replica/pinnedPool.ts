@@ -1,8 +1,13 @@
-import type { DuckDBConnection, DuckDBInstance, DuckDBPreparedStatement } from '@duckdb/node-api';
+import type {
+  DuckDBConnection,
+  DuckDBInstance,
+  DuckDBMaterializedResult,
+  DuckDBPreparedStatement,
+} from '@duckdb/node-api';
 import { LRUCache } from 'lru-cache';
 
 import { execute } from './connection';
-import type { Queryable, SqlParams } from './types';
+import type { SqlParams } from './types';
 
 /** One thread of Node's pool stays free for the sync, passwords and compression. */
 const POOL_SIZE = Math.max(1, (Number(process.env.UV_THREADPOOL_SIZE) || 4) - 1);
@@ -17,7 +22,7 @@ interface Pinned {
  * Connections whose open transactions all see one version of the replica. Requests share them, so a request is
  * consistent without a BEGIN of its own, and its queries can run side by side.
  */
-export class PinnedPool implements Queryable {
+export class PinnedPool {
   private readonly idle: Pinned[] = [];
   private readonly waiting: ((pinned: Pinned | undefined) => void)[] = [];
   private size = 0;
@@ -34,16 +39,16 @@ export class PinnedPool implements Queryable {
     return pool;
   }
 
-  async query<Row>(sql: string, params?: SqlParams): Promise<Row[]> {
+  async run(sql: string, params?: SqlParams): Promise<DuckDBMaterializedResult> {
     const pinned =
       this.idle.pop() ?? (this.size > 0 && (await new Promise<Pinned | undefined>((take) => this.waiting.push(take))));
     if (!pinned) throw new Error('This version of the replica can no longer be read');
     try {
       let statement = pinned.statements.get(sql);
       if (!statement) pinned.statements.set(sql, (statement = await pinned.connection.prepare(sql)));
-      const rows = await execute<Row>(statement, params);
+      const result = await execute(statement, params);
       this.release(pinned);
-      return rows;
+      return result;
     } catch (error) {
       this.onError(error);
       await this.replace(pinned);

@@ -9,6 +9,8 @@ import {
   type DuckDBValue,
 } from '@duckdb/node-api';
 
+import type { Columns } from './types';
+
 type Convert = (value: DuckDBValue) => unknown;
 
 const DAY_MS = 86_400_000;
@@ -55,19 +57,24 @@ function converter(type: DuckDBType): Convert {
   return (value) => (value === null ? null : convert(value));
 }
 
-/** Column by column, with one converter for each, and with no further trip to the thread pool. */
-export function toRows<Row>(result: DuckDBMaterializedResult): Row[] {
-  const rows: Record<string, unknown>[] = [];
-  const names = result.columnNames();
-  for (let index = 0, chunks = result.chunkCount; index < chunks; index++) {
-    const chunk = result.getChunk(index);
-    const batch = Array.from({ length: chunk.rowCount }, (): Record<string, unknown> => ({}));
-    names.forEach((name, column) => {
+/** With one converter for each column, and no further trip to the thread pool. */
+export function toColumns(result: DuckDBMaterializedResult): Columns {
+  const chunks = Array.from({ length: result.chunkCount }, (_, index) => result.getChunk(index));
+  const columns = result.columnNames().map((name, column) => {
+    const convert = converter(result.columnType(column));
+    const values: unknown[] = [];
+    for (const chunk of chunks) {
       const vector = chunk.getColumnVector(column);
-      const convert = converter(vector.type);
-      batch.forEach((row, position) => (row[name] = convert(vector.getItem(position))));
-    });
-    rows.push(...batch);
-  }
+      for (let row = 0, count = vector.itemCount; row < count; row++) values.push(convert(vector.getItem(row)));
+    }
+    return [name, values];
+  });
+  return Object.fromEntries(columns);
+}
+
+export function toRows<Row>(result: DuckDBMaterializedResult): Row[] {
+  const columns = Object.entries(toColumns(result));
+  const rows = (columns[0]?.[1] ?? []).map((): Record<string, unknown> => ({}));
+  for (const [name, values] of columns) rows.forEach((row, at) => (row[name] = values[at]));
   return rows as Row[];
 }

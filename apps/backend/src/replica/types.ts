@@ -6,6 +6,9 @@ export type EntityName =
 /** Bound to `$name`. An array binds as `VARCHAR[]`. Names that the SQL does not use are ignored. */
 export type SqlParams = Record<string, string | number | boolean | null | readonly string[]>;
 
+/** A result's values, by the name of their column. */
+export type Columns = Record<string, unknown[]>;
+
 export interface Queryable {
   /** Decimals and big integers come back as numbers, dates as `YYYY-MM-DD`, lists as arrays, structs as objects. */
   query<Row>(sql: string, params?: SqlParams): Promise<Row[]>;
@@ -23,6 +26,8 @@ export interface Snapshot extends Queryable {
   refreshedAt: IsoTime;
   stale: boolean;
   missing: ErpFeature[];
+  /** The same values as `query` gives, without the cost of an object for each row. */
+  queryColumns(sql: string, params?: SqlParams): Promise<Columns>;
   /** Built once for all readers of the same data, and keyed by the identity of `derivation`. */
   derive<Value>(derivation: Derivation<Value>): Promise<Value>;
 }

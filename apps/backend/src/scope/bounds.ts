@@ -26,7 +26,7 @@ export class Conditions {
 
   constructor(readonly bounds: Bounds) {}
 
-  bind(value: string | number | null, type: 'VARCHAR' | 'DATE' | 'BIGINT' = 'VARCHAR'): string {
+  bind(value: string | number | null, type: 'VARCHAR' | 'DATE' | 'INTEGER' | 'BIGINT' = 'VARCHAR'): string {
     const name = `scope_${this.count++}`;
     this.params[name] = value;
     return `$${name}::${type}`;

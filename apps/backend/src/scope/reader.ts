@@ -4,10 +4,10 @@ import { forbidden } from '../errors';
 import type { Snapshot } from '../replica/types';
 
 import { boundsOf } from './bounds';
+import { countBuyers, readLines } from './sales';
 import { coversAll, visibleSalespeople } from './salespeople';
-import { deriveWithin, rememberWithin } from './sharing';
-import { queryWithin } from './statement';
-import type { ScopedReader, ScopedSource, TargetScope, TargetSource, Viewer, VisibleSalesperson } from './types';
+import { deriveWithin, sourceWithin } from './sharing';
+import type { ScopedReader, TargetScope, TargetSource, Viewer, VisibleSalesperson } from './types';
 
 export interface ScopeOptions {
   branch?: string;
@@ -38,11 +38,7 @@ export async function openScope(snapshot: Snapshot, viewer: Viewer, options: Sco
   let team: Promise<VisibleSalesperson[]> | undefined;
   const salespeople = (): Promise<VisibleSalesperson[]> => (team ??= visibleSalespeople(snapshot, viewer, bounds));
 
-  const source: ScopedSource = {
-    today,
-    has: (feature) => !snapshot.missing.includes(feature),
-    query: queryWithin(snapshot, bounds),
-  };
+  const source = sourceWithin(snapshot, bounds, today);
 
   return {
     ...source,
@@ -50,7 +46,8 @@ export async function openScope(snapshot: Snapshot, viewer: Viewer, options: Sco
     branches,
     salespeople,
     derive: (derivation) => deriveWithin(snapshot, bounds, derivation),
-    remember: (memo) => rememberWithin(snapshot, bounds, source, memo),
+    salesLines: (page) => readLines(snapshot, bounds, page),
+    countBuyers: (range) => countBuyers(snapshot, bounds, range),
     async findCustomer(id) {
       const [customer] = await source.query<Named>('FROM customer_names WHERE id = $id', { id });
       return customer ?? null;

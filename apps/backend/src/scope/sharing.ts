@@ -1,9 +1,14 @@
+import type { IsoDate } from '@msd/domain';
+
 import type { Derivation, EntityName, Snapshot } from '../replica/types';
 
 import type { Bounds } from './bounds';
+import { readSummary } from './sales';
 import { defineViews, queryWithin } from './statement';
 import type { ScopedDerivation, ScopedMemo, ScopedSource } from './types';
 import { VIEWS } from './views';
+
+type Views = ScopedMemo<unknown>['views'];
 
 const SALES_ENTITIES: EntityName[] = ['sales_facts', 'branches', 'customers', 'salespeople'];
 
@@ -13,7 +18,7 @@ const derivations = new WeakMap<object, Map<string, Derivation<unknown>>>();
 function shared<Value>(
   snapshot: Snapshot,
   bounds: Bounds,
-  owner: Pick<ScopedMemo<unknown>, 'views'>,
+  owner: { views: Views },
   build: Derivation<Value>['build'],
 ): Promise<Value> {
   const views = owner.views.filter((name) => name !== 'sales');
@@ -39,17 +44,38 @@ export const deriveWithin = <Value>(
 
 const emptySlot = async (): Promise<object> => ({});
 
-export async function rememberWithin<Value>(
+async function rememberWithin<Value>(
   snapshot: Snapshot,
   bounds: Bounds,
-  { today, has }: ScopedSource,
+  today: IsoDate,
   memo: ScopedMemo<Value>,
 ): Promise<Value> {
   const slot = await shared<{ day?: string; value?: Promise<Value> }>(snapshot, bounds, memo, emptySlot);
   if (!slot.value || slot.day !== today) {
     slot.day = today;
-    slot.value = memo.load({ today, has, query: queryWithin(snapshot, bounds, memo.views) });
+    slot.value = memo.load(sourceWithin(snapshot, bounds, today, memo.views));
     slot.value.catch(() => delete slot.value);
   }
   return slot.value;
+}
+
+/** A shared result gets only its declared `views`, since it would not notice a change in any other. */
+export function sourceWithin(snapshot: Snapshot, bounds: Bounds, today: IsoDate, views?: Views): ScopedSource {
+  function mustHave(needed: Views): void {
+    if (views && !needed.every((name) => views.includes(name)))
+      throw new Error(`Declare the views ${needed.join(', ')}.`);
+  }
+  return {
+    today,
+    has: (feature) => !snapshot.missing.includes(feature),
+    query: queryWithin(snapshot, bounds, views),
+    async sales(summary) {
+      mustHave(['sales']);
+      return readSummary(snapshot, bounds, summary);
+    },
+    async remember(memo) {
+      mustHave(memo.views);
+      return rememberWithin(snapshot, bounds, today, memo);
+    },
+  };
 }

@@ -1,4 +1,15 @@
-import type { DateRange, ErpFeature, IsoDate, IsoMonth, Named, Role, SalesDimension, Target } from '@msd/domain';
+import type {
+  DateRange,
+  ErpFeature,
+  FactType,
+  IsoDate,
+  IsoMonth,
+  Named,
+  Role,
+  SalesDimension,
+  Sums,
+  Target,
+} from '@msd/domain';
 
 import type { Queryable, SqlParams } from '../replica/types';
 
@@ -36,9 +47,36 @@ export interface VisibleSalesperson extends Named {
   basedInView: boolean;
 }
 
-export type SalesKey = SalesDimension | 'account' | 'date' | 'month' | 'type' | 'part' | 'document' | 'isCredit';
+/** What sales can be summed by. A dimension has a catch-all for rows that name no record, or none the user may see. */
+interface SalesKeys extends Record<SalesDimension, Named> {
+  day: IsoDate;
+  /** The first day of the week or month, even where that is before the range. */
+  week: IsoDate;
+  month: IsoDate;
+  type: FactType;
+  part: string | null;
+  document: string | null;
+  isCredit: boolean;
+  /** The salesperson who holds the customer's account now. */
+  holderId: string | null;
+}
 
-interface SalesSelection {
+interface SalesExtras {
+  lines: number;
+  /** A credit is no sale. */
+  lastSaleDate: IsoDate | null;
+}
+
+export type SalesKey = keyof SalesKeys;
+export type SalesField = SalesKey | keyof SalesExtras;
+
+/** `span` is the index into the summary's `ranges`. */
+export type SalesRow<Field extends SalesField = never> = Pick<SalesKeys & SalesExtras, Field> & {
+  span: number;
+  sums: Sums;
+};
+
+export interface SalesSelection {
   /**
    * `credited` (the default) is what counts as the user's sales. `accounts` is the whole history of the customers
    * whom they see, whoever sold. The two differ only for a salesperson.
@@ -48,18 +86,14 @@ interface SalesSelection {
   where?: Partial<Record<SalesDimension, string>>;
 }
 
-/**
- * Invoices summed by `span` (the index into `ranges`) and the keys in `by`; all fact types if `type` is one of them.
- * Columns: `sales`, `cost`, `weight_lb`, `uncosted_sales`, `lines`, `last_sale_date`, and each key by its own name.
- * A dimension gives `<name>_id` and `<name>_name`, and its catch-all rows may repeat, so sum them again.
- * `account` is the `key` of the `customers` view: it is far cheaper than `customer`, and its rows come unsummed.
- */
-export interface SalesSummary extends SalesSelection {
+/** Invoices summed by range and `by`; all fact types if `type` is a key. Catch-all rows may repeat, so sum them again. */
+export interface SalesSummary<Field extends SalesField = SalesField> extends SalesSelection {
   ranges: DateRange[];
-  by: SalesKey[];
+  by: (Field & SalesKey)[];
+  also?: (Field & keyof SalesExtras)[];
 }
 
-/** One page of invoice lines, with every key and `position`. `orderBy` is SQL over `date` and the measures. */
+/** One page of invoice lines. `orderBy` is SQL over `date`, `sales`, `cost`, `weight_lb` and `uncosted_sales`. */
 export interface SalesLinePage extends SalesSelection {
   range: DateRange;
   orderBy: string;
@@ -67,7 +101,7 @@ export interface SalesLinePage extends SalesSelection {
   offset: number;
 }
 
-export type SalesView = SalesSummary | SalesLinePage;
+export type LineKey = SalesDimension | 'day' | 'document' | 'part';
 
 /** Data worked out from scoped views. Users whose `views` hold the same rows share one copy. */
 export interface ScopedDerivation<Value> {
@@ -86,8 +120,11 @@ export interface ScopedMemo<Value> {
 export interface ScopedSource {
   today: IsoDate;
   has(feature: ErpFeature): boolean;
-  /** The SQL sees only the views of `views.ts` and those of `sales`, all cut to the user and the branch filter. */
-  query<Row>(sql: string, params?: SqlParams, sales?: Record<string, SalesView>): Promise<Row[]>;
+  /** The SQL sees only the views of `views.ts`, which are cut to the user and the branch filter. */
+  query<Row>(sql: string, params?: SqlParams): Promise<Row[]>;
+  /** In no particular order. */
+  sales<Field extends SalesField = never>(summary: SalesSummary<Field>): Promise<SalesRow<Field>[]>;
+  remember<Value>(memo: ScopedMemo<Value>): Promise<Value>;
 }
 
 /** All that a service can read. */
@@ -96,7 +133,9 @@ export interface ScopedReader extends ScopedSource {
   /** The branches in view: the filter's, or all of the user's. */
   branches: Named[];
   derive<Value>(derivation: ScopedDerivation<Value>): Promise<Value>;
-  remember<Value>(memo: ScopedMemo<Value>): Promise<Value>;
+  salesLines(page: SalesLinePage): Promise<SalesRow<LineKey>[]>;
+  /** How many of the customers whom the user sees bought in `range`. */
+  countBuyers(range: DateRange): Promise<number>;
   /** Those whom the user may see, whatever the branch filter. By name. */
   salespeople(): Promise<VisibleSalesperson[]>;
   /** Null for a customer that is outside the scope or does not exist. */

@@ -1,15 +1,16 @@
 import { foldText, type Named, searchWords } from '@msd/domain';
 
 import type { ScopedDerivation, ScopedReader } from '../scope/types';
+import { type Kept, unlessSame } from '../scope/unlessSame';
 
 interface Entry extends Named {
   foldedId: string;
   foldedName: string;
 }
 
-const CUSTOMER_INDEX: ScopedDerivation<Map<string | null, Entry>> = {
+const CUSTOMER_INDEX: ScopedDerivation<Kept<Map<string | null, Entry>>> = {
   views: ['customer_names'],
-  async build(source, previous) {
+  build: unlessSame('FROM customer_names', async (source, previous) => {
     const customers = await source.query<Named>('FROM customer_names');
     return new Map(
       customers.map(({ id, name }) => {
@@ -17,12 +18,12 @@ const CUSTOMER_INDEX: ScopedDerivation<Map<string | null, Entry>> = {
         return [id, known?.name === name ? known : { id, name, foldedId: foldText(id), foldedName: foldText(name) }];
       }),
     );
-  },
+  }),
 };
 
 /** The customers whom the user may open, by id. */
-export const loadCustomerIndex = (reader: ScopedReader): Promise<ReadonlyMap<string | null, Named>> =>
-  reader.derive(CUSTOMER_INDEX);
+export const loadCustomerIndex = async (reader: ScopedReader): Promise<ReadonlyMap<string | null, Named>> =>
+  (await reader.derive(CUSTOMER_INDEX)).value;
 
 export interface CustomerMatches {
   /** Those whose name or number holds every word. */
@@ -35,7 +36,7 @@ export async function searchCustomers(reader: ScopedReader, query: string): Prom
   const words = searchWords(query);
   const whole = foldText(query);
   const matches: CustomerMatches = { all: [], exact: [] };
-  for (const { id, foldedId, foldedName } of (await reader.derive(CUSTOMER_INDEX)).values()) {
+  for (const { id, foldedId, foldedName } of (await reader.derive(CUSTOMER_INDEX)).value.values()) {
     if (!words.every((word) => foldedName.includes(word) || foldedId.includes(word))) continue;
     matches.all.push(id);
     if (foldedId === whole || foldedName === whole) matches.exact.push(id);

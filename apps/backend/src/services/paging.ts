@@ -1,10 +1,18 @@
-import { DEFAULT_PAGE_SIZE, type Page, type PageParams, type Sort } from '@msd/domain';
+import quickselect from 'quickselect';
 
-import type { SalesView, ScopedReader, SqlParams } from '../scope/types';
+import { DEFAULT_PAGE_SIZE, type Page, type PageParams, type Sort } from '@msd/domain';
 
 import { byName } from './byName';
 
 type Paging = Omit<PageParams<string>, 'sort'>;
+type SortValue = number | string | null;
+
+export type SortValues<Row, Key extends string> = Record<Key, (row: Row) => SortValue>;
+
+export interface Criterion<Row> {
+  read(row: Row): SortValue;
+  descending?: boolean;
+}
 
 export function parseSort<Key extends string>(sort: Sort<Key>): { key: Key; descending: boolean } {
   const descending = sort.startsWith('-');
@@ -17,55 +25,47 @@ export function orderSql<Key extends string>(sort: Sort<NoInfer<Key>>, expressio
   return `${expressions[key]} ${descending ? 'DESC' : 'ASC'} NULLS LAST`;
 }
 
-/** The same order in memory. Equal rows keep their places. */
-export function sortRows<Row, Key extends string>(
-  rows: readonly Row[],
-  sort: Sort<Key>,
-  valueOf: (row: Row, key: Key) => number | string | null,
-): Row[] {
+export function sortedBy<Row, Key extends string>(
+  sort: Sort<NoInfer<Key>>,
+  values: SortValues<Row, Key>,
+): Criterion<Row> {
   const { key, descending } = parseSort(sort);
-  return rows.toSorted((a, b) => {
-    const [first, second] = [valueOf(a, key), valueOf(b, key)];
-    if (first === null || second === null) return Number(first === null) - Number(second === null);
-    const order = typeof first === 'string' ? byName(first, String(second)) : first - Number(second);
-    return descending ? -order : order;
-  });
+  return { read: values[key], descending };
+}
+
+/** For a sort that names a field of the rows. */
+export function byField<Row>(sort: Sort<string>): Criterion<Row> {
+  const { key, descending } = parseSort(sort);
+  return { read: (row) => row[key as keyof Row] as SortValue, descending };
+}
+
+function compareValues(first: SortValue, second: SortValue, descending = false): number {
+  if (first === second) return 0;
+  if (first === null || second === null) return first === null ? 1 : -1;
+  const order =
+    typeof first === 'string' ? byName(first, String(second)) || (first < second ? -1 : 1) : first - Number(second);
+  return descending ? -order : order;
+}
+
+/** Ordered as by `orderSql`; equal rows keep their places. Only the rows up to the page's end are sorted. */
+export function sortedPage<Row>(rows: readonly Row[], criteria: Criterion<NoInfer<Row>>[], paging: Paging): Page<Row> {
+  const { limit = DEFAULT_PAGE_SIZE, offset = 0 } = paging;
+  const columns = criteria.map(({ read, descending }) => ({ values: rows.map((row) => read(row)), descending }));
+  function compare(a: number, b: number): number {
+    for (const { values, descending } of columns) {
+      const order = compareValues(values[a] ?? null, values[b] ?? null, descending);
+      if (order !== 0) return order;
+    }
+    return a - b;
+  }
+  const places = rows.map((_, at) => at);
+  const end = offset + limit;
+  if (end < places.length) quickselect(places, end, 0, places.length - 1, compare);
+  const shown = places.slice(0, end).sort(compare).slice(offset);
+  return { rows: shown.map((at) => rows[at] as Row), rowCount: rows.length };
 }
 
 export const pageOf = <Row>(all: Row[], { limit = DEFAULT_PAGE_SIZE, offset = 0 }: Paging): Page<Row> => ({
   rows: all.slice(offset, offset + limit),
   rowCount: all.length,
 });
-
-export interface PageQuery {
-  /** All rows. */
-  sql: string;
-  /** Must end in a unique key, so that pages neither repeat nor skip a row. */
-  orderBy: string;
-  /** Narrows the rows and `rowCount`, but not `summary`. */
-  keep?: string;
-  /** Named aggregates over all rows. */
-  summary?: string;
-  params?: SqlParams;
-  sales?: Record<string, SalesView>;
-}
-
-/** A page, the count and any totals, from one pass over the rows. */
-export async function queryPage<Row, Summary = object>(
-  reader: ScopedReader,
-  { sql, orderBy, keep = 'true', summary, params, sales }: PageQuery,
-  { limit = DEFAULT_PAGE_SIZE, offset = 0 }: Paging,
-): Promise<Page<Row> & { summary: Summary }> {
-  const [answer] = await reader.query<Summary & { page: Row[] | null; rowCount: number }>(
-    `WITH listed AS MATERIALIZED (${sql})
-     SELECT count(*) FILTER (${keep}) AS "rowCount", ${summary ? `${summary}, ` : ''}(
-       SELECT list(shown ORDER BY ${orderBy})
-       FROM (FROM listed WHERE ${keep} ORDER BY ${orderBy} LIMIT $pageLimit::BIGINT OFFSET $pageOffset::BIGINT) shown
-     ) AS page FROM listed`,
-    { ...params, pageLimit: limit, pageOffset: offset },
-    sales,
-  );
-  if (!answer) throw new Error('An aggregate gave no row.');
-  const { page, rowCount, ...totals } = answer;
-  return { rows: page ?? [], rowCount, summary: totals as Summary };
-}

@@ -1,10 +1,10 @@
-import type { ScopedMemo, ScopedReader } from '../scope/types';
+import type { ScopedMemo, ScopedSource } from '../scope/types';
 
 /** Shares one result among users with the same rows in `views`, until those rows or the day change. */
 export function remembered<Value>(
   views: ScopedMemo<Value>['views'],
   load: ScopedMemo<Value>['load'],
-): (reader: ScopedReader) => Promise<Value> {
+): (reader: ScopedSource) => Promise<Value> {
   const memo = { views, load };
   return (reader) => reader.remember(memo);
 }

@@ -1,4 +1,4 @@
-import { KG_PER_LB, pricePerWeight, type Sums } from '@msd/domain';
+import { roundTo, KG_PER_LB, pricePerWeight, type Sums } from '@msd/domain';
 
 /** Stands for a figure that does not exist. Every formatter gives it for null. */
 export const DASH = '—';
@@ -52,12 +52,6 @@ const MAGNITUDES = [
   { size: 1e3, suffix: 'K' },
 ];
 const LAST_DIGIT = /\p{Nd}(?=\P{Nd}*$)/u;
-
-/** Half away from zero, as ledgers round. Engines differ on halves, and would print a tiny loss as `-0`. */
-export function roundTo(value: number, digits: number): number {
-  const scaled = Number((Math.abs(value) * 10 ** digits).toPrecision(15));
-  return (Math.sign(value) * Math.round(scaled)) / 10 ** digits || 0;
-}
 
 export const currencyDigits = (currency: string): number =>
   new Intl.NumberFormat('en-US', { style: 'currency', currency }).resolvedOptions().maximumFractionDigits ?? 2;

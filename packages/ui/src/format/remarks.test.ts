@@ -1,6 +1,8 @@
+import { shownMarginChange } from '@msd/domain';
+
 import { us } from '../../test/render';
 
-import { changeRemark, paceRemark, shownMarginChange, targetText, uncostedText } from './remarks';
+import { changeRemark, paceRemark, targetText, uncostedText } from './remarks';
 
 test('a change has an arrow, a colour and words for screen readers', () => {
   expect(changeRemark(us, { value: 6.14, against: 'last year' })).toEqual({

@@ -1,16 +1,9 @@
-import {
-  type DateRange,
-  marginPercent,
-  percentOfPace,
-  percentOfTarget,
-  type Sums,
-  type TargetProgress,
-} from '@msd/domain';
+import { roundTo, type DateRange, percentOfPace, percentOfTarget, type Sums, type TargetProgress } from '@msd/domain';
 
 import type { Tone } from '../theme/tokens';
 
 import type { Formatter } from './FormatProvider';
-import { DASH, roundTo, unbroken } from './numbers';
+import { DASH, unbroken } from './numbers';
 
 export const NOT_CONNECTED = 'Not connected to your ERP';
 
@@ -34,12 +27,6 @@ export interface Change {
 
 /** A short range moves to the next line whole, since `Dec 1 –` above `6` reads as two things. */
 const keptTogether = (range: string): string => (range.length <= 18 ? unbroken(range) : range);
-
-/** Points between two margins as they are printed, so that 18.5% against 18.4% never reads 0.0 pt. */
-export function shownMarginChange(current: Sums, prior: Sums): number | null {
-  const [now, before] = [marginPercent(current), marginPercent(prior)];
-  return now === null || before === null ? null : roundTo(roundTo(now, 1) - roundTo(before, 1), 1);
-}
 
 /** `▲ 6.1% on Feb 1 – 18`, `▼ 0.7 pt` */
 export function changeRemark(format: Formatter, { value, unit = 'percent', against, good = 'up' }: Change): Remark {

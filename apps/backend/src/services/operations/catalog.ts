@@ -3,9 +3,9 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { partIndexer, partName, type PartText, type SearchablePart } from '@msd/domain';
 
 import type { Queryable, ScopedDerivation, ScopedReader } from '../../scope/types';
+import { type Kept, unlessSame } from '../../scope/unlessSame';
 
 interface Catalog {
-  fingerprint: string;
   parts: SearchablePart[];
   byId: Map<string | null, SearchablePart>;
 }
@@ -37,30 +37,24 @@ async function readParts(source: Queryable): Promise<SearchablePart[]> {
   return parts.sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1));
 }
 
-/** Quantities change at every sync, but the parts' text rarely does. */
-const CATALOG: ScopedDerivation<Catalog> = {
+const CATALOG: ScopedDerivation<Kept<Catalog>> = {
   views: ['stock_items'],
-  async build(source, previous) {
-    const [{ fingerprint } = { fingerprint: '' }] = await source.query<{ fingerprint: string }>(
-      `SELECT concat(sum(hash(concat_ws(chr(9), part_id, ${TEXT_FIELDS.map((name) => `coalesce(${name}, '')`)}))))
-         AS fingerprint FROM stock_items`,
-    );
-    if (previous?.fingerprint === fingerprint) return previous;
+  build: unlessSame(`SELECT part_id, ${TEXT_FIELDS.join()} FROM stock_items`, async (source) => {
     const parts = await readParts(source);
-    return { fingerprint, parts, byId: new Map(parts.map((part) => [part.partId, part])) };
-  },
+    return { parts, byId: new Map(parts.map((part) => [part.partId, part])) };
+  }),
 };
 
 /** The parts that the branches in view stock, by form, grade and size. */
 export const loadCatalog = async (reader: ScopedReader): Promise<SearchablePart[]> =>
-  (await reader.derive(CATALOG)).parts;
+  (await reader.derive(CATALOG)).value.parts;
 
 export const findPart = async (reader: ScopedReader, partId: string): Promise<PartText | undefined> =>
-  (await reader.derive(CATALOG)).byId.get(partId);
+  (await reader.derive(CATALOG)).value.byId.get(partId);
 
 /** Names the parts that the branches in view stock. */
 export async function loadPartNames(reader: ScopedReader): Promise<(partId: string | null) => string | null> {
-  const { byId } = await reader.derive(CATALOG);
+  const { byId } = (await reader.derive(CATALOG)).value;
   return (partId) => {
     const part = byId.get(partId);
     return part ? partName(part) : null;

@@ -1,5 +1,4 @@
 import {
-  type AGED_SORTS,
   type AgedPart,
   type InventoryAnswer,
   type InventoryParams,
@@ -15,13 +14,14 @@ import {
 } from '@msd/domain';
 
 import type { ScopedReader } from '../../scope/types';
+import { branchOf } from '../branchOf';
 import { groupBy } from '../groupBy';
-import { pageOf, sortRows } from '../paging';
+import { byField, sortedPage } from '../paging';
 import { remembered } from '../remembered';
 
 import { loadPartNames } from './catalog';
 import { AGED_STOCK, ageParams, BAND_COLUMNS, sumShare } from './stockAges';
-import { BRANCH_COLUMNS, branchOf, LACKS_WEIGHT, mayTotalWeight } from './stockSql';
+import { BRANCH_COLUMNS, LACKS_WEIGHT, mayTotalWeight } from './stockSql';
 
 /** The stock of one branch, product group and form. */
 interface Holding {
@@ -71,12 +71,9 @@ async function loadCosts(
   by?: 'branch' | 'productGroup',
 ): Promise<Map<string | null, number> | null> {
   if (reader.viewer.role === 'salesperson' || !reader.has('cost')) return null;
-  const rows = await reader.query<{ id: string | null; cost: number }>(
-    `SELECT ${by ? `${by}_id` : 'NULL'} AS id, coalesce(sum(cost), 0) AS cost FROM sold ${by ? 'GROUP BY 1' : ''}`,
-    undefined,
-    { sold: { ranges: [lastTwelveMonths(reader.today)], by: by ? [by] : [] } },
-  );
-  return new Map(rows.map(({ id, cost }) => [id, cost]));
+  const sold = await reader.sales({ ranges: [lastTwelveMonths(reader.today)], by: by ? [by] : [] });
+  const rowsById = by ? groupBy(sold, (row) => row[by].id) : [[null, sold] as const];
+  return new Map([...rowsById].map(([id, rows]) => [id, sumAmounts(rows.map(({ sums }) => sums.cost ?? 0))]));
 }
 
 export async function loadInventoryTotal(
@@ -131,11 +128,7 @@ const loadAgedStock = remembered(['stock_items', 'stock_lots', 'branches'], (rea
 );
 
 async function loadAgedParts(reader: ScopedReader, params: InventoryParams): Promise<Page<AgedPart>> {
-  const all = await loadAgedStock(reader);
-  const sorted = params.sort
-    ? sortRows<(typeof all)[number], (typeof AGED_SORTS)[number]>(all, params.sort, (row, key) => row[key])
-    : all;
-  const { rows, rowCount } = pageOf(sorted, params);
+  const { rows, rowCount } = sortedPage(await loadAgedStock(reader), params.sort ? [byField(params.sort)] : [], params);
   const nameOf = await loadPartNames(reader);
   return { rows: rows.map((row) => ({ ...row, name: nameOf(row.partId) ?? row.partId })), rowCount };
 }
@@ -147,14 +140,20 @@ export async function inventory(reader: ScopedReader, params: InventoryParams): 
     const name = groupedByForm ? form : productGroup;
     return name === null ? UNASSIGNED : { id: name, name };
   }
-  const totals = await loadInventoryTotal(reader);
+  const [totals, agedParts, gaps, byBranch, byProductGroup] = await Promise.all([
+    loadInventoryTotal(reader),
+    loadAgedParts(reader, params),
+    loadGaps(reader),
+    loadRows(reader, 'branch', ({ branchId }) => branchOf(reader, branchId)),
+    loadRows(reader, 'productGroup', groupOf),
+  ]);
   const bands = totals.total.value === null ? [] : STOCK_AGE_BANDS;
   return {
-    ...(await loadAgedParts(reader, params)),
+    ...agedParts,
     ...totals,
-    ...(await loadGaps(reader)),
-    byBranch: await loadRows(reader, 'branch', ({ branchId }) => branchOf(reader, branchId)),
-    byProductGroup: await loadRows(reader, 'productGroup', groupOf),
+    ...gaps,
+    byBranch,
+    byProductGroup,
     groupedByForm,
     ageProfile: bands.map(({ id }, at) => ({ band: id, value: sumOf(holdings, (each) => each.bandValues[at]) })),
     undatedValue: sumOf(holdings, ({ undatedValue }) => undatedValue),

@@ -3,6 +3,7 @@ import {
   foldText,
   isAfterPromise,
   type IsoDate,
+  type JOB_SORTS,
   JOB_STATUSES,
   type JobStatus,
   type ScheduleAnswer,
@@ -15,7 +16,7 @@ import {
 import type { ScopedReader, ScopedSource } from '../../scope/types';
 import { byName } from '../byName';
 import { groupBy } from '../groupBy';
-import { pageOf, parseSort } from '../paging';
+import { sortedBy, sortedPage, type SortValues } from '../paging';
 import { remembered } from '../remembered';
 
 import { loadJobs, WORK_CENTER } from './jobs';
@@ -58,11 +59,11 @@ function firstOfEachCenter(jobs: ScheduleJob[], most = Infinity): ScheduleJob[] 
   return [...centers.values()].flatMap((center) => center.slice(0, most));
 }
 
-function sorted(jobs: ScheduleJob[], sort: ScheduleParams['sort'] = 'workCenter'): ScheduleJob[] {
-  const { key, descending } = parseSort(sort);
-  const compare = key === 'status' ? byStatus : (a: ScheduleJob, b: ScheduleJob) => byName(a[key], b[key]);
-  return jobs.toSorted((a, b) => (descending ? compare(b, a) : compare(a, b)) || byStatus(a, b));
-}
+const SORTS: SortValues<ScheduleJob, (typeof JOB_SORTS)[number]> = {
+  workCenter: ({ workCenter }) => workCenter,
+  jobId: ({ jobId }) => jobId,
+  status: urgency,
+};
 
 export async function scheduleInquiry(reader: ScopedReader, params: ScheduleParams): Promise<ScheduleAnswer> {
   const { date = reader.today, status, workCenter } = params;
@@ -77,7 +78,7 @@ export async function scheduleInquiry(reader: ScopedReader, params: SchedulePara
 
   return {
     date,
-    ...pageOf(sorted(shown, params.sort), params),
+    ...sortedPage(shown, [sortedBy(params.sort ?? 'workCenter', SORTS), { read: urgency }], params),
     total: { ...headlineOf(on(date)), afterPromise: jobs.filter(isAfterPromise).length },
     week: Array.from({ length: 7 }, (_, at) => addDays(monday, at)).map((day) => ({
       date: day,

@@ -1,6 +1,6 @@
-import { KG_PER_LB, type Named, UNASSIGNED } from '@msd/domain';
+import { KG_PER_LB, UNASSIGNED } from '@msd/domain';
 
-import type { ScopedReader, ScopedSource } from '../../scope/types';
+import type { ScopedSource } from '../../scope/types';
 
 const LB_PER_UNIT = [
   { units: ['lb', 'lbs', 'pound', 'pounds', '#'], pounds: 1 },
@@ -25,6 +25,3 @@ export const mayTotalWeight = (reader: ScopedSource, rowsWithoutWeight: number):
 
 export const BRANCH_COLUMNS = `coalesce(branches.id, '${UNASSIGNED.id}') AS "branchId",
   coalesce(branches.name, '${UNASSIGNED.name}') AS "branchName"`;
-
-export const branchOf = (reader: ScopedReader, id: string | null): Named =>
-  reader.viewer.branches.find((branch) => branch.id === id) ?? UNASSIGNED;

@@ -2,12 +2,10 @@ import type { CreditStanding, Named } from '@msd/domain';
 
 import { forbidden } from '../../errors';
 import type { ScopedReader } from '../../scope/types';
+import { remembered } from '../remembered';
 
-/** `CreditStanding`, from the `customers` view. */
-export const CREDIT_COLUMNS = `credit_limit AS "creditLimit", ar_balance AS "arBalance", credit_left AS "creditLeft",
+const CREDIT_COLUMNS = `credit_limit AS "creditLimit", ar_balance AS "arBalance", credit_left AS "creditLeft",
   credit_hold AS "creditHold"`;
-
-export const IS_OVER_LIMIT = 'coalesce("creditLeft" < 0, false)';
 
 export const creditOf = ({ creditLimit, arBalance, creditLeft, creditHold }: CreditStanding): CreditStanding => ({
   creditLimit,
@@ -16,12 +14,23 @@ export const creditOf = ({ creditLimit, arBalance, creditLeft, creditHold }: Cre
   creditHold,
 });
 
-export interface Account extends Named, CreditStanding {
+export interface ListedAccount extends Named, CreditStanding {
   city: string | null;
+}
+
+interface Account extends ListedAccount {
   phone: string | null;
   branchId: string | null;
   salespersonId: string | null;
 }
+
+/** The customers in view by id, in the order of their names. */
+export const loadAccounts = remembered(['customers'], async (source) => {
+  const accounts = await source.query<ListedAccount>(
+    `SELECT id, name, city, ${CREDIT_COLUMNS} FROM customers WHERE in_view ORDER BY lower(name), id`,
+  );
+  return new Map<string | null, ListedAccount>(accounts.map((account) => [account.id, account]));
+});
 
 export async function requireAccount(reader: ScopedReader, id: string): Promise<Account> {
   const [account] = await reader.query<Account>(

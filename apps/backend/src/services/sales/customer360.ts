@@ -2,7 +2,9 @@ import {
   addMonths,
   type CustomerAnswer,
   type DateRange,
-  type IsoDate,
+  monthOf,
+  monthRange,
+  overlap,
   later,
   monthStart,
   priorYear,
@@ -12,65 +14,84 @@ import {
   type TopProduct,
 } from '@msd/domain';
 
-import type { ScopedReader } from '../../scope/types';
+import type { SalesRow, ScopedReader } from '../../scope/types';
+import { groupBy } from '../groupBy';
 import { loadPartNames } from '../operations/catalog';
+import { byField, sortedPage } from '../paging';
 
 import { requireAccount } from './credit';
+import { loadDue } from './due';
 import { loadOpenWork } from './openWork';
 import { periodOf } from './period';
-import { loadDue } from './receivables';
-import { type SumColumns, sumColumns, toSums, totalOf } from './sums';
+import { MOST_SALES, totalOf } from './sums';
 
-const TOP_PRODUCTS = 10;
+const TOP_PRODUCTS = { limit: 10 };
 const EARLIEST_DATE = '1000-01-01';
 
-type MonthRow = SumColumns & { span: number; month: IsoDate; last_sale_date: IsoDate | null };
 type History = Pick<CustomerAnswer, 'current' | 'priorYear' | 'trend' | 'lastInvoiceDate'>;
 
 async function loadHistory(reader: ScopedReader, id: string, range: DateRange, year: DateRange): Promise<History> {
-  const ranges = [range, priorYear(range), year, priorYear(year), { from: EARLIEST_DATE, to: reader.today }];
-  const rows = await reader.query<MonthRow>('FROM bought', undefined, {
-    bought: { basis: 'accounts', ranges, by: ['month'], where: { customer: id } },
+  const ever = { from: EARLIEST_DATE, to: later(reader.today, range.to) };
+  const days = await reader.sales({
+    basis: 'accounts',
+    ranges: [ever],
+    by: ['day'],
+    also: ['lastSaleDate'],
+    where: { customer: id },
   });
-  const sumsOf = (span: number, month?: IsoDate): Sums =>
+  const sumsIn = ({ from, to }: DateRange): Sums =>
     totalOf(
       reader,
-      rows.filter((row) => row.span === span && (month === undefined || row.month === month)),
+      days.filter(({ day }) => day >= from && day <= to),
     );
-  const saleDates = rows.flatMap(({ span, last_sale_date }) => (span === 4 && last_sale_date) || []);
+  const saleDates = days.flatMap(({ day, lastSaleDate }) => (day <= reader.today && lastSaleDate) || []);
+  const yearBefore = priorYear(year);
   return {
-    current: sumsOf(0),
-    priorYear: sumsOf(1),
+    current: sumsIn(range),
+    priorYear: sumsIn(priorYear(range)),
     trend: splitRange(year, 'month').map((month) => ({
       ...month,
-      ...sumsOf(2, month.from),
-      priorYear: sumsOf(3, addMonths(month.from, -12)),
+      ...sumsIn(month),
+      priorYear: sumsIn(overlap(yearBefore, monthRange(monthOf(addMonths(month.from, -12))))),
     })),
     lastInvoiceDate: saleDates.length > 0 ? saleDates.reduce(later) : null,
   };
 }
 
-async function loadTopProducts(reader: ScopedReader, id: string, year: DateRange): Promise<TopProduct[]> {
-  const rows = await reader.query<SumColumns & Pick<TopProduct, 'partId' | 'name' | 'lastSale'>>(
-    `SELECT part AS "partId", coalesce(part, productGroup_name) AS name, ${sumColumns()},
-       arg_max({ date: date, sales: sales, weightLb: weight_lb }, date) FILTER (NOT isCredit AND sales > 0) AS "lastSale"
-     FROM bought GROUP BY 1, 2 ORDER BY sum(sales) DESC, name LIMIT ${TOP_PRODUCTS}`,
-    undefined,
-    {
-      bought: {
-        basis: 'accounts',
-        ranges: [year],
-        by: ['part', 'productGroup', 'date', 'isCredit'],
-        where: { customer: id },
-      },
-    },
+function lastSaleOf(reader: ScopedReader, rows: SalesRow<'day' | 'isCredit'>[]): TopProduct['lastSale'] {
+  const sold = rows.filter(({ isCredit, sums }) => !isCredit && sums.sales > 0);
+  if (sold.length === 0) return null;
+  const date = sold.map(({ day }) => day).reduce(later);
+  const { sales, weightLb } = totalOf(
+    reader,
+    sold.filter(({ day }) => day === date),
   );
-  const nameOf = await loadPartNames(reader);
-  return rows.map((row) => ({
-    partId: row.partId,
-    name: nameOf(row.partId) ?? row.name,
-    lastSale: row.lastSale,
-    ...toSums(reader, row),
+  return { date, sales, weightLb };
+}
+
+async function loadTopProducts(reader: ScopedReader, id: string, year: DateRange): Promise<TopProduct[]> {
+  const [bought, nameOf] = await Promise.all([
+    reader.sales({
+      basis: 'accounts',
+      ranges: [year],
+      by: ['part', 'productGroup', 'day', 'isCredit'],
+      where: { customer: id },
+    }),
+    loadPartNames(reader),
+  ]);
+  const byProduct = groupBy(bought, ({ part, productGroup }) =>
+    part === null ? `group ${productGroup.id}` : `part ${part}`,
+  );
+  const products = [...byProduct.values()].map((rows) => {
+    const [{ part, productGroup }] = rows;
+    return { rows, partId: part, name: part ?? productGroup.name, sums: totalOf(reader, rows) };
+  });
+  const top = sortedPage(products, [MOST_SALES, byField('name')], TOP_PRODUCTS);
+  return top.rows.map(({ rows, partId, name, sums }) => ({
+    partId,
+    name: nameOf(partId) ?? name,
+    lastSale: lastSaleOf(reader, rows),
+    ...sums,
   }));
 }
 
@@ -79,6 +100,12 @@ export async function customer360(reader: ScopedReader, params: SalesFilter & { 
   const { period, range } = periodOf(reader, params);
   const year = { from: addMonths(monthStart(range.to), -11), to: range.to };
   const salesperson = (await reader.salespeople()).find(({ id }) => id === salespersonId);
+  const [history, topProducts, openWork, due] = await Promise.all([
+    loadHistory(reader, account.id, range, year),
+    loadTopProducts(reader, account.id, year),
+    loadOpenWork(reader, { id: account.id, name: account.name }),
+    reader.has('invoices') ? loadDue(reader, account.id) : null,
+  ]);
   return {
     ...account,
     period,
@@ -86,9 +113,9 @@ export async function customer360(reader: ScopedReader, params: SalesFilter & { 
     priorYearRange: priorYear(range),
     branch: reader.viewer.branches.find(({ id }) => id === branchId) ?? null,
     salesperson: salesperson ? { id: salesperson.id, name: salesperson.name } : null,
-    ...(await loadHistory(reader, account.id, range, year)),
-    ...(await loadOpenWork(reader, { id: account.id, name: account.name })),
-    topProducts: await loadTopProducts(reader, account.id, year),
-    due: reader.has('invoices') ? await loadDue(reader, account.id) : null,
+    ...history,
+    ...openWork,
+    topProducts,
+    due,
   };
 }

@@ -1,93 +1,114 @@
 import {
-  type CreditStanding,
+  type CUSTOMER_SORTS,
   type CustomerFlag,
   type CustomerListAnswer,
   type CustomerListParams,
-  type CustomerRow,
   type DateRange,
   type HomeAnswer,
+  isOverLimit,
+  type Sums,
 } from '@msd/domain';
 
 import type { ScopedReader } from '../../scope/types';
 import { searchCustomers } from '../customerSearch';
-import { orderSql, queryPage } from '../paging';
+import { sortedBy, sortedPage, type SortValues } from '../paging';
+import { remembered } from '../remembered';
 
-import { CREDIT_COLUMNS, creditOf, IS_OVER_LIMIT } from './credit';
+import { type ListedAccount, loadAccounts } from './credit';
 import { periodOf } from './period';
-import { accountSales, IS_SLIPPING, loadSlipping, SALES_LOST, SLIPPING_COLUMNS } from './slipping';
-import { sortExpressions, type SumColumns, sumColumns, toSums } from './sums';
+import { loadSlipping, salesLost } from './slipping';
+import { noSums, sumsSorts, totalOf } from './sums';
 
-type Row = Pick<CustomerRow, 'id' | 'name' | 'city' | 'salesLost' | 'overdue'> & SumColumns & CreditStanding;
-type Summary = CustomerListAnswer['counts'] & SumColumns<'total_'>;
+/** What is known of a customer whatever the period. */
+interface Standing {
+  account: ListedAccount;
+  salesLost: number | null;
+  overdue: number;
+}
 
-const FLAGS: Record<CustomerFlag, { test: string; sort: CustomerListParams['sort'] }> = {
-  slipping: { test: '"salesLost" IS NOT NULL', sort: '-salesLost' },
-  overdue: { test: 'overdue > 0', sort: '-overdue' },
-  overLimit: { test: IS_OVER_LIMIT, sort: 'creditLeft' },
+interface Row {
+  standing: Standing;
+  sums: Sums;
+  buying: boolean;
+}
+
+const FLAGS: Record<CustomerFlag, { test(row: Row): boolean; sort: CustomerListParams['sort'] }> = {
+  slipping: { test: ({ standing }) => standing.salesLost !== null, sort: '-salesLost' },
+  overdue: { test: ({ standing }) => standing.overdue > 0, sort: '-overdue' },
+  overLimit: { test: ({ standing }) => isOverLimit(standing.account), sort: 'creditLeft' },
 };
 
-const SORTS = {
-  ...sortExpressions(),
-  name: 'lower(name)',
-  salesLost: '"salesLost"',
-  overdue: 'overdue',
-  creditLeft: '"creditLeft"',
+const SORTS: SortValues<Row, (typeof CUSTOMER_SORTS)[number]> = {
+  ...sumsSorts(({ sums }) => sums),
+  name: ({ standing }) => standing.account.name,
+  salesLost: ({ standing }) => standing.salesLost,
+  overdue: ({ standing }) => standing.overdue,
+  creditLeft: ({ standing }) => standing.account.creditLeft,
 };
 
-/** A credit alone is no purchase. */
-const HAS_SALE = 'last_sale_date IS NOT NULL';
+const loadStandings = remembered(['customers', 'invoices', 'sales'], async (source): Promise<Standing[]> => {
+  const [accounts, slipping, late] = await Promise.all([
+    loadAccounts(source),
+    loadSlipping(source),
+    source.query<{ id: string; amount: number }>(
+      'SELECT customer_id AS id, sum(open_amount) AS amount FROM invoices WHERE due_date < $today::DATE GROUP BY 1',
+      { today: source.today },
+    ),
+  ]);
+  const lost = new Map(slipping.map(({ customer }) => [customer.id, salesLost(customer)]));
+  const overdue = new Map(late.map(({ id, amount }) => [id, amount]));
+  return [...accounts.values()].map((account) => ({
+    account,
+    salesLost: lost.get(account.id) ?? null,
+    overdue: overdue.get(account.id) ?? 0,
+  }));
+});
 
 export async function customersHeadline(reader: ScopedReader, range: DateRange): Promise<HomeAnswer['customers']> {
-  const [counts] = await reader.query<{ buying: number }>(
-    `SELECT count(*) AS buying FROM customers WHERE key IN (SELECT DISTINCT account FROM bought WHERE ${HAS_SALE})`,
-    undefined,
-    { bought: { basis: 'accounts', by: ['account'], ranges: [range] } },
-  );
-  const slipping = (await loadSlipping(reader)).reduce((sum, { rowCount }) => sum + rowCount, 0);
-  return { buying: counts?.buying ?? 0, slipping };
+  const [buying, slipping] = await Promise.all([reader.countBuyers(range), loadSlipping(reader)]);
+  return { buying, slipping: slipping.length };
 }
 
 export async function customerList(reader: ScopedReader, params: CustomerListParams): Promise<CustomerListAnswer> {
   const { period, range } = periodOf(reader, params);
+  const [bought, standings, matches] = await Promise.all([
+    reader.sales({ basis: 'accounts', ranges: [range], by: ['customer'], also: ['lastSaleDate'] }),
+    loadStandings(reader),
+    params.q ? searchCustomers(reader, params.q) : undefined,
+  ]);
+  const [found, exact] = [matches && new Set(matches.all), new Set(matches?.exact)];
+  const boughtById = new Map(bought.map((row) => [row.customer.id, row]));
+  const zero = noSums(reader);
+  const all = standings
+    .filter(({ account }) => found?.has(account.id) ?? true)
+    .map((standing): Row => {
+      const sales = boughtById.get(standing.account.id);
+      return { standing, sums: sales?.sums ?? zero, buying: !!sales?.lastSaleDate };
+    });
+
   const flag = params.only && FLAGS[params.only];
-  const keep = flag?.test ?? 'true';
-  const matches = params.q ? await searchCustomers(reader, params.q) : undefined;
-  const closeness = matches ? 'CASE WHEN id IN (SELECT unnest($exact)) THEN 0 ELSE 1 END' : '0';
-  const { rows, rowCount, summary } = await queryPage<Row, Summary>(
-    reader,
-    {
-      sql: `SELECT id, name, city, ${CREDIT_COLUMNS}, ${closeness} AS closeness, buying, cost, weight_lb, uncosted_sales,
-          coalesce(sales, 0) AS sales, coalesce(overdue, 0) AS overdue, CASE WHEN ${IS_SLIPPING} THEN ${SALES_LOST} END AS "salesLost"
-        FROM customers
-        LEFT JOIN (SELECT account AS key, bool_or(span = 2 AND ${HAS_SALE}) AS buying, ${SLIPPING_COLUMNS}, ${sumColumns('span = 2')} FROM bought GROUP BY 1) USING (key)
-        LEFT JOIN (SELECT customer_id AS id, sum(open_amount) AS overdue FROM invoices WHERE due_date < $today::DATE GROUP BY 1) USING (id)
-        WHERE in_view ${matches ? 'AND id IN (SELECT unnest($all))' : ''}`,
-      keep,
-      summary: `count(*) AS "all", count(*) FILTER (buying) AS buying, ${sumColumns(keep, 'total_')},
-        ${Object.entries(FLAGS)
-          .map(([name, { test }]) => `count(*) FILTER (${test}) AS "${name}"`)
-          .join(', ')}`,
-      orderBy: `closeness, ${orderSql(params.sort ?? flag?.sort ?? '-sales', SORTS)}, lower(name), id`,
-      params: { today: reader.today, ...matches },
-      sales: { bought: accountSales(reader, range) },
-    },
-    params,
-  );
-  const { all, buying, slipping, overdue, overLimit } = summary;
+  const kept = flag ? all.filter(flag.test) : all;
+  const order = sortedBy(params.sort ?? flag?.sort ?? '-sales', SORTS);
+  const exactFirst = { read: ({ standing }: Row) => Number(exact.has(standing.account.id)), descending: true };
+  const { rows, rowCount } = sortedPage(kept, exact.size > 0 ? [exactFirst, order] : [order], params);
+  const count = (test: (row: Row) => boolean): number => all.reduce((sum, row) => sum + Number(test(row)), 0);
   return {
     period,
     range,
     rowCount,
-    counts: { all, buying, slipping, overdue, overLimit },
-    total: toSums(reader, summary, 'total_'),
-    rows: rows.map((row) => ({
-      id: row.id,
-      name: row.name,
-      city: row.city,
-      salesLost: row.salesLost,
-      overdue: reader.has('invoices') ? row.overdue : null,
-      ...toSums(reader, row),
-      ...creditOf(row),
+    counts: {
+      all: all.length,
+      buying: count(({ buying }) => buying),
+      slipping: count(FLAGS.slipping.test),
+      overdue: count(FLAGS.overdue.test),
+      overLimit: count(FLAGS.overLimit.test),
+    },
+    total: totalOf(reader, kept),
+    rows: rows.map(({ standing, sums }) => ({
+      ...standing.account,
+      ...sums,
+      salesLost: standing.salesLost,
+      overdue: reader.has('invoices') ? standing.overdue : null,
     })),
   };
 }

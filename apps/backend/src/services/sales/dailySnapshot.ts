@@ -16,18 +16,21 @@ import {
   UNASSIGNED,
 } from '@msd/domain';
 
-import type { ScopedReader, ScopedSource } from '../../scope/types';
+import type { SalesRow, ScopedReader, ScopedSource } from '../../scope/types';
+import { branchOf } from '../branchOf';
+import { groupBy } from '../groupBy';
+import { byField, sortedPage } from '../paging';
 import { remembered } from '../remembered';
 
-import { type SumColumns, sumColumns, toSums, totalOf } from './sums';
+import { BY_ID, compareSpans, MOST_SALES, totalOf } from './sums';
 
 const DAYS_SHOWN = 14;
 const DOCUMENTS_SHOWN = 5;
 
-type Activity = SumColumns & { date: IsoDate; type: FactType; branch_id: string };
+type Activity = SalesRow<'day' | 'type' | 'branch'>;
 
 interface Backlog {
-  branch_id: string;
+  branch: Named;
   open: number;
   /** Bookings less shipments since the same weekday last week. */
   growth: number;
@@ -35,52 +38,51 @@ interface Backlog {
 
 const recentDays = ({ today }: ScopedSource): DateRange => ({ from: addDays(today, 1 - DAYS_SHOWN), to: today });
 
-const loadActivity = remembered(['sales'], (reader) =>
-  reader.query<Activity>('SELECT * EXCLUDE (span, lines, last_sale_date, branch_name) FROM activity', undefined, {
-    activity: { ranges: [recentDays(reader)], by: ['date', 'type', 'branch'] },
-  }),
+const loadActivity = remembered(['sales'], (source) =>
+  source.sales({ ranges: [recentDays(source)], by: ['day', 'type', 'branch'] }),
 );
 
 /** Open orders go by account, so the bookings and shipments that lead back from them do too. */
-const loadBacklog = (reader: ScopedReader): Promise<Backlog[]> =>
-  reader.query(
-    `SELECT branch_id, sum(open) AS open, sum(growth) AS growth FROM (
-       SELECT coalesce(branches.id, '${UNASSIGNED.id}') AS branch_id, open_value AS open, 0 AS growth
-       FROM open_lines LEFT JOIN branches ON branches.id = branch_id
-       UNION ALL SELECT branch_id, 0, CASE type WHEN 'booking' THEN sales ELSE -sales END FROM since WHERE type <> 'invoice'
-     ) GROUP BY 1`,
-    undefined,
-    {
-      since: {
-        basis: 'accounts',
-        ranges: [{ from: addDays(sameWeekdayLastWeek(reader.today), 1), to: reader.today }],
-        by: ['type', 'branch'],
-      },
-    },
-  );
+async function loadBacklog(reader: ScopedReader): Promise<Backlog[]> {
+  const week = { from: addDays(sameWeekdayLastWeek(reader.today), 1), to: reader.today };
+  const [lines, since] = await Promise.all([
+    reader.query<{ id: string | null; open: number }>(
+      'SELECT branch_id AS id, sum(open_value) AS open FROM open_lines GROUP BY 1',
+    ),
+    reader.sales({ basis: 'accounts', ranges: [week], by: ['type', 'branch'] }),
+  ]);
+  return [
+    ...lines.map(({ id, open }) => ({ branch: branchOf(reader, id), open, growth: 0 })),
+    ...since
+      .filter(({ type }) => type !== 'invoice')
+      .map(({ branch, type, sums }) => ({ branch, open: 0, growth: type === 'booking' ? sums.sales : -sums.sales })),
+  ];
+}
 
 async function loadLargest(reader: ScopedReader): Promise<(type: FactType) => LargeDocument[]> {
-  const rows = await reader.query<SumColumns & Named & { type: FactType; document: string | null }>(
-    `FROM (
-       SELECT type, document, customer_id AS id, customer_name AS name, ${sumColumns()} FROM written
-       WHERE type <> 'shipment' GROUP BY ALL
-     ) WHERE sales > 0
-     QUALIFY row_number() OVER (PARTITION BY type ORDER BY sales DESC, document, id) <= ${DOCUMENTS_SHOWN}
-     ORDER BY sales DESC, document, id`,
-    undefined,
-    { written: { ranges: [{ from: reader.today, to: reader.today }], by: ['type', 'document', 'customer'] } },
-  );
-  return (type) =>
-    rows
-      .filter((row) => row.type === type)
-      .map((row) => ({ documentNo: row.document, customer: { id: row.id, name: row.name }, ...toSums(reader, row) }));
+  const written = await reader.sales({
+    ranges: [{ from: reader.today, to: reader.today }],
+    by: ['type', 'document', 'customer'],
+  });
+  return (type) => {
+    const byDocument = groupBy(
+      written.filter((row) => row.type === type),
+      ({ document }) => document,
+    );
+    const documents = [...byDocument].flatMap(([documentNo, rows]) =>
+      compareSpans(reader, rows, ({ customer }) => customer).map((row) => ({ documentNo, ...row })),
+    );
+    const sold = documents.filter(({ sums }) => sums.sales > 0);
+    const { rows } = sortedPage(sold, [MOST_SALES, byField('documentNo'), BY_ID], { limit: DOCUMENTS_SHOWN });
+    return rows.map(({ documentNo, named, sums }) => ({ documentNo, customer: named, ...sums }));
+  };
 }
 
 function dayFigures(reader: ScopedReader, date: IsoDate, activity: Activity[], backlog: Backlog[] = []): DayFigures {
   const sumsOf = (type: FactType): Sums =>
     totalOf(
       reader,
-      activity.filter((row) => row.date === date && row.type === type),
+      activity.filter((row) => row.day === date && row.type === type),
     );
   const isToday = date === reader.today;
   const isKnown = reader.has('order_lines') && (isToday || (reader.has('bookings') && reader.has('shipments')));
@@ -113,23 +115,23 @@ export async function snapshotHeadline(reader: ScopedReader): Promise<HomeAnswer
 }
 
 export async function dailySnapshot(reader: ScopedReader): Promise<DailySnapshotAnswer> {
-  const activity = await loadActivity(reader);
-  const backlog = await loadBacklog(reader);
-  const largest = await loadLargest(reader);
+  const [activity, backlog, largest] = await Promise.all([
+    loadActivity(reader),
+    loadBacklog(reader),
+    loadLargest(reader),
+  ]);
   const lastWeek = sameWeekdayLastWeek(reader.today);
-  const compared = activity.filter(({ date }) => date === reader.today || date === lastWeek);
-  const figuresOf = (
-    keep: (row: { branch_id: string }) => boolean,
-  ): Pick<DailySnapshotAnswer, 'current' | 'lastWeek'> => ({
+  const compared = activity.filter(({ day }) => day === reader.today || day === lastWeek);
+  const figuresOf = (keep: (row: { branch: Named }) => boolean): Pick<DailySnapshotAnswer, 'current' | 'lastWeek'> => ({
     current: dayFigures(reader, reader.today, compared.filter(keep), backlog.filter(keep)),
     lastWeek: dayFigures(reader, lastWeek, compared.filter(keep), backlog.filter(keep)),
   });
-  const hasUnassigned = [...compared, ...backlog].some(({ branch_id }) => branch_id === UNASSIGNED.id);
+  const hasUnassigned = [...compared, ...backlog].some(({ branch }) => branch.id === UNASSIGNED.id);
   return {
     ...figuresOf(() => true),
     branches: [...reader.branches, ...(hasUnassigned ? [UNASSIGNED] : [])].map((branch) => ({
       ...branch,
-      ...figuresOf(({ branch_id }) => branch_id === branch.id),
+      ...figuresOf((row) => row.branch.id === branch.id),
     })),
     days: dailySales(reader, activity),
     largestBookings: largest('booking'),

@@ -5,27 +5,36 @@ import { inventoryHeadline, ordersHeadline, scheduleHeadline, stockHeadline } fr
 
 import { customersHeadline } from './customerList';
 import { snapshotHeadline } from './dailySnapshot';
-import { comparedPeriodOf } from './period';
+import { loadDue } from './due';
+import { type ComparedPeriod, comparedPeriodOf } from './period';
 import { loadProgress } from './progress';
-import { loadDue } from './receivables';
 import { loadStandings } from './standings';
 
-/** Each headline comes from its own dashboard's code, so that a tile and its dashboard can't disagree. */
-export async function home(reader: ScopedReader, filter: SalesFilter): Promise<HomeAnswer> {
-  const period = comparedPeriodOf(reader, filter);
+async function salesHeadlines(
+  reader: ScopedReader,
+  period: ComparedPeriod,
+): Promise<Pick<HomeAnswer, 'sales' | 'salesperson'>> {
   const standings = await loadStandings(reader, period);
   const { current, prior, goals } = standings.figures();
   const leader = standings.leader();
   return {
-    ...period,
     sales: { current, prior, ...(await loadProgress(reader, period, goals)) },
-    snapshot: await snapshotHeadline(reader),
-    customers: await customersHeadline(reader, period.range),
     salesperson: leader ? { id: leader.id, name: leader.name, ...standings.figures(leader).current } : null,
-    receivables: reader.has('invoices') ? { due: await loadDue(reader) } : null,
-    stock: await stockHeadline(reader),
-    orders: await ordersHeadline(reader),
-    schedule: await scheduleHeadline(reader),
-    inventory: await inventoryHeadline(reader),
   };
+}
+
+/** Each headline comes from its own dashboard's code, so that a tile and its dashboard can't disagree. */
+export async function home(reader: ScopedReader, filter: SalesFilter): Promise<HomeAnswer> {
+  const period = comparedPeriodOf(reader, filter);
+  const [sales, snapshot, customers, due, stock, orders, schedule, inventory] = await Promise.all([
+    salesHeadlines(reader, period),
+    snapshotHeadline(reader),
+    customersHeadline(reader, period.range),
+    reader.has('invoices') ? loadDue(reader) : null,
+    stockHeadline(reader),
+    ordersHeadline(reader),
+    scheduleHeadline(reader),
+    inventoryHeadline(reader),
+  ]);
+  return { ...period, ...sales, snapshot, customers, receivables: due && { due }, stock, orders, schedule, inventory };
 }

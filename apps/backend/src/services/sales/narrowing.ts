@@ -11,7 +11,7 @@ import {
 } from '@msd/domain';
 
 import { forbidden } from '../../errors';
-import type { SalesSummary, ScopedReader } from '../../scope/types';
+import type { SalesSelection, ScopedReader } from '../../scope/types';
 
 const among = (rows: Named[], id: string): Named | undefined => rows.find((row) => row.id === id);
 
@@ -26,7 +26,7 @@ const FINDERS: Record<SalesDimension, (reader: ScopedReader, id: string) => Prom
 export async function resolveNarrowing(
   reader: ScopedReader,
   params: SalesNarrowing,
-): Promise<{ narrowedTo: Breadcrumb[]; where: SalesSummary['where'] }> {
+): Promise<{ narrowedTo: Breadcrumb[]; where: SalesSelection['where'] }> {
   const narrowedTo: Breadcrumb[] = [];
   for (const dimension of SALES_DIMENSIONS) {
     const id = params[NARROWING_PARAM[dimension]];

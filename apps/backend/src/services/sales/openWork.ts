@@ -66,7 +66,10 @@ async function openQuotes(reader: ScopedReader, accounts: Accounts): Promise<Ope
   return { ...pageOf(quotes, SHOWN), value: sumAmounts(quotes.map(({ value }) => value)) };
 }
 
-export const loadOpenWork = async (reader: ScopedReader, accounts: Accounts): Promise<OpenWork> => ({
-  openOrders: reader.has('order_lines') ? await openOrders(reader, accounts) : null,
-  openQuotes: reader.has('quotes') ? await openQuotes(reader, accounts) : null,
-});
+export async function loadOpenWork(reader: ScopedReader, accounts: Accounts): Promise<OpenWork> {
+  const [orders, quotes] = await Promise.all([
+    reader.has('order_lines') ? openOrders(reader, accounts) : null,
+    reader.has('quotes') ? openQuotes(reader, accounts) : null,
+  ]);
+  return { openOrders: orders, openQuotes: quotes };
+}

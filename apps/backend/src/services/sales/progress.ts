@@ -2,7 +2,8 @@ import {
   addDays,
   type DateRange,
   grainFor,
-  type IsoDate,
+  later,
+  monthOf,
   monthsTouched,
   type PeriodAnswer,
   type ProgressPoint,
@@ -10,16 +11,13 @@ import {
   splitRange,
   sumAmounts,
   targetShare,
-  UNASSIGNED,
 } from '@msd/domain';
 
-import type { ScopedReader } from '../../scope/types';
+import type { SalesRow, ScopedReader } from '../../scope/types';
 import { groupBy } from '../groupBy';
 
 import { type Goal, targetRange } from './goals';
-import { type SumColumns, sumColumns, toSums } from './sums';
-
-type Step = SumColumns & { step: IsoDate; counted: number };
+import { totalOf } from './sums';
 
 /** The period's sales step by step, and their running total beside that of the goals. */
 export async function loadProgress(
@@ -30,19 +28,18 @@ export async function loadProgress(
 ): Promise<{ series: SeriesPoint[]; progress: ProgressPoint[] }> {
   const { range } = period;
   const grain = grainFor(range);
-  const everyBranch = [...reader.branches, UNASSIGNED].map(({ id }) => id);
-  const covered = goals.flatMap(({ month, branchIds }) => (branchIds ?? everyBranch).map((id) => month + id));
-  const counts = goals.length > 0 ? "list_contains($covered, strftime(date, '%Y-%m') || branch_id)" : 'true';
-  const rows = await reader.query<Step>(
-    `SELECT greatest(date_trunc('${grain}', date)::DATE, $from::DATE) AS step, ${sumColumns()},
-       coalesce(sum(sales) FILTER (${counts}), 0) AS counted FROM sold GROUP BY 1`,
-    { from: range.from, covered },
-    { sold: { ranges: [range], by: ['date', 'branch'], where: { salesperson } } },
-  );
-  const rowsByStep = new Map(rows.map((row) => [row.step, row]));
+  const rows = await reader.sales({
+    ranges: [range],
+    by: [...new Set([grain, 'month', 'branch'] as const)],
+    where: { salesperson },
+  });
+  const rowsByStep = groupBy(rows, (row) => later(row[grain], range.from));
   const steps = splitRange(range, grain);
 
   const goalsByMonth = groupBy(goals, ({ month }) => month);
+  const counts = ({ month, branch }: SalesRow<'month' | 'branch'>): boolean =>
+    goals.length === 0 ||
+    !!goalsByMonth.get(monthOf(month))?.some(({ branchIds }) => branchIds?.includes(branch.id) ?? true);
   const targetOf = (step: DateRange): number =>
     monthsTouched(step).reduce((total, month) => {
       const amounts = goalsByMonth.get(month)?.map(({ amount }) => amount);
@@ -52,7 +49,7 @@ export async function loadProgress(
   const stepsAhead = splitRange({ from: addDays(range.to, 1), to: targetRange(period).to }, grain);
   let [sales, target] = [0, 0];
   const progress = [...steps, ...stepsAhead].map((step) => {
-    sales = sumAmounts([sales, rowsByStep.get(step.from)?.counted ?? 0]);
+    sales = sumAmounts([sales, totalOf(reader, rowsByStep.get(step.from)?.filter(counts)).sales]);
     target += targetOf(step);
     return {
       date: step.to,
@@ -60,5 +57,5 @@ export async function loadProgress(
       target: goals.length > 0 ? sumAmounts([target]) : null,
     };
   });
-  return { progress, series: steps.map((step) => ({ ...step, ...toSums(reader, rowsByStep.get(step.from) ?? {}) })) };
+  return { progress, series: steps.map((step) => ({ ...step, ...totalOf(reader, rowsByStep.get(step.from)) })) };
 }

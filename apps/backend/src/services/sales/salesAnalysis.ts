@@ -1,59 +1,57 @@
 import {
   addSums,
-  type ComparedSums,
+  type ANALYSIS_SORTS,
   type DateRange,
   type Grain,
   grainFor,
-  type Named,
+  pricePerWeight,
   priorStepStarts,
   priorYear,
+  profitChange,
   type SalesAnalysisAnswer,
   type SalesAnalysisParams,
+  shownMarginChange,
   splitRange,
+  subtractAmounts,
 } from '@msd/domain';
 
-import type { SalesSummary, ScopedReader } from '../../scope/types';
-import { orderSql, queryPage } from '../paging';
+import type { SalesSelection, ScopedReader } from '../../scope/types';
+import { groupBy } from '../groupBy';
+import { sortedBy, sortedPage, type SortValues } from '../paging';
 
 import { resolveNarrowing } from './narrowing';
 import { comparedPeriodOf } from './period';
-import { sortExpressions, type SumColumns, sumColumns, toSums } from './sums';
+import { BY_ID, type ComparedRow, compareSpans, noSums, sumsSorts, totalOf } from './sums';
 
-type ComparedColumns = SumColumns & SumColumns<'prior_'>;
-
-const COMPARED_COLUMNS = `${sumColumns('span = 0')}, ${sumColumns('span = 1', 'prior_')}`;
-
-const [NOW, BEFORE] = [sortExpressions(), sortExpressions('prior_')];
-const SORTS = {
-  ...NOW,
-  name: 'lower(name)',
-  prior: BEFORE.sales,
-  change: `${NOW.sales} - ${BEFORE.sales}`,
-  profitChange: `${NOW.profit} - ${BEFORE.profit}`,
-  // The app shows the difference of the two margins as printed, to a tenth of a point.
-  marginChange: `round(1000 * ${NOW.margin}) - round(1000 * ${BEFORE.margin})`,
+const SORTS: SortValues<ComparedRow, (typeof ANALYSIS_SORTS)[number]> = {
+  ...sumsSorts(({ sums }) => sums),
+  name: ({ named }) => named.name,
+  price: ({ sums }) => pricePerWeight(sums, 'cwt'),
+  prior: ({ prior }) => prior.sales,
+  change: ({ sums, prior }) => subtractAmounts(sums.sales, prior.sales),
+  profitChange: ({ sums, prior }) => profitChange(sums, prior),
+  marginChange: ({ sums, prior }) => shownMarginChange(sums, prior),
 };
-
-const toCompared = (reader: ScopedReader, row: Partial<ComparedColumns>): ComparedSums => ({
-  ...toSums(reader, row),
-  prior: toSums(reader, row, 'prior_'),
-});
 
 async function loadSeries(
   reader: ScopedReader,
   [range, priorRange]: [DateRange, DateRange],
   grain: Grain,
-  where: SalesSummary['where'],
+  where: SalesSelection['where'],
 ): Promise<SalesAnalysisAnswer['series']> {
   const steps = splitRange(range, grain);
-  const rows = await reader.query<ComparedColumns & { step: number }>(
-    `SELECT len(list_filter(CASE span WHEN 0 THEN $starts::DATE[] ELSE $priorStarts::DATE[] END, day -> day <= date)) - 1 AS step,
-       ${COMPARED_COLUMNS} FROM sold GROUP BY 1`,
-    { starts: steps.map(({ from }) => from), priorStarts: priorStepStarts(steps, grain, priorRange) },
-    { sold: { ranges: [range, priorRange], by: ['date'], where } },
+  const days = await reader.sales({ ranges: [range, priorRange], by: ['day'], where });
+  const [now, before] = [steps.map(({ from }) => from), priorStepStarts(steps, grain, priorRange)].map((starts, span) =>
+    groupBy(
+      days.filter((row) => row.span === span),
+      ({ day }) => starts.findLastIndex((start) => start <= day),
+    ),
   );
-  const rowsByStep = new Map(rows.map((row) => [row.step, row]));
-  return steps.map((step, index) => ({ ...step, ...toCompared(reader, rowsByStep.get(index) ?? {}) }));
+  return steps.map((step, at) => ({
+    ...step,
+    ...totalOf(reader, now?.get(at)),
+    prior: totalOf(reader, before?.get(at)),
+  }));
 }
 
 export async function salesAnalysis(reader: ScopedReader, params: SalesAnalysisParams): Promise<SalesAnalysisAnswer> {
@@ -62,17 +60,13 @@ export async function salesAnalysis(reader: ScopedReader, params: SalesAnalysisP
   const priorRange = params.compare === 'priorYear' ? priorYear(range) : periodBefore;
   const { narrowedTo, where } = await resolveNarrowing(reader, params);
   const grain = grainFor(range);
-  const series = await loadSeries(reader, [range, priorRange], grain, where);
-  const { rows, rowCount } = await queryPage<Named & ComparedColumns>(
-    reader,
-    {
-      sql: `SELECT ${by}_id AS id, ${by}_name AS name, ${COMPARED_COLUMNS} FROM sold GROUP BY ALL`,
-      orderBy: `${orderSql(sort, SORTS)}, id`,
-      sales: { sold: { ranges: [range, priorRange], by: [by], where } },
-    },
-    params,
-  );
-  const zero = toSums(reader, {});
+  const [sold, series] = await Promise.all([
+    reader.sales({ ranges: [range, priorRange], by: [by], where }),
+    loadSeries(reader, [range, priorRange], grain, where),
+  ]);
+  const compared = compareSpans(reader, sold, (row) => row[by]);
+  const { rows, rowCount } = sortedPage(compared, [sortedBy(sort, SORTS), BY_ID], params);
+  const zero = noSums(reader);
   return {
     period,
     range,
@@ -81,7 +75,7 @@ export async function salesAnalysis(reader: ScopedReader, params: SalesAnalysisP
     grain,
     series,
     rowCount,
-    rows: rows.map((row) => ({ id: row.id, name: row.name, ...toCompared(reader, row) })),
+    rows: rows.map(({ named, sums, prior }) => ({ ...named, ...sums, prior })),
     total: {
       ...addSums(zero, series),
       prior: addSums(

@@ -1,57 +1,67 @@
-import {
-  DEFAULT_PAGE_SIZE,
-  type IsoDate,
-  type Named,
-  type SalesDimension,
-  type SalesLinesAnswer,
-  type SalesLinesParams,
-} from '@msd/domain';
+import { DEFAULT_PAGE_SIZE, type SalesLinesAnswer, type SalesLinesParams } from '@msd/domain';
 
-import type { ScopedReader } from '../../scope/types';
+import type { SalesLinePage, SalesRow, ScopedReader } from '../../scope/types';
 import { loadPartNames } from '../operations/catalog';
-import { orderSql } from '../paging';
+import { orderSql, parseSort } from '../paging';
 
 import { resolveNarrowing } from './narrowing';
 import { periodOf } from './period';
-import { sortExpressions, type SumColumns, toSums } from './sums';
+import { totalOf } from './sums';
 
-type LineRow = SumColumns &
-  Record<`${SalesDimension}_${keyof Named}`, string> & { date: IsoDate; document: string | null; part: string | null };
+type Day = SalesRow<'day' | 'lines'>;
 
-const SORTS = { ...sortExpressions(), date: 'date' };
+const COSTED_SALES = '(sales - coalesce(uncosted_sales, 0))';
+const PROFIT = `(${COSTED_SALES} - coalesce(cost, 0))`;
 
-const named = (row: LineRow, dimension: SalesDimension): Named => ({
-  id: row[`${dimension}_id`],
-  name: row[`${dimension}_name`],
-});
+/** There are too many lines to sort in memory. The figures themselves are worked out by the app. */
+const SORTS = {
+  date: 'date',
+  sales: 'sales',
+  profit: PROFIT,
+  margin: `(CASE WHEN sales > 0 AND ${COSTED_SALES} > 0 THEN ${PROFIT} / ${COSTED_SALES} END)`,
+  weight: 'weight_lb',
+};
+
+/** In date order a page lies within a few days, and only those need to be read. */
+function onItsOwnDays(page: SalesLinePage, days: Day[], descending: boolean): SalesLinePage {
+  const shown: string[] = [];
+  let [passed, skipped] = [0, 0];
+  for (const { day, lines } of days.toSorted((a, b) => (a.day < b.day === descending ? 1 : -1))) {
+    if (passed + lines <= page.offset) skipped += lines;
+    else if (passed < page.offset + page.limit) shown.push(day);
+    passed += lines;
+  }
+  const [from = page.range.from, to = page.range.to] = [shown.sort()[0], shown.at(-1)];
+  return { ...page, range: { from, to }, offset: page.offset - skipped };
+}
 
 export async function salesLines(reader: ScopedReader, params: SalesLinesParams): Promise<SalesLinesAnswer> {
   const { limit = DEFAULT_PAGE_SIZE, offset = 0, sort = '-date' } = params;
   const { period, range } = periodOf(reader, params);
   const { narrowedTo, where } = await resolveNarrowing(reader, params);
-  const [total] = await reader.query<SumColumns & { lines: number }>('FROM sold', undefined, {
-    sold: { ranges: [range], by: [], where },
-  });
-  const rowCount = total?.lines ?? 0;
+  const days = await reader.sales({ ranges: [range], by: ['day'], also: ['lines'], where });
+  const rowCount = days.reduce((sum, { lines }) => sum + lines, 0);
+  const { key, descending } = parseSort(sort);
   const page = { range, where, orderBy: orderSql(sort, SORTS), limit, offset };
-  const rows = offset < rowCount ? await reader.query<LineRow>('FROM page ORDER BY position', undefined, { page }) : [];
+  const rows =
+    offset < rowCount ? await reader.salesLines(key === 'date' ? onItsOwnDays(page, days, descending) : page) : [];
   const nameOf = await loadPartNames(reader);
   return {
     period,
     range,
     narrowedTo,
     rowCount,
-    total: toSums(reader, total ?? {}),
-    rows: rows.map((row) => ({
-      date: row.date,
-      documentNo: row.document,
-      partId: row.part,
-      partName: nameOf(row.part),
-      branch: named(row, 'branch'),
-      customer: named(row, 'customer'),
-      productGroup: named(row, 'productGroup'),
-      salesperson: named(row, 'salesperson'),
-      ...toSums(reader, row),
+    total: totalOf(reader, days),
+    rows: rows.map(({ day, document, part, branch, customer, productGroup, salesperson, sums }) => ({
+      date: day,
+      documentNo: document,
+      partId: part,
+      partName: nameOf(part),
+      branch,
+      customer,
+      productGroup,
+      salesperson,
+      ...sums,
     })),
   };
 }

@@ -10,28 +10,27 @@ import type {
 
 import { forbidden } from '../../errors';
 import type { ScopedReader, VisibleSalesperson } from '../../scope/types';
-import { queryPage } from '../paging';
+import { byField, sortedPage } from '../paging';
 
 import { loadOpenWork } from './openWork';
 import { type ComparedPeriod, comparedPeriodOf } from './period';
 import { loadProgress } from './progress';
-import { loadSlipping } from './slipping';
+import { loadSlipping, salesLost } from './slipping';
 import { loadStandings, type Standings } from './standings';
-import { type SumColumns, sumColumns, toSums } from './sums';
+import { BY_ID, compareSpans, MOST_SALES } from './sums';
 
-const LIST_LENGTH = 10;
+const SHOWN = { limit: 10 };
 
 async function topCustomers(reader: ScopedReader, { range }: ComparedPeriod, id: string): Promise<Page<Named & Sums>> {
-  const { rows, rowCount } = await queryPage<Named & SumColumns>(
-    reader,
-    {
-      sql: `SELECT customer_id AS id, customer_name AS name, ${sumColumns()} FROM sold GROUP BY ALL`,
-      orderBy: 'sales DESC, id',
-      sales: { sold: { ranges: [range], by: ['customer'], where: { salesperson: id } } },
-    },
-    { limit: LIST_LENGTH },
-  );
-  return { rows: rows.map((row) => ({ id: row.id, name: row.name, ...toSums(reader, row) })), rowCount };
+  const sold = await reader.sales({ ranges: [range], by: ['customer'], where: { salesperson: id } });
+  const customers = compareSpans(reader, sold, ({ customer }) => customer);
+  const { rows, rowCount } = sortedPage(customers, [MOST_SALES, BY_ID], SHOWN);
+  return { rows: rows.map(({ named, sums }) => ({ ...named, ...sums })), rowCount };
+}
+
+async function slippingAccounts(reader: ScopedReader, id: string): Promise<SalespersonProfile['slipping']> {
+  const held = (await loadSlipping(reader)).filter(({ holderId }) => holderId === id).map(({ customer }) => customer);
+  return sortedPage(held, [{ read: salesLost, descending: true }, byField('id')], SHOWN);
 }
 
 async function profileOf(
@@ -42,17 +41,22 @@ async function profileOf(
 ): Promise<SalespersonProfile> {
   const { id, name, branch } = salesperson;
   const { current, prior, goals } = standings.figures(salesperson);
-  const slipping = (await loadSlipping(reader)).find(({ salespersonId }) => salespersonId === id);
+  const [{ progress }, top, slipping, openWork] = await Promise.all([
+    loadProgress(reader, period, goals, id),
+    topCustomers(reader, period, id),
+    slippingAccounts(reader, id),
+    loadOpenWork(reader, { heldBy: id }),
+  ]);
   return {
     id,
     name,
     branchName: branch?.name ?? null,
     current,
     prior,
-    progress: (await loadProgress(reader, period, goals, id)).progress,
-    topCustomers: await topCustomers(reader, period, id),
-    slipping: { rows: slipping?.rows ?? [], rowCount: slipping?.rowCount ?? 0 },
-    ...(await loadOpenWork(reader, { heldBy: id })),
+    progress,
+    topCustomers: top,
+    slipping,
+    ...openWork,
   };
 }
 

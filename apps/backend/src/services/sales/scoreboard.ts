@@ -1,6 +1,4 @@
 import {
-  grossProfit,
-  marginPercent,
   percentOfTarget,
   type SCOREBOARD_SORTS,
   type ScoreboardAnswer,
@@ -9,28 +7,25 @@ import {
 } from '@msd/domain';
 
 import type { ScopedReader } from '../../scope/types';
-import { pageOf, sortRows } from '../paging';
+import { sortedBy, sortedPage, type SortValues } from '../paging';
 
 import { comparedPeriodOf } from './period';
 import { loadStandings } from './standings';
+import { sumsSorts } from './sums';
 
-const SORT_VALUES: Record<(typeof SCOREBOARD_SORTS)[number], (row: ScoreboardRow) => number | string | null> = {
+const SORTS: SortValues<ScoreboardRow, (typeof SCOREBOARD_SORTS)[number]> = {
+  ...sumsSorts((row) => row),
   name: ({ name }) => name,
-  sales: ({ sales }) => sales,
-  profit: grossProfit,
-  margin: marginPercent,
-  weight: ({ weightLb }) => weightLb,
   target: percentOfTarget,
 };
+
+const CATCH_ALL_LAST = { read: ({ rank }: ScoreboardRow) => Number(rank === null) };
 
 export async function scoreboard(reader: ScopedReader, params: ScoreboardParams): Promise<ScoreboardAnswer> {
   const { by = 'salesperson', sort = '-sales' } = params;
   const period = comparedPeriodOf(reader, params);
   const standings = await loadStandings(reader, period);
   const { current, prior } = standings.figures();
-  const rows = sortRows<ScoreboardRow, keyof typeof SORT_VALUES>(standings.rows(by), sort, (row, key) =>
-    SORT_VALUES[key](row),
-  );
-  const catchAllLast = rows.sort((a, b) => Number(a.rank === null) - Number(b.rank === null));
-  return { ...period, ...pageOf(catchAllLast, params), total: current, prior };
+  const page = sortedPage(standings.rows(by), [CATCH_ALL_LAST, sortedBy(sort, SORTS)], params);
+  return { ...period, ...page, total: current, prior };
 }

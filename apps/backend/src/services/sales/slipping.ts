@@ -1,30 +1,26 @@
-import { type DateRange, type Page, SLIPPING_SHARE, type SlippingCustomer, slippingWindows } from '@msd/domain';
+import { isCatchAllId, isSlipping, type SlippingCustomer, slippingWindows, subtractAmounts } from '@msd/domain';
 
-import type { SalesSummary, ScopedSource } from '../../scope/types';
 import { remembered } from '../remembered';
 
-const SHOWN = 10;
+export const salesLost = ({ earlierSales, recentSales }: SlippingCustomer): number =>
+  subtractAmounts(earlierSales, recentSales);
 
-/** Each account's sales in the last 90 days (span 0), the 90 before (span 1), and any further ranges. */
-export function accountSales(reader: ScopedSource, ...ranges: DateRange[]): SalesSummary {
-  const { recent, before } = slippingWindows(reader.today);
-  return { basis: 'accounts', by: ['account'], ranges: [recent, before, ...ranges] };
-}
-
-export const SLIPPING_COLUMNS = `coalesce(sum(CASE span WHEN 0 THEN sales END), 0) AS "recentSales",
-  coalesce(sum(CASE span WHEN 1 THEN sales END), 0) AS "earlierSales"`;
-
-export const IS_SLIPPING = `("earlierSales" > 0 AND "recentSales" <= "earlierSales" * ${SLIPPING_SHARE})`;
-export const SALES_LOST = '("earlierSales" - "recentSales")';
-
-/** For each holder of accounts: how many are slipping, and the ten that lost most. */
-export const loadSlipping = remembered(['customers', 'sales'], (reader) =>
-  reader.query<Page<SlippingCustomer> & { salespersonId: string | null }>(
-    `SELECT salesperson_id AS "salespersonId", count(*) AS "rowCount",
-       arg_min({ id: id, name: name, recentSales: "recentSales", earlierSales: "earlierSales" }, (-${SALES_LOST}, id), ${SHOWN}) AS rows
-     FROM (SELECT account AS key, ${SLIPPING_COLUMNS} FROM bought GROUP BY 1) JOIN customers USING (key)
-     WHERE ${IS_SLIPPING} GROUP BY 1`,
-    undefined,
-    { bought: accountSales(reader) },
-  ),
-);
+export const loadSlipping = remembered(['sales'], async (source) => {
+  const { recent, before } = slippingWindows(source.today);
+  const rows = await source.sales({ basis: 'accounts', by: ['customer', 'holderId'], ranges: [recent, before] });
+  const recentSales = new Map(
+    rows.filter(({ span }) => span === 0).map(({ customer, sums }) => [customer, sums.sales]),
+  );
+  return rows
+    .filter(({ span, customer }) => span === 1 && !isCatchAllId(customer.id))
+    .map(({ customer, holderId, sums }) => ({
+      holderId,
+      customer: {
+        id: customer.id,
+        name: customer.name,
+        recentSales: recentSales.get(customer) ?? 0,
+        earlierSales: sums.sales,
+      },
+    }))
+    .filter(({ customer }) => isSlipping(customer));
+});

@@ -8,20 +8,15 @@ import {
   type TargetProgress,
 } from '@msd/domain';
 
-import type { ScopedReader, TargetScope, VisibleSalesperson } from '../../scope/types';
+import type { SalesRow, ScopedReader, TargetScope, VisibleSalesperson } from '../../scope/types';
 import { groupBy } from '../groupBy';
+import { sortedPage } from '../paging';
 
 import { type Goal, progressIn, rangesOfLikeTargets } from './goals';
 import type { ComparedPeriod } from './period';
-import { type SumColumns, totalOf } from './sums';
+import { totalOf } from './sums';
 
-interface Cell extends SumColumns {
-  span: number;
-  branch_id: string;
-  branch_name: string;
-  salesperson_id: string;
-  salesperson_name: string;
-}
+type Cell = SalesRow<'branch' | 'salesperson'>;
 
 /** One period's sales against targets. Home, the Scoreboard and Salesperson 360 all read theirs from here. */
 export interface Standings {
@@ -45,8 +40,10 @@ function ranked(rows: Omit<ScoreboardRow, 'rank'>[]): ScoreboardRow[] {
 export async function loadStandings(reader: ScopedReader, period: ComparedPeriod, only?: string): Promise<Standings> {
   const [salespeople, targets] = await Promise.all([reader.salespeople(), reader.targets(period.range)]);
   const spans = rangesOfLikeTargets(period.range, targets);
-  const cells = await reader.query<Cell>('SELECT * EXCLUDE (lines, last_sale_date) FROM sold', undefined, {
-    sold: { ranges: [...spans, period.priorRange], by: ['branch', 'salesperson'], where: { salesperson: only } },
+  const cells = await reader.sales({
+    ranges: [...spans, period.priorRange],
+    by: ['branch', 'salesperson'],
+    where: { salesperson: only },
   });
   const current = cells.filter(({ span }) => span < spans.length);
   const prior = cells.filter(({ span }) => span === spans.length);
@@ -60,38 +57,41 @@ export async function loadStandings(reader: ScopedReader, period: ComparedPeriod
 
   function against(own: Cell[], goals: Goal[], salesperson?: VisibleSalesperson): Sums & TargetProgress {
     const spanGoals = spans.map(({ from }) => goals.filter(({ month }) => month === monthOf(from)));
-    const counted = own.filter(({ span, branch_id }) =>
-      spanGoals[span]?.some(({ branchIds }) => branchIds?.includes(branch_id) ?? true),
+    const counted = own.filter(({ span, branch }) =>
+      spanGoals[span]?.some(({ branchIds }) => branchIds?.includes(branch.id) ?? true),
     );
     return {
       ...totalOf(reader, own),
-      ...progress(goals, sumAmounts(counted.map(({ sales }) => sales ?? 0))),
+      ...progress(goals, sumAmounts(counted.map(({ sums }) => sums.sales))),
       ...(salesperson?.targetInView === false && { targetHidden: true }),
     };
   }
 
+  const cellsBy = (by: TargetScope['scope']): Map<string, [Cell, ...Cell[]]> => groupBy(current, (cell) => cell[by].id);
+
+  const listedSalespeople = (sold: Map<string, Cell[]>): VisibleSalesperson[] =>
+    salespeople.filter(({ id, basedInView }) => basedInView || sold.has(id) || reader.viewer.role === 'salesperson');
+
   function rows(by: TargetScope['scope']): ScoreboardRow[] {
-    const cellsById = groupBy(current, (cell) => cell[`${by}_id`]);
+    const cellsById = cellsBy(by);
     const cellsOf = (id: string): Cell[] => cellsById.get(id) ?? [];
     const known =
       by === 'branch'
         ? reader.branches.map((one) => ({ ...one, branchName: null, ...against(cellsOf(one.id), branchGoals(one)) }))
-        : salespeople
-            .filter(({ id, basedInView }) => basedInView || cellsById.has(id) || reader.viewer.role === 'salesperson')
-            .map((one) => ({
-              id: one.id,
-              name: one.name,
-              branchName: one.branch?.name ?? null,
-              ...against(cellsOf(one.id), ownGoals(one), one),
-            }));
+        : listedSalespeople(cellsById).map((one) => ({
+            id: one.id,
+            name: one.name,
+            branchName: one.branch?.name ?? null,
+            ...against(cellsOf(one.id), ownGoals(one), one),
+          }));
     const catchAll = [...cellsById]
       .filter(([id]) => isCatchAllId(id))
-      .map(([id, own]) => ({ id, name: own[0][`${by}_name`], branchName: null, ...against(own, []) }));
+      .map(([id, own]) => ({ id, name: own[0][by].name, branchName: null, ...against(own, []) }));
     return ranked([...known, ...catchAll]);
   }
 
   function figures(salesperson?: VisibleSalesperson): ReturnType<Standings['figures']> {
-    const isTheirs = (cell: Cell): boolean => !salesperson || cell.salesperson_id === salesperson.id;
+    const isTheirs = (cell: Cell): boolean => !salesperson || cell.salesperson.id === salesperson.id;
     const holder = salesperson ?? (reader.viewer.role === 'salesperson' ? salespeople[0] : undefined);
     const goals = holder ? ownGoals(holder) : reader.branches.flatMap(branchGoals);
     const covered = holder ? 0 : reader.branches.filter((branch) => branchGoals(branch).length > 0).length;
@@ -107,8 +107,9 @@ export async function loadStandings(reader: ScopedReader, period: ComparedPeriod
   }
 
   function leader(): VisibleSalesperson | undefined {
-    const [top] = rows('salesperson');
-    return salespeople.find(({ id }) => id === top?.id);
+    const sold = cellsBy('salesperson');
+    const mostSales = { read: ({ id }: Named) => totalOf(reader, sold.get(id)).sales, descending: true };
+    return sortedPage(listedSalespeople(sold), [mostSales], { limit: 1 }).rows[0];
   }
 
   return { rows, figures, leader };

@@ -1,50 +1,54 @@
-import { addSums, type Sums } from '@msd/domain';
+import { addSums, grossProfit, marginPercent, type Named, type Sums } from '@msd/domain';
 
-import type { ScopedReader } from '../../scope/types';
+import type { SalesRow, ScopedSource } from '../../scope/types';
+import type { Criterion, SortValues } from '../paging';
 
-/** The measures of a sales view. Null where no fact had a value. */
-export type SumColumns<Prefix extends string = ''> = Record<
-  `${Prefix}${'sales' | 'cost' | 'weight_lb' | 'uncosted_sales'}`,
-  number | null
->;
+export const noSums = (reader: ScopedSource): Sums => ({
+  sales: 0,
+  cost: reader.has('cost') ? 0 : null,
+  weightLb: reader.has('weight') ? 0 : null,
+});
 
-export function toSums<Prefix extends string = ''>(
-  reader: ScopedReader,
-  row: Partial<SumColumns<NoInfer<Prefix>>>,
-  prefix?: Prefix,
-): Sums {
-  const column = (name: string): number => (row as Record<string, number | null>)[`${prefix ?? ''}${name}`] ?? 0;
-  const uncostedSales = reader.has('cost') ? column('uncosted_sales') : 0;
-  return {
-    sales: column('sales'),
-    cost: reader.has('cost') ? column('cost') : null,
-    weightLb: reader.has('weight') ? column('weight_lb') : null,
-    ...(uncostedSales !== 0 && { uncostedSales }),
-  };
-}
-
-export const totalOf = (reader: ScopedReader, rows: readonly SumColumns[]): Sums =>
+export const totalOf = (reader: ScopedSource, rows: readonly Pick<SalesRow, 'sums'>[] = []): Sums =>
   addSums(
-    toSums(reader, {}),
-    rows.map((row) => toSums(reader, row)),
+    noSums(reader),
+    rows.map(({ sums }) => sums),
   );
 
-/** Sums each measure under its own name, over the rows that meet `when`. */
-export const sumColumns = (when = 'true', prefix = ''): string =>
-  ['sales', 'cost', 'weight_lb', 'uncosted_sales']
-    .map((name) => `coalesce(sum(CASE WHEN ${when} THEN ${name} END), 0) AS ${prefix}${name}`)
-    .join(', ');
-
-/** For ordering rows in SQL only: the figures themselves are worked out by the app. */
-export function sortExpressions(prefix = ''): Record<'sales' | 'profit' | 'margin' | 'weight' | 'price', string> {
-  const costedSales = `(${prefix}sales - coalesce(${prefix}uncosted_sales, 0))`;
-  const profit = `(${costedSales} - coalesce(${prefix}cost, 0))`;
-  const price = `${prefix}sales / nullif(${prefix}weight_lb, 0)`;
-  return {
-    sales: `${prefix}sales`,
-    profit,
-    margin: `(CASE WHEN ${prefix}sales > 0 AND ${costedSales} > 0 THEN ${profit} / ${costedSales} END)`,
-    weight: `${prefix}weight_lb`,
-    price: `(CASE WHEN ${price} >= 0 THEN ${price} END)`,
-  };
+export interface ComparedRow {
+  named: Named;
+  sums: Sums;
+  prior: Sums;
 }
+
+export const MOST_SALES: Criterion<{ sums: Sums }> = { read: ({ sums }) => sums.sales, descending: true };
+
+/** Breaks ties, so that pages neither repeat nor skip a row. */
+export const BY_ID: Criterion<ComparedRow> = { read: ({ named }) => named.id };
+
+/** One row for each name, with span 0 as its `sums` and span 1 as its `prior`. */
+export function compareSpans<Row extends SalesRow>(
+  reader: ScopedSource,
+  rows: readonly Row[],
+  nameOf: (row: Row) => Named,
+): ComparedRow[] {
+  const zero = noSums(reader);
+  const byId = new Map<string, ComparedRow>();
+  for (const row of rows) {
+    const named = nameOf(row);
+    let compared = byId.get(named.id);
+    if (!compared) byId.set(named.id, (compared = { named, sums: zero, prior: zero }));
+    const side = row.span === 0 ? 'sums' : 'prior';
+    compared[side] = compared[side] === zero ? row.sums : addSums(zero, [compared[side], row.sums]);
+  }
+  return [...byId.values()];
+}
+
+export const sumsSorts = <Row>(
+  sumsOf: (row: Row) => Sums,
+): SortValues<Row, 'sales' | 'profit' | 'margin' | 'weight'> => ({
+  sales: (row) => sumsOf(row).sales,
+  profit: (row) => grossProfit(sumsOf(row)),
+  margin: (row) => marginPercent(sumsOf(row)),
+  weight: (row) => sumsOf(row).weightLb,
+});

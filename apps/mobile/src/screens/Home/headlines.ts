@@ -1,4 +1,5 @@
 import {
+  shownMarginChange,
   addDays,
   ageReceivables,
   type DateRange,
@@ -10,16 +11,7 @@ import {
   sumAmounts,
   workingDays,
 } from '@msd/domain';
-import {
-  changeRemark,
-  DASH,
-  type Formatter,
-  type Headline,
-  paceRemark,
-  type Remark,
-  shownMarginChange,
-  type Tone,
-} from '@msd/ui';
+import { changeRemark, DASH, type Formatter, type Headline, paceRemark, type Remark, type Tone } from '@msd/ui';
 
 import type { DashboardRoute } from '../../navigation/routes';
 

@@ -1,17 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { type DateRange, grossProfit, marginPercent, percentChange, type Sums } from '@msd/domain';
-import {
-  changeRemark,
-  FigureCard,
-  NOT_CONNECTED,
-  type Remark,
-  shownMarginChange,
-  Text,
-  unbroken,
-  uncostedText,
-  useFormat,
-} from '@msd/ui';
+import { shownMarginChange, type DateRange, grossProfit, marginPercent, percentChange, type Sums } from '@msd/domain';
+import { changeRemark, FigureCard, NOT_CONNECTED, type Remark, Text, unbroken, uncostedText, useFormat } from '@msd/ui';
 
 interface Comparison {
   current: Sums;

@@ -1,16 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { type DailySnapshotAnswer, percentChange } from '@msd/domain';
-import {
-  changeRemark,
-  FigureCard,
-  type Formatter,
-  Grid,
-  type Remark,
-  shownMarginChange,
-  Text,
-  useFormat,
-} from '@msd/ui';
+import { shownMarginChange, type DailySnapshotAnswer, percentChange } from '@msd/domain';
+import { changeRemark, FigureCard, type Formatter, Grid, type Remark, Text, useFormat } from '@msd/ui';
 
 import { type Measure, MEASURES } from '../measures';
 

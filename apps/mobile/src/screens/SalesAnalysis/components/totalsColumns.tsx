@@ -1,7 +1,8 @@
 import {
+  shownMarginChange,
   type ANALYSIS_SORTS,
   type ComparedSums,
-  grossProfit,
+  profitChange,
   type Named,
   percentChange,
   percentOf,
@@ -9,7 +10,7 @@ import {
   type SalesDimension,
   subtractAmounts,
 } from '@msd/domain';
-import { type Column, type Formatter, shownMarginChange, type Tone } from '@msd/ui';
+import { type Column, type Formatter, type Tone } from '@msd/ui';
 
 import { DrillName } from '../../shared/DrillName';
 import { sumsColumns } from '../../shared/sumsColumns';
@@ -24,11 +25,6 @@ export const TOTALS_SORTS = ['profit', 'weight', 'price'] as const;
 
 const salesChange = ({ sales, prior }: ComparedSums): number => subtractAmounts(sales, prior.sales);
 const salesGrowth = ({ sales, prior }: ComparedSums): number | null => percentChange(sales, prior.sales);
-
-function profitChange(sums: ComparedSums): number | null {
-  const [now, before] = [grossProfit(sums), grossProfit(sums.prior)];
-  return now === null || before === null ? null : subtractAmounts(now, before);
-}
 
 function nameColumn(by: SalesDimension): TotalsColumn {
   const column = { title: GROUPING_LABELS[by], sortKey: 'name', grow: 12 } as const;
@@ -70,7 +66,7 @@ export function totalsColumns(
       change('Sales change', 'change', salesChange, format.moneyChange),
       sales,
       figure(format.range(priorRange), ({ prior }) => format.money(prior.sales), 'prior'),
-      change('Profit change', 'profitChange', profitChange, format.moneyChange),
+      change('Profit change', 'profitChange', (sums) => profitChange(sums, sums.prior), format.moneyChange),
       margin,
       change('Margin change', 'marginChange', (sums) => shownMarginChange(sums, sums.prior), format.points),
     ];
