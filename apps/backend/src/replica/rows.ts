@@ -62,10 +62,11 @@ export function toColumns(result: DuckDBMaterializedResult): Columns {
   const chunks = Array.from({ length: result.chunkCount }, (_, index) => result.getChunk(index));
   const columns = result.columnNames().map((name, column) => {
     const convert = converter(result.columnType(column));
-    const values: unknown[] = [];
+    const values = new Array<unknown>(result.rowCount);
+    let filled = 0;
     for (const chunk of chunks) {
       const vector = chunk.getColumnVector(column);
-      for (let row = 0, count = vector.itemCount; row < count; row++) values.push(convert(vector.getItem(row)));
+      for (let row = 0, count = vector.itemCount; row < count; row++) values[filled++] = convert(vector.getItem(row));
     }
     return [name, values];
   });

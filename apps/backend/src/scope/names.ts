@@ -25,15 +25,14 @@ const [BRANCHES, SALESPEOPLE] = [namesIn('branches'), namesIn('salespeople')];
 
 const TRADING_ACCOUNTS = 'SELECT id, name, key, salesperson_id AS "holderId" FROM erp.accounts WHERE key IS NOT NULL';
 
-const ACCOUNTS: Derivation<Kept<Record<'byKey' | 'byId', Map<unknown, Account>>>> = {
+const ACCOUNTS: Derivation<Kept<{ byKey: Account[]; byId: Map<string, Account> }>> = {
   entities: ['customers', 'sales_facts'],
   build: unlessSame(TRADING_ACCOUNTS, async (source) => {
-    const rows = await source.query<Named & Omit<Account, 'named'>>(TRADING_ACCOUNTS);
+    const rows = await source.query<Named & Omit<Account, 'named'>>(`${TRADING_ACCOUNTS} ORDER BY key`);
     const accounts = rows.map(({ id, name, key, holderId }) => ({ named: { id, name }, key, holderId }));
-    return {
-      byKey: new Map(accounts.map((one) => [one.key, one])),
-      byId: new Map(accounts.map((one) => [one.named.id, one])),
-    };
+    const byKey: Account[] = [];
+    for (const account of accounts) byKey[account.key] = account;
+    return { byKey, byId: new Map(accounts.map((one) => [one.named.id, one])) };
   }),
 };
 
@@ -61,10 +60,10 @@ export async function namesWithin(snapshot: Snapshot, { salesperson }: Bounds): 
     salesperson: (id) => salespeople.get(id) ?? HOUSE_ACCOUNTS,
     productGroup: (name) => (typeof name === 'string' ? { id: name, name } : UNASSIGNED),
     customer(key) {
-      const account = accounts.byKey.get(key);
+      const account = accounts.byKey[key as number];
       return account ? (visible(account)?.named ?? OTHER_ACCOUNTS) : UNASSIGNED;
     },
-    holderId: (key) => visible(accounts.byKey.get(key))?.holderId ?? null,
+    holderId: (key) => visible(accounts.byKey[key as number])?.holderId ?? null,
     customerKey: (id) => visible(accounts.byId.get(id))?.key,
   };
 }

@@ -1,4 +1,4 @@
-import type { Part } from '../stock';
+import { type Part, partName } from '../stock';
 
 import { respell } from './spelling';
 import { foldLetters, foldText } from './text';
@@ -7,7 +7,7 @@ import { FLAT_FORMS, impliedBy, meaningOf, singular, STEEL_GAUGES } from './voca
 
 export type PartText = Omit<Part, 'name'>;
 
-export interface SearchablePart extends PartText {
+export interface SearchablePart extends Part {
   /** Each between spaces. One that is implied or only partly there ends in `~`, and ranks lower. */
   terms: string;
   idKey: string;
@@ -134,6 +134,7 @@ export function partIndexer(): (part: PartText) => SearchablePart {
     const names = [part.form ?? part.description ?? part.partId, part.grade ?? ''].map(foldText);
     return {
       ...part,
+      name: partName(part),
       terms: ['', ...terms, ''].join(' '),
       idKey: numberKey(part.partId),
       sortKey: [...names, ...sizes.flat().map(thicknessKey), part.partId].join('\t'),

@@ -13,7 +13,7 @@ export type LotNumberSource = (sought: NumberSought[]) => Promise<ReadonlyMap<st
 
 /** Lower ranks come first. A match by description ranks between a whole number and a piece of one. */
 const RANK = { asTyped: 0, sameKey: 1000, described: 2000, start: 3000, piece: 4000, none: Infinity };
-const NO_LOTS: LotNumber[] = [];
+export const NO_LOTS: LotNumber[] = [];
 
 function clausesRank(terms: string, clauses: Clause[]): number {
   let rank = 0;

@@ -1,13 +1,17 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { partIndexer, partName, type PartText, type SearchablePart } from '@msd/domain';
+import { NO_LOTS, partIndexer, type PartText, type SearchablePart } from '@msd/domain';
 
 import type { Queryable, ScopedDerivation, ScopedReader } from '../../scope/types';
 import { type Kept, unlessSame } from '../../scope/unlessSame';
 
+import { type Shelf, shelve } from './shelves';
+
 interface Catalog {
   parts: SearchablePart[];
   byId: Map<string | null, SearchablePart>;
+  /** What a blank search finds. */
+  shelves: Shelf[];
 }
 
 const PARTS_PER_TURN = 200;
@@ -41,22 +45,19 @@ const CATALOG: ScopedDerivation<Kept<Catalog>> = {
   views: ['stock_items'],
   build: unlessSame(`SELECT part_id, ${TEXT_FIELDS.join()} FROM stock_items`, async (source) => {
     const parts = await readParts(source);
-    return { parts, byId: new Map(parts.map((part) => [part.partId, part])) };
+    const shelves = shelve(parts.map((part) => ({ part, foundBy: NO_LOTS })));
+    return { parts, shelves, byId: new Map(parts.map((part) => [part.partId, part])) };
   }),
 };
 
 /** The parts that the branches in view stock, by form, grade and size. */
-export const loadCatalog = async (reader: ScopedReader): Promise<SearchablePart[]> =>
-  (await reader.derive(CATALOG)).value.parts;
+export const loadCatalog = async (reader: ScopedReader): Promise<Catalog> => (await reader.derive(CATALOG)).value;
 
-export const findPart = async (reader: ScopedReader, partId: string): Promise<PartText | undefined> =>
-  (await reader.derive(CATALOG)).value.byId.get(partId);
+export const findPart = async (reader: ScopedReader, partId: string): Promise<SearchablePart | undefined> =>
+  (await loadCatalog(reader)).byId.get(partId);
 
 /** Names the parts that the branches in view stock. */
 export async function loadPartNames(reader: ScopedReader): Promise<(partId: string | null) => string | null> {
-  const { byId } = (await reader.derive(CATALOG)).value;
-  return (partId) => {
-    const part = byId.get(partId);
-    return part ? partName(part) : null;
-  };
+  const { byId } = await loadCatalog(reader);
+  return (partId) => byId.get(partId)?.name ?? null;
 }

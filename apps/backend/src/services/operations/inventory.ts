@@ -16,7 +16,7 @@ import {
 import type { ScopedReader } from '../../scope/types';
 import { branchOf } from '../branchOf';
 import { groupBy } from '../groupBy';
-import { byField, sortedPage } from '../paging';
+import { byField, pageOf, sortedPage } from '../paging';
 import { remembered } from '../remembered';
 
 import { loadPartNames } from './catalog';
@@ -65,14 +65,17 @@ function sumsOf(holdings: Holding[], weighed: boolean): InventorySums {
   return { value: known('value'), weightLb: weighed ? known('weightLb') : null, agedValue: known('agedValue') };
 }
 
+const loadYearsSales = remembered(['sales'], (source) =>
+  source.sales({ ranges: [lastTwelveMonths(source.today)], by: ['branch', 'productGroup'] }),
+);
+
 /** The last 12 months' cost of sales by row id, or in all under null. Null for those who see no turns. */
 async function loadCosts(
   reader: ScopedReader,
   by?: 'branch' | 'productGroup',
 ): Promise<Map<string | null, number> | null> {
   if (reader.viewer.role === 'salesperson' || !reader.has('cost')) return null;
-  const sold = await reader.sales({ ranges: [lastTwelveMonths(reader.today)], by: by ? [by] : [] });
-  const rowsById = by ? groupBy(sold, (row) => row[by].id) : [[null, sold] as const];
+  const rowsById = groupBy(await loadYearsSales(reader), (row) => (by ? row[by].id : null));
   return new Map([...rowsById].map(([id, rows]) => [id, sumAmounts(rows.map(({ sums }) => sums.cost ?? 0))]));
 }
 
@@ -80,7 +83,8 @@ export async function loadInventoryTotal(
   reader: ScopedReader,
 ): Promise<Pick<InventoryAnswer, 'total' | 'costOfSales'>> {
   const holdings = await loadHoldings(reader);
-  const cost = (await loadCosts(reader))?.get(null) ?? null;
+  const costs = await loadCosts(reader);
+  const cost = costs && (costs.get(null) ?? 0);
   const sums = sumsOf(holdings, isWeighed(reader, holdings));
   return {
     total: { ...sums, turns: inventoryTurns(cost, sums.value) },
@@ -128,7 +132,8 @@ const loadAgedStock = remembered(['stock_items', 'stock_lots', 'branches'], (rea
 );
 
 async function loadAgedParts(reader: ScopedReader, params: InventoryParams): Promise<Page<AgedPart>> {
-  const { rows, rowCount } = sortedPage(await loadAgedStock(reader), params.sort ? [byField(params.sort)] : [], params);
+  const all = await loadAgedStock(reader);
+  const { rows, rowCount } = params.sort ? sortedPage(all, [byField(params.sort)], params) : pageOf(all, params);
   const nameOf = await loadPartNames(reader);
   return { rows: rows.map((row) => ({ ...row, name: nameOf(row.partId) ?? row.partId })), rowCount };
 }
@@ -140,20 +145,14 @@ export async function inventory(reader: ScopedReader, params: InventoryParams): 
     const name = groupedByForm ? form : productGroup;
     return name === null ? UNASSIGNED : { id: name, name };
   }
-  const [totals, agedParts, gaps, byBranch, byProductGroup] = await Promise.all([
-    loadInventoryTotal(reader),
-    loadAgedParts(reader, params),
-    loadGaps(reader),
-    loadRows(reader, 'branch', ({ branchId }) => branchOf(reader, branchId)),
-    loadRows(reader, 'productGroup', groupOf),
-  ]);
+  const totals = await loadInventoryTotal(reader);
   const bands = totals.total.value === null ? [] : STOCK_AGE_BANDS;
   return {
-    ...agedParts,
+    ...(await loadAgedParts(reader, params)),
     ...totals,
-    ...gaps,
-    byBranch,
-    byProductGroup,
+    ...(await loadGaps(reader)),
+    byBranch: await loadRows(reader, 'branch', ({ branchId }) => branchOf(reader, branchId)),
+    byProductGroup: await loadRows(reader, 'productGroup', groupOf),
     groupedByForm,
     ageProfile: bands.map(({ id }, at) => ({ band: id, value: sumOf(holdings, (each) => each.bandValues[at]) })),
     undatedValue: sumOf(holdings, ({ undatedValue }) => undatedValue),

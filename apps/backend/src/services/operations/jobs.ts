@@ -26,13 +26,27 @@ export async function loadJobs(
      ORDER BY scheduled_date NULLS LAST, length(job_id), job_id`,
     of,
   );
-  const named = ({ customerId, ...line }: NonNullable<JobRow['orderLine']>): ScheduleJob['orderLine'] => ({
-    ...line,
+  const named = ({
+    customerId,
+    partId,
+    qty,
+    uom,
+    promiseDate,
+  }: NonNullable<JobRow['orderLine']>): ScheduleJob['orderLine'] => ({
+    partId,
+    qty,
+    uom,
+    promiseDate,
     customerName: customers.get(customerId)?.name ?? null,
-    partName: partNameOf(line.partId),
+    partName: partNameOf(partId),
   });
-  return jobs.map(({ branchId, orderLine, ...job }) => ({
-    ...job,
+  return jobs.map(({ jobId, workCenter, scheduledDate, status, branchId, orderNo, line, orderLine }) => ({
+    jobId,
+    workCenter,
+    scheduledDate,
+    status,
+    orderNo,
+    line,
     branchName: branchNameOf(reader, branchId),
     orderLine: orderLine && named(orderLine),
   }));

@@ -1,27 +1,31 @@
-import { type BranchStock, partName, type PartStock, type PartText } from '@msd/domain';
+import { type BranchStock, type Part, type PartStock, UNASSIGNED } from '@msd/domain';
 
 import type { ScopedReader } from '../../scope/types';
 import { groupBy } from '../groupBy';
 
-import { BRANCH_COLUMNS, LACKS_WEIGHT, weightOf } from './stockSql';
+import { LACKS_WEIGHT, weightOf } from './stockSql';
+
+/** `place` is the branch's index among the user's. */
+type StockRow = Omit<BranchStock, 'branchId' | 'branchName'> & { partId: string; place: number | null };
 
 /** Each part with its quantities at the branches in view. */
-export async function withBranchStock(reader: ScopedReader, parts: PartText[]): Promise<PartStock[]> {
+export async function withBranchStock(reader: ScopedReader, parts: Part[]): Promise<PartStock[]> {
   if (parts.length === 0) return [];
-  const rows = await reader.query<BranchStock & { partId: string }>(
-    `SELECT part_id AS "partId", ${BRANCH_COLUMNS}, min(uom) AS uom,
+  const rows = await reader.query<StockRow>(
+    `SELECT part_id AS "partId", list_position($branchIds, branch_id) - 1 AS place, min(uom) AS uom,
        sum(on_hand) AS "onHand", sum(reserved) AS reserved, sum(on_order) AS "onOrder",
        CASE WHEN NOT bool_or(${LACKS_WEIGHT}) THEN round(sum(${weightOf('on_hand')}), 4) END AS "weightLb"
-     FROM stock_items LEFT JOIN branches ON branches.id = branch_id
-     WHERE part_id IN (SELECT unnest($partIds))
-     GROUP BY part_id, branches.id, branches.name, lower(uom) ORDER BY branches.name NULLS LAST, 2, 4`,
-    { partIds: parts.map(({ partId }) => partId) },
+     FROM stock_items WHERE part_id ${parts.length === 1 ? '= $partIds[1]' : 'IN (SELECT unnest($partIds))'}
+     GROUP BY 1, 2, lower(uom) ORDER BY 2 NULLS LAST, 3`,
+    { partIds: parts.map(({ partId }) => partId), branchIds: reader.viewer.branches.map(({ id }) => id) },
   );
   const byPart = groupBy(rows, ({ partId }) => partId);
-  return parts.map(({ partId, form, grade, size, description }) => {
-    const branches = (byPart.get(partId) ?? []).map(({ partId: _, ...branch }) => branch);
+  return parts.map(({ partId, name, form, grade, size, description }) => {
+    const branches = (byPart.get(partId) ?? []).map(({ place, uom, onHand, reserved, onOrder, weightLb }) => {
+      const branch = reader.viewer.branches[place ?? -1] ?? UNASSIGNED;
+      return { branchId: branch.id, branchName: branch.name, uom, onHand, reserved, onOrder, weightLb };
+    });
     const hasOneUnit = new Set(branches.map(({ uom }) => uom?.toLowerCase())).size === 1;
-    const text = { partId, form, grade, size, description };
-    return { ...text, name: partName(text), uom: (hasOneUnit && branches[0]?.uom) || null, branches };
+    return { partId, form, grade, size, description, name, uom: (hasOneUnit && branches[0]?.uom) || null, branches };
   });
 }

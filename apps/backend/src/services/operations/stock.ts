@@ -1,5 +1,4 @@
 import {
-  type FilterOption,
   type LotNumber,
   type NumberSought,
   type PartMatch,
@@ -10,7 +9,6 @@ import {
 } from '@msd/domain';
 
 import type { ScopedReader } from '../../scope/types';
-import { byName } from '../byName';
 import { groupBy } from '../groupBy';
 import { pageOf, parseSort } from '../paging';
 import { remembered } from '../remembered';
@@ -18,6 +16,7 @@ import { remembered } from '../remembered';
 import { loadCatalog } from './catalog';
 import { numberTests } from './numberSql';
 import { withBranchStock } from './partStock';
+import { narrowed, optionsOf, type Shelf, shelve } from './shelves';
 import { LACKS_WEIGHT, mayTotalWeight, weightOf } from './stockSql';
 
 const LOT_NUMBERS_SHOWN = 3;
@@ -55,23 +54,6 @@ async function findLotNumbers(reader: ScopedReader, sought: NumberSought[]): Pro
   return groupBy(rows, ({ partId }) => partId);
 }
 
-type Facet = 'form' | 'grade';
-
-/** `PLATE` and `Plate` are one option. */
-function optionsOf(matches: PartMatch[], facet: Facet): FilterOption[] {
-  const spellings = [...groupBy(matches, ({ part }) => part[facet])].flatMap(([value, { length }]) =>
-    value ? { value, count: length } : [],
-  );
-  return [...groupBy(spellings, ({ value }) => value.toLowerCase()).values()]
-    .map((same) => ({ value: same[0].value, count: same.reduce((sum, { count }) => sum + count, 0) }))
-    .sort((a, b) => byName(a.value, b.value));
-}
-
-function narrowed(matches: PartMatch[], facet: Facet, params: StockParams): PartMatch[] {
-  const chosen = params[facet]?.toLowerCase();
-  return chosen === undefined ? matches : matches.filter(({ part }) => part[facet]?.toLowerCase() === chosen);
-}
-
 function sorted(matches: PartMatch[], sort: StockParams['sort']): PartMatch[] {
   if (!sort) return matches;
   const { key, descending } = parseSort(sort);
@@ -79,16 +61,23 @@ function sorted(matches: PartMatch[], sort: StockParams['sort']): PartMatch[] {
   return matches.toSorted((a, b) => (a.part[field] < b.part[field] === descending ? 1 : -1));
 }
 
-export async function stockInquiry(reader: ScopedReader, params: StockParams): Promise<StockAnswer> {
-  const [catalog, overall, available] = await Promise.all([
+async function findShelves(reader: ScopedReader, { q, availableOnly }: StockParams): Promise<Shelf[]> {
+  const [{ parts, shelves }, available] = await Promise.all([
     loadCatalog(reader),
-    loadStockTotals(reader),
-    params.availableOnly ? loadAvailableParts(reader) : null,
+    availableOnly ? loadAvailableParts(reader) : null,
   ]);
-  const found = await searchParts(catalog, params.q ?? '', (sought) => findLotNumbers(reader, sought));
-  const matches = available ? found.filter(({ part }) => available.has(part.partId)) : found;
-  const ofForm = narrowed(matches, 'form', params);
-  const page = pageOf(sorted(narrowed(ofForm, 'grade', params), params.sort), params);
+  const found = q ? shelve(await searchParts(parts, q, (sought) => findLotNumbers(reader, sought))) : shelves;
+  if (!available) return found;
+  return found
+    .map((shelf) => ({ ...shelf, matches: shelf.matches.filter(({ part }) => available.has(part.partId)) }))
+    .filter(({ matches }) => matches.length > 0);
+}
+
+export async function stockInquiry(reader: ScopedReader, params: StockParams): Promise<StockAnswer> {
+  const [shelves, overall] = await Promise.all([findShelves(reader, params), loadStockTotals(reader)]);
+  const ofForm = narrowed(shelves, 'form', params);
+  const shown = narrowed(ofForm, 'grade', params).flatMap(({ matches }) => matches);
+  const page = pageOf(sorted(shown, params.sort), params);
   const parts = await withBranchStock(
     reader,
     page.rows.map(({ part }) => part),
@@ -98,7 +87,7 @@ export async function stockInquiry(reader: ScopedReader, params: StockParams): P
   return {
     rows: parts.map((part, at) => ({ ...part, foundBy: foundBy(at) })),
     rowCount: page.rowCount,
-    forms: optionsOf(narrowed(matches, 'grade', params), 'form'),
+    forms: optionsOf(narrowed(shelves, 'grade', params), 'form'),
     grades: optionsOf(ofForm, 'grade'),
     overall,
   };

@@ -2,6 +2,7 @@ import { addDays, type DueAmount, type IsoDate, later, sumAmounts } from '@msd/d
 
 import type { ScopedSource } from '../../scope/types';
 import { groupBy } from '../groupBy';
+import { remembered } from '../remembered';
 
 /** All items over 90 days late share one date, which keeps answers small and changes no bucket. */
 export function sumByDueDate(items: readonly DueAmount[], today: IsoDate): DueAmount[] {
@@ -20,3 +21,5 @@ export async function loadDue(reader: ScopedSource, customerId?: string): Promis
   );
   return sumByDueDate(items, reader.today);
 }
+
+export const loadAllDue = remembered(['invoices'], (source) => loadDue(source));

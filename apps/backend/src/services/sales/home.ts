@@ -5,7 +5,7 @@ import { inventoryHeadline, ordersHeadline, scheduleHeadline, stockHeadline } fr
 
 import { customersHeadline } from './customerList';
 import { snapshotHeadline } from './dailySnapshot';
-import { loadDue } from './due';
+import { loadAllDue } from './due';
 import { type ComparedPeriod, comparedPeriodOf } from './period';
 import { loadProgress } from './progress';
 import { loadStandings } from './standings';
@@ -30,7 +30,7 @@ export async function home(reader: ScopedReader, filter: SalesFilter): Promise<H
     salesHeadlines(reader, period),
     snapshotHeadline(reader),
     customersHeadline(reader, period.range),
-    reader.has('invoices') ? loadDue(reader) : null,
+    reader.has('invoices') ? loadAllDue(reader) : null,
     stockHeadline(reader),
     ordersHeadline(reader),
     scheduleHeadline(reader),
