@@ -1,4 +1,4 @@
-import './threadPool';
+import './runtime';
 
 import { Command } from 'commander';
 

@@ -1,10 +1,11 @@
 const SCALE = 10_000;
 
+/** Amounts are added as whole ten-thousandths, so that the four decimal places of the ERP's stay exact. */
 export const toUnits = (amount: number): number => Math.round(amount * SCALE);
+export const fromUnits = (units: number): number => units / SCALE;
 
-/** Adds as whole ten-thousandths, so that the four decimal places of ERP amounts stay exact. */
 export const sumAmounts = (amounts: readonly number[]): number =>
-  amounts.reduce((total, amount) => total + toUnits(amount), 0) / SCALE;
+  fromUnits(amounts.reduce((total, amount) => total + toUnits(amount), 0));
 
 export const subtractAmounts = (amount: number, ...others: number[]): number =>
   sumAmounts([amount, ...others.map((other) => -other)]);

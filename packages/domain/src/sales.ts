@@ -1,4 +1,4 @@
-import { KG_PER_LB, percentOf, roundTo, subtractAmounts, sumAmounts, toUnits } from './amounts';
+import { fromUnits, KG_PER_LB, percentOf, roundTo, subtractAmounts, toUnits } from './amounts';
 import { addDays, type DateRange, type IsoDate } from './dates';
 
 export const FACT_TYPES = ['booking', 'shipment', 'invoice'] as const;
@@ -53,15 +53,20 @@ export const pricePerWeight = (
 
 /** `zero` says, by its nulls, which columns the ERP lacks. */
 export function addSums(zero: Sums, all: readonly Sums[]): Sums {
-  const total = (pick: (sums: Sums) => number | null | undefined): number =>
-    sumAmounts(all.map((sums) => pick(sums) ?? 0));
-  const uncostedSales = total((sums) => sums.uncostedSales);
-  return {
-    sales: total((sums) => sums.sales),
-    cost: zero.cost === null ? null : total((sums) => sums.cost),
-    weightLb: zero.weightLb === null ? null : total((sums) => sums.weightLb),
-    ...(uncostedSales !== 0 && { uncostedSales }),
+  let [sales, cost, weightLb, uncostedSales] = [0, 0, 0, 0];
+  for (const sums of all) {
+    sales += toUnits(sums.sales);
+    cost += toUnits(sums.cost ?? 0);
+    weightLb += toUnits(sums.weightLb ?? 0);
+    uncostedSales += toUnits(sums.uncostedSales ?? 0);
+  }
+  const total: Sums = {
+    sales: fromUnits(sales),
+    cost: zero.cost === null ? null : fromUnits(cost),
+    weightLb: zero.weightLb === null ? null : fromUnits(weightLb),
   };
+  if (uncostedSales !== 0) total.uncostedSales = fromUnits(uncostedSales);
+  return total;
 }
 
 export const SLIPPING_DAYS = 90;

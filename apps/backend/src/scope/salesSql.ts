@@ -31,7 +31,7 @@ const FIELDS: Record<SalesField, { column: string; sql?: string }> = {
   productGroup: { column: 'product_group' },
   salesperson: { column: 'salesperson_id' },
   lines: { column: 'date', sql: 'sum(lines)' },
-  lastSaleDate: { column: 'date', sql: 'max(last_sale_date)' },
+  hasSale: { column: 'date', sql: 'count(last_sale_date) > 0' },
 };
 
 export const LINE_KEYS: LineKey[] = ['day', 'document', 'part', ...SALES_DIMENSIONS];

@@ -64,7 +64,7 @@ interface SalesKeys extends Record<SalesDimension, Named> {
 interface SalesExtras {
   lines: number;
   /** A credit is no sale. */
-  lastSaleDate: IsoDate | null;
+  hasSale: boolean;
 }
 
 export type SalesKey = keyof SalesKeys;

@@ -1,6 +1,6 @@
 import quickselect from 'quickselect';
 
-import { DEFAULT_PAGE_SIZE, type Page, type PageParams, type Sort } from '@msd/domain';
+import { DEFAULT_PAGE_SIZE, type Named, type Page, type PageParams, type Sort } from '@msd/domain';
 
 import { byName } from './byName';
 
@@ -13,6 +13,9 @@ export interface Criterion<Row> {
   read(row: Row): SortValue;
   descending?: boolean;
 }
+
+/** Breaks ties, so that pages neither repeat nor skip a row. */
+export const BY_ID: Criterion<{ named: Named }> = { read: ({ named }) => named.id };
 
 export function parseSort<Key extends string>(sort: Sort<Key>): { key: Key; descending: boolean } {
   const descending = sort.startsWith('-');
@@ -50,13 +53,13 @@ function compareValues(first: SortValue, second: SortValue, descending = false):
 /** Ordered as by `orderSql`; equal rows keep their places. Only the rows up to the page's end are sorted. */
 export function sortedPage<Row>(rows: readonly Row[], criteria: Criterion<NoInfer<Row>>[], paging: Paging): Page<Row> {
   const { limit = DEFAULT_PAGE_SIZE, offset = 0 } = paging;
-  const columns = criteria.map(({ read, descending }) => ({ values: rows.map((row) => read(row)), descending }));
+  const [first, ...tieBreaks] = criteria;
+  const leading = rows.map((row) => first?.read(row) ?? null);
   function compare(a: number, b: number): number {
-    for (const { values, descending } of columns) {
-      const order = compareValues(values[a] ?? null, values[b] ?? null, descending);
-      if (order !== 0) return order;
-    }
-    return a - b;
+    let order = compareValues(leading[a] ?? null, leading[b] ?? null, first?.descending);
+    for (const { read, descending } of tieBreaks)
+      order ||= compareValues(read(rows[a] as Row), read(rows[b] as Row), descending);
+    return order || a - b;
   }
   const places = rows.map((_, at) => at);
   const end = offset + limit;

@@ -36,7 +36,7 @@ async function loadHistory(reader: ScopedReader, id: string, range: DateRange, y
     basis: 'accounts',
     ranges: [ever],
     by: ['day'],
-    also: ['lastSaleDate'],
+    also: ['hasSale'],
     where: { customer: id },
   });
   const sumsIn = ({ from, to }: DateRange): Sums =>
@@ -44,7 +44,7 @@ async function loadHistory(reader: ScopedReader, id: string, range: DateRange, y
       reader,
       days.filter(({ day }) => day >= from && day <= to),
     );
-  const saleDates = days.flatMap(({ day, lastSaleDate }) => (day <= reader.today && lastSaleDate) || []);
+  const saleDates = days.filter(({ day, hasSale }) => hasSale && day <= reader.today).map(({ day }) => day);
   const yearBefore = priorYear(year);
   return {
     current: sumsIn(range),

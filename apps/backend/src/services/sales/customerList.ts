@@ -1,4 +1,5 @@
 import {
+  addSums,
   type CUSTOMER_SORTS,
   type CustomerFlag,
   type CustomerListAnswer,
@@ -16,37 +17,32 @@ import { remembered } from '../remembered';
 
 import { type ListedAccount, loadAccounts } from './credit';
 import { periodOf } from './period';
-import { loadSlipping, salesLost } from './slipping';
-import { noSums, sumsSorts, totalOf } from './sums';
+import { loadSlipping, salesLostBy } from './slipping';
+import { noSums, sumsSorts } from './sums';
 
-/** What is known of a customer whatever the period. */
-interface Standing {
+/** What is known of a customer whatever the period. `place` is its index in the list. */
+interface Standing extends Record<CustomerFlag, boolean> {
+  place: number;
   account: ListedAccount;
   salesLost: number | null;
-  overdue: number;
+  overdueAmount: number;
 }
 
-interface Row {
-  standing: Standing;
-  sums: Sums;
-  buying: boolean;
-}
-
-const FLAGS: Record<CustomerFlag, { test(row: Row): boolean; sort: CustomerListParams['sort'] }> = {
-  slipping: { test: ({ standing }) => standing.salesLost !== null, sort: '-salesLost' },
-  overdue: { test: ({ standing }) => standing.overdue > 0, sort: '-overdue' },
-  overLimit: { test: ({ standing }) => isOverLimit(standing.account), sort: 'creditLeft' },
+const WORST_FIRST: Record<CustomerFlag, CustomerListParams['sort']> = {
+  slipping: '-salesLost',
+  overdue: '-overdue',
+  overLimit: 'creditLeft',
 };
 
-const SORTS: SortValues<Row, (typeof CUSTOMER_SORTS)[number]> = {
-  ...sumsSorts(({ sums }) => sums),
-  name: ({ standing }) => standing.account.name,
-  salesLost: ({ standing }) => standing.salesLost,
-  overdue: ({ standing }) => standing.overdue,
-  creditLeft: ({ standing }) => standing.account.creditLeft,
-};
+const sorts = (sumsOf: (one: Standing) => Sums): SortValues<Standing, (typeof CUSTOMER_SORTS)[number]> => ({
+  ...sumsSorts(sumsOf),
+  name: ({ account }) => account.name,
+  salesLost: (one) => one.salesLost,
+  overdue: ({ overdueAmount }) => overdueAmount,
+  creditLeft: ({ account }) => account.creditLeft,
+});
 
-const loadStandings = remembered(['customers', 'invoices', 'sales'], async (source): Promise<Standing[]> => {
+const loadList = remembered(['customers', 'invoices', 'sales'], async (source) => {
   const [accounts, slipping, late] = await Promise.all([
     loadAccounts(source),
     loadSlipping(source),
@@ -55,13 +51,22 @@ const loadStandings = remembered(['customers', 'invoices', 'sales'], async (sour
       { today: source.today },
     ),
   ]);
-  const lost = new Map(slipping.map(({ customer }) => [customer.id, salesLost(customer)]));
+  const lost = new Map(slipping.map(({ customer }) => [customer.id, salesLostBy(customer)]));
   const overdue = new Map(late.map(({ id, amount }) => [id, amount]));
-  return [...accounts.values()].map((account) => ({
-    account,
-    salesLost: lost.get(account.id) ?? null,
-    overdue: overdue.get(account.id) ?? 0,
-  }));
+  const standings = [...accounts.values()].map((account, place): Standing => {
+    const [salesLost = null, overdueAmount = 0] = [lost.get(account.id), overdue.get(account.id)];
+    const overLimit = isOverLimit(account);
+    return {
+      place,
+      account,
+      salesLost,
+      overdueAmount,
+      slipping: salesLost !== null,
+      overdue: overdueAmount > 0,
+      overLimit,
+    };
+  });
+  return { standings, places: new Map(standings.map(({ account, place }) => [account.id, place])) };
 });
 
 export async function customersHeadline(reader: ScopedReader, range: DateRange): Promise<HomeAnswer['customers']> {
@@ -71,44 +76,43 @@ export async function customersHeadline(reader: ScopedReader, range: DateRange):
 
 export async function customerList(reader: ScopedReader, params: CustomerListParams): Promise<CustomerListAnswer> {
   const { period, range } = periodOf(reader, params);
-  const [bought, standings, matches] = await Promise.all([
-    reader.sales({ basis: 'accounts', ranges: [range], by: ['customer'], also: ['lastSaleDate'] }),
-    loadStandings(reader),
+  const [bought, { standings, places }, matches] = await Promise.all([
+    reader.sales({ basis: 'accounts', ranges: [range], by: ['customer'], also: ['hasSale'] }),
+    loadList(reader),
     params.q ? searchCustomers(reader, params.q) : undefined,
   ]);
-  const [found, exact] = [matches && new Set(matches.all), new Set(matches?.exact)];
-  const boughtById = new Map(bought.map((row) => [row.customer.id, row]));
+  const boughtAt = new Array<(typeof bought)[number] | undefined>(standings.length);
+  for (const row of bought) {
+    const place = places.get(row.customer.id);
+    if (place !== undefined) boughtAt[place] = row;
+  }
   const zero = noSums(reader);
-  const all = standings
-    .filter(({ account }) => found?.has(account.id) ?? true)
-    .map((standing): Row => {
-      const sales = boughtById.get(standing.account.id);
-      return { standing, sums: sales?.sums ?? zero, buying: !!sales?.lastSaleDate };
-    });
+  const sumsOf = ({ place }: Standing): Sums => boughtAt[place]?.sums ?? zero;
 
-  const flag = params.only && FLAGS[params.only];
-  const kept = flag ? all.filter(flag.test) : all;
-  const order = sortedBy(params.sort ?? flag?.sort ?? '-sales', SORTS);
-  const exactFirst = { read: ({ standing }: Row) => Number(exact.has(standing.account.id)), descending: true };
-  const { rows, rowCount } = sortedPage(kept, exact.size > 0 ? [exactFirst, order] : [order], params);
-  const count = (test: (row: Row) => boolean): number => all.reduce((sum, row) => sum + Number(test(row)), 0);
+  const { only, sort = (only && WORST_FIRST[only]) ?? '-sales' } = params;
+  const [found, exact] = [new Set(matches?.all), new Set(matches?.exact)];
+  const all = matches ? standings.filter(({ account }) => found.has(account.id)) : standings;
+  const kept = only ? all.filter((one) => one[only]) : all;
+  const exactFirst = exact.size > 0 ? [{ read: ({ account }: Standing) => Number(!exact.has(account.id)) }] : [];
+  const { rows, rowCount } = sortedPage(kept, [...exactFirst, sortedBy(sort, sorts(sumsOf))], params);
+  const counts = { all: all.length, buying: 0, slipping: 0, overdue: 0, overLimit: 0 };
+  for (const { place, slipping, overdue, overLimit } of all) {
+    if (boughtAt[place]?.hasSale) counts.buying++;
+    if (slipping) counts.slipping++;
+    if (overdue) counts.overdue++;
+    if (overLimit) counts.overLimit++;
+  }
   return {
     period,
     range,
     rowCount,
-    counts: {
-      all: all.length,
-      buying: count(({ buying }) => buying),
-      slipping: count(FLAGS.slipping.test),
-      overdue: count(FLAGS.overdue.test),
-      overLimit: count(FLAGS.overLimit.test),
-    },
-    total: totalOf(reader, kept),
-    rows: rows.map(({ standing, sums }) => ({
-      ...standing.account,
-      ...sums,
-      salesLost: standing.salesLost,
-      overdue: reader.has('invoices') ? standing.overdue : null,
+    counts,
+    total: addSums(zero, kept.map(sumsOf)),
+    rows: rows.map((one) => ({
+      ...one.account,
+      ...sumsOf(one),
+      salesLost: one.salesLost,
+      overdue: reader.has('invoices') ? one.overdueAmount : null,
     })),
   };
 }

@@ -19,10 +19,10 @@ import {
 import type { SalesRow, ScopedReader, ScopedSource } from '../../scope/types';
 import { branchOf } from '../branchOf';
 import { groupBy } from '../groupBy';
-import { byField, sortedPage } from '../paging';
+import { BY_ID, byField, sortedPage } from '../paging';
 import { remembered } from '../remembered';
 
-import { BY_ID, compareSpans, MOST_SALES, totalOf } from './sums';
+import { compareSpans, MOST_SALES, totalOf } from './sums';
 
 const DAYS_SHOWN = 14;
 const DOCUMENTS_SHOWN = 5;

@@ -17,11 +17,11 @@ import {
 
 import type { SalesSelection, ScopedReader } from '../../scope/types';
 import { groupBy } from '../groupBy';
-import { sortedBy, sortedPage, type SortValues } from '../paging';
+import { BY_ID, sortedBy, sortedPage, type SortValues } from '../paging';
 
 import { resolveNarrowing } from './narrowing';
 import { comparedPeriodOf } from './period';
-import { BY_ID, type ComparedRow, compareSpans, noSums, sumsSorts, totalOf } from './sums';
+import { type ComparedRow, compareSpans, noSums, sumsSorts, totalOf } from './sums';
 
 const SORTS: SortValues<ComparedRow, (typeof ANALYSIS_SORTS)[number]> = {
   ...sumsSorts(({ sums }) => sums),

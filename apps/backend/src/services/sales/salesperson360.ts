@@ -10,14 +10,14 @@ import type {
 
 import { forbidden } from '../../errors';
 import type { ScopedReader, VisibleSalesperson } from '../../scope/types';
-import { byField, sortedPage } from '../paging';
+import { BY_ID, byField, sortedPage } from '../paging';
 
 import { loadOpenWork } from './openWork';
 import { type ComparedPeriod, comparedPeriodOf } from './period';
 import { loadProgress } from './progress';
-import { loadSlipping, salesLost } from './slipping';
+import { loadSlipping, salesLostBy } from './slipping';
 import { loadStandings, type Standings } from './standings';
-import { BY_ID, compareSpans, MOST_SALES } from './sums';
+import { compareSpans, MOST_SALES } from './sums';
 
 const SHOWN = { limit: 10 };
 
@@ -30,7 +30,7 @@ async function topCustomers(reader: ScopedReader, { range }: ComparedPeriod, id:
 
 async function slippingAccounts(reader: ScopedReader, id: string): Promise<SalespersonProfile['slipping']> {
   const held = (await loadSlipping(reader)).filter(({ holderId }) => holderId === id).map(({ customer }) => customer);
-  return sortedPage(held, [{ read: salesLost, descending: true }, byField('id')], SHOWN);
+  return sortedPage(held, [{ read: salesLostBy, descending: true }, byField('id')], SHOWN);
 }
 
 async function profileOf(

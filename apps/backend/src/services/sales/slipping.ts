@@ -2,7 +2,7 @@ import { isCatchAllId, isSlipping, type SlippingCustomer, slippingWindows, subtr
 
 import { remembered } from '../remembered';
 
-export const salesLost = ({ earlierSales, recentSales }: SlippingCustomer): number =>
+export const salesLostBy = ({ earlierSales, recentSales }: SlippingCustomer): number =>
   subtractAmounts(earlierSales, recentSales);
 
 export const loadSlipping = remembered(['sales'], async (source) => {

@@ -23,9 +23,6 @@ export interface ComparedRow {
 
 export const MOST_SALES: Criterion<{ sums: Sums }> = { read: ({ sums }) => sums.sales, descending: true };
 
-/** Breaks ties, so that pages neither repeat nor skip a row. */
-export const BY_ID: Criterion<ComparedRow> = { read: ({ named }) => named.id };
-
 /** One row for each name, with span 0 as its `sums` and span 1 as its `prior`. */
 export function compareSpans<Row extends SalesRow>(
   reader: ScopedSource,
