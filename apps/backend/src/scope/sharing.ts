@@ -4,6 +4,7 @@ import type { Derivation, EntityName, Snapshot } from '../replica/types';
 
 import type { Bounds } from './bounds';
 import { readSummary } from './sales';
+import { Slot } from './slot';
 import { defineViews, queryWithin } from './statement';
 import type { ScopedDerivation, ScopedMemo, ScopedSource } from './types';
 import { VIEWS } from './views';
@@ -42,7 +43,10 @@ export const deriveWithin = <Value>(
     scoped.build({ query: queryWithin(current, bounds, scoped.views) }, previous),
   );
 
-const emptySlot = async (): Promise<object> => ({});
+const loader =
+  <Value>(snapshot: Snapshot, bounds: Bounds, memo: ScopedMemo<Value>) =>
+  (today: IsoDate): Promise<Value> =>
+    memo.load(sourceWithin(snapshot, bounds, today, memo.views));
 
 async function rememberWithin<Value>(
   snapshot: Snapshot,
@@ -50,13 +54,10 @@ async function rememberWithin<Value>(
   today: IsoDate,
   memo: ScopedMemo<Value>,
 ): Promise<Value> {
-  const slot = await shared<{ day?: string; value?: Promise<Value> }>(snapshot, bounds, memo, emptySlot);
-  if (!slot.value || slot.day !== today) {
-    slot.day = today;
-    slot.value = memo.load(sourceWithin(snapshot, bounds, today, memo.views));
-    slot.value.catch(() => delete slot.value);
-  }
-  return slot.value;
+  const slot = await shared<Slot<Value>>(snapshot, bounds, memo, (current, previous) =>
+    Slot.after(previous, loader(current, bounds, memo)),
+  );
+  return slot.take(today, loader(snapshot, bounds, memo));
 }
 
 /** A shared result gets only its declared `views`, since it would not notice a change in any other. */

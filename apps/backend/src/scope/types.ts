@@ -110,7 +110,7 @@ export interface ScopedDerivation<Value> {
   build(source: Queryable, previous: Value | undefined): Promise<Value>;
 }
 
-/** Like a derivation, but loaded only when asked for, and again each day. */
+/** Like a derivation, but loaded only while it is in use, and again each day. */
 export interface ScopedMemo<Value> {
   views: readonly (ViewName | 'sales')[];
   /** It can reach only `views`, and knows nothing of the user, so its result is safe to share. */
