@@ -24,10 +24,13 @@ interface FieldTerms {
 
 const LEAST_TUBE_SIDE = 0.5;
 const MOST_TUBE_SIDE = 24;
+/** No stock is this many inches long, so such a bare number shows that a size is in millimetres. */
+const LEAST_METRIC_SIDE = 1000;
 
 export const near = (term: string): string => `${term}~`;
 export const wholeGrade = (grade: string): string => `=${grade}`;
 export const FLAT_TERM = '=flat';
+export const METRIC_TERM = '=metric';
 
 /** Part, heat and tag numbers are compared without case, spaces or hyphens. */
 export const numberKey = (text: string): string => foldLetters(text).replace(/[\s'-]/g, '');
@@ -129,6 +132,7 @@ export function partIndexer(): (part: PartText) => SearchablePart {
       implied.push(...sizes.flatMap((dimensions) => sizeTerms(asSheetInFeet(dimensions) ?? [])));
     }
     for (const term of implied) if (!terms.has(term)) terms.add(near(term));
+    if (sizes.flat().some(({ value, unit }) => unit === null && value >= LEAST_METRIC_SIDE)) terms.add(METRIC_TERM);
     if (part.grade) terms.add(wholeGrade(numberKey(part.grade)));
 
     const names = [part.form ?? part.description ?? part.partId, part.grade ?? ''].map(foldText);

@@ -1,4 +1,4 @@
-import { FLAT_TERM, near, numberKey, orderTerms, wholeGrade } from './partTerms';
+import { FLAT_TERM, METRIC_TERM, near, numberKey, orderTerms, wholeGrade } from './partTerms';
 import { respell, SIZE_WORDS } from './spelling';
 import { foldLetters } from './text';
 import {
@@ -82,7 +82,6 @@ const plainReadings = (tokens: Token[]): Reading[] =>
     .filter((clauses) => clauses.length > 0)
     .map((clauses) => ({ clauses }));
 
-/** For an ERP that keeps millimetres without saying so. */
 const withoutMillimetres = (tokens: Token[]): Token[] =>
   tokens.map((token) =>
     token.kind === 'size'
@@ -92,6 +91,11 @@ const withoutMillimetres = (tokens: Token[]): Token[] =>
         }
       : token,
   );
+
+/** For parts whose size is in millimetres without saying so. */
+const unmarkedMetricReadings = (tokens: Token[]): Reading[] => [
+  { clauses: [...toClauses(withoutMillimetres(tokens)), anyOf(METRIC_TERM)] },
+];
 
 /** `11 gau`, `a36 quar` and `plate a5`, as they may read once the last word is finished. */
 function completions(query: string): string[][] {
@@ -145,7 +149,7 @@ export function readMetalQuery(typed: string): MetalQuery {
     [...plainReadings(tokens), ...numbers.sure],
     apart ? plainReadings(apart) : [],
     withSizes(tokens, asLengthInFeet).map((clauses) => ({ clauses })),
-    respelled.includes(' mm') ? plainReadings(withoutMillimetres(tokens)) : [],
+    respelled.includes(' mm') ? unmarkedMetricReadings(tokens) : [],
     ...completions(query).map((texts) => texts.flatMap((text) => plainReadings(likeliestTokens(text)))),
     numbers.unsure,
   ].filter((readings) => readings.length > 0);
