@@ -27,6 +27,7 @@ const FIELDS: Record<SalesField, { column: string; sql?: string }> = {
   isCredit: { column: 'document_no', sql: 'sales < 0' },
   branch: { column: 'branch_id' },
   customer: { column: 'customer_key' },
+  account: { column: 'customer_key' },
   holderId: { column: 'customer_key' },
   productGroup: { column: 'product_group' },
   salesperson: { column: 'salesperson_id' },

@@ -57,6 +57,8 @@ interface SalesKeys extends Record<SalesDimension, Named> {
   part: string | null;
   document: string | null;
   isCredit: boolean;
+  /** The `key` of the `customers` view: a small integer, and far cheaper than `customer` where there are many. */
+  account: number | null;
   /** The salesperson who holds the customer's account now. */
   holderId: string | null;
 }

@@ -16,9 +16,11 @@ export const creditOf = ({ creditLimit, arBalance, creditLeft, creditHold }: Cre
 
 export interface ListedAccount extends Named, CreditStanding {
   city: string | null;
+  /** The `account` of its sales, if it has any. */
+  key: number | null;
 }
 
-interface Account extends ListedAccount {
+interface Account extends Omit<ListedAccount, 'key'> {
   phone: string | null;
   branchId: string | null;
   salespersonId: string | null;
@@ -27,7 +29,7 @@ interface Account extends ListedAccount {
 /** The customers in view by id, in the order of their names. */
 export const loadAccounts = remembered(['customers'], async (source) => {
   const accounts = await source.query<ListedAccount>(
-    `SELECT id, name, city, ${CREDIT_COLUMNS} FROM customers WHERE in_view ORDER BY lower(name), id`,
+    `SELECT id, key, name, city, ${CREDIT_COLUMNS} FROM customers WHERE in_view ORDER BY lower(name), id`,
   );
   return new Map<string | null, ListedAccount>(accounts.map((account) => [account.id, account]));
 });

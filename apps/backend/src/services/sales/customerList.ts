@@ -15,18 +15,21 @@ import { searchCustomers } from '../customerSearch';
 import { sortedBy, sortedPage, type SortValues } from '../paging';
 import { remembered } from '../remembered';
 
-import { type ListedAccount, loadAccounts } from './credit';
+import { creditOf, type ListedAccount, loadAccounts } from './credit';
 import { periodOf } from './period';
 import { loadSlipping, salesLostBy } from './slipping';
 import { noSums, sumsSorts } from './sums';
 
-/** What is known of a customer whatever the period. `place` is its index in the list. */
+/** What is known of a customer whatever the period. */
 interface Standing extends Record<CustomerFlag, boolean> {
-  place: number;
+  key: number;
   account: ListedAccount;
   salesLost: number | null;
   overdueAmount: number;
 }
+
+/** Keys start at 1. */
+const NO_KEY = 0;
 
 const WORST_FIRST: Record<CustomerFlag, CustomerListParams['sort']> = {
   slipping: '-salesLost',
@@ -53,11 +56,11 @@ const loadList = remembered(['customers', 'invoices', 'sales'], async (source) =
   ]);
   const lost = new Map(slipping.map(({ customer }) => [customer.id, salesLostBy(customer)]));
   const overdue = new Map(late.map(({ id, amount }) => [id, amount]));
-  const standings = [...accounts.values()].map((account, place): Standing => {
+  return [...accounts.values()].map((account): Standing => {
     const [salesLost = null, overdueAmount = 0] = [lost.get(account.id), overdue.get(account.id)];
     const overLimit = isOverLimit(account);
     return {
-      place,
+      key: account.key ?? NO_KEY,
       account,
       salesLost,
       overdueAmount,
@@ -66,7 +69,6 @@ const loadList = remembered(['customers', 'invoices', 'sales'], async (source) =
       overLimit,
     };
   });
-  return { standings, places: new Map(standings.map(({ account, place }) => [account.id, place])) };
 });
 
 export async function customersHeadline(reader: ScopedReader, range: DateRange): Promise<HomeAnswer['customers']> {
@@ -76,18 +78,17 @@ export async function customersHeadline(reader: ScopedReader, range: DateRange):
 
 export async function customerList(reader: ScopedReader, params: CustomerListParams): Promise<CustomerListAnswer> {
   const { period, range } = periodOf(reader, params);
-  const [bought, { standings, places }, matches] = await Promise.all([
-    reader.sales({ basis: 'accounts', ranges: [range], by: ['customer'], also: ['hasSale'] }),
+  const [bought, standings, matches] = await Promise.all([
+    reader.sales({ basis: 'accounts', ranges: [range], by: ['account'], also: ['hasSale'] }),
     loadList(reader),
     params.q ? searchCustomers(reader, params.q) : undefined,
   ]);
-  const boughtAt = new Array<(typeof bought)[number] | undefined>(standings.length);
-  for (const row of bought) {
-    const place = places.get(row.customer.id);
-    if (place !== undefined) boughtAt[place] = row;
-  }
+  const boughtAt = new Array<(typeof bought)[number] | undefined>(
+    1 + bought.reduce((last, { account }) => Math.max(last, account ?? 0), 0),
+  );
+  for (const row of bought) if (row.account !== null) boughtAt[row.account] = row;
   const zero = noSums(reader);
-  const sumsOf = ({ place }: Standing): Sums => boughtAt[place]?.sums ?? zero;
+  const sumsOf = ({ key }: Standing): Sums => boughtAt[key]?.sums ?? zero;
 
   const { only, sort = (only && WORST_FIRST[only]) ?? '-sales' } = params;
   const [found, exact] = [new Set(matches?.all), new Set(matches?.exact)];
@@ -96,8 +97,8 @@ export async function customerList(reader: ScopedReader, params: CustomerListPar
   const exactFirst = exact.size > 0 ? [{ read: ({ account }: Standing) => Number(!exact.has(account.id)) }] : [];
   const { rows, rowCount } = sortedPage(kept, [...exactFirst, sortedBy(sort, sorts(sumsOf))], params);
   const counts = { all: all.length, buying: 0, slipping: 0, overdue: 0, overLimit: 0 };
-  for (const { place, slipping, overdue, overLimit } of all) {
-    if (boughtAt[place]?.hasSale) counts.buying++;
+  for (const { key, slipping, overdue, overLimit } of all) {
+    if (boughtAt[key]?.hasSale) counts.buying++;
     if (slipping) counts.slipping++;
     if (overdue) counts.overdue++;
     if (overLimit) counts.overLimit++;
@@ -109,8 +110,11 @@ export async function customerList(reader: ScopedReader, params: CustomerListPar
     counts,
     total: addSums(zero, kept.map(sumsOf)),
     rows: rows.map((one) => ({
-      ...one.account,
+      id: one.account.id,
+      name: one.account.name,
+      city: one.account.city,
       ...sumsOf(one),
+      ...creditOf(one.account),
       salesLost: one.salesLost,
       overdue: reader.has('invoices') ? one.overdueAmount : null,
     })),

@@ -5,6 +5,7 @@ import {
   type IsoDate,
   isOverLimit,
   type Named,
+  sumAmounts,
   UNASSIGNED,
 } from '@msd/domain';
 
@@ -45,6 +46,7 @@ async function loadOpenItems(source: ScopedSource): Promise<OpenItem[]> {
 export interface LedgerRow {
   named: Named;
   items: OpenItem[];
+  total: number;
 }
 
 /** Some open items, in the groupings that Receivables shows. Each is worked out when first asked for. */
@@ -68,7 +70,7 @@ export class Ledger {
 
   rows(by: 'branch' | 'customer'): LedgerRow[] {
     return (this.groupings[by] ??= [...groupBy(this.items, (item): Named => item[by] ?? UNASSIGNED)].map(
-      ([named, items]) => ({ named, items }),
+      ([named, items]) => ({ named, items, total: sumAmounts(items.map(({ openAmount }) => openAmount)) }),
     ));
   }
 

@@ -21,13 +21,13 @@ const amountOf =
   ({ items }: LedgerRow): number =>
     sumAmounts(items.map(({ bucket, openAmount }) => (counts(bucket) ? openAmount : 0)));
 
-const [total, overdue] = [amountOf(() => true), amountOf((bucket) => bucket !== 'current')];
+const overdue = amountOf((bucket) => bucket !== 'current');
 
 const SORTS = {
   name: ({ named }) => named.name,
-  total,
+  total: ({ total }) => total,
   overdue,
-  overdueShare: (row) => percentOf(overdue(row), total(row)),
+  overdueShare: (row) => percentOf(overdue(row), row.total),
   ...Object.fromEntries(AGING_BUCKETS.map(({ id }) => [id, amountOf((bucket) => bucket === id)])),
 } as SortValues<LedgerRow, (typeof RECEIVABLES_SORTS)[number]>;
 
