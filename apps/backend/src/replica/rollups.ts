@@ -92,14 +92,28 @@ LEFT JOIN (
   ) WHERE branch_id IS NOT NULL GROUP BY 1
 ) links ON links.customer_id = c.id`;
 
-const IN_MONTH = 'date >= $month::DATE AND date < ($month::DATE + INTERVAL 1 MONTH)::DATE';
+/** Whole months, each named by its first day. */
+type Span = { first: IsoDate; last: IsoDate };
+
+/** Enough to keep several threads busy, and few enough to sort in memory. */
+const FACTS_PER_SPAN = 1_000_000;
+
+/** The months that have facts, or had some. */
+const ALL_SPANS = `
+SELECT min(month) AS first, max(month) AS last FROM (
+  SELECT date_trunc('month', date)::DATE AS month, sum(count(*)) OVER (ORDER BY month) // ${FACTS_PER_SPAN} AS span
+  FROM (SELECT date FROM erp.sales_facts UNION ALL SELECT date FROM erp.month_links) GROUP BY month
+) GROUP BY span ORDER BY span`;
+
+const IN_SPAN = 'date >= $first::DATE AND date < ($last::DATE + INTERVAL 1 MONTH)::DATE';
 
 const NOTE_CUSTOMERS = `
-DELETE FROM erp.month_links WHERE date = $month::DATE;
-INSERT INTO erp.month_links SELECT DISTINCT $month::DATE, customer_id, branch_id FROM erp.sales_facts WHERE ${IN_MONTH};
+DELETE FROM erp.month_links WHERE ${IN_SPAN};
+INSERT INTO erp.month_links
+SELECT DISTINCT date_trunc('month', date)::DATE, customer_id, branch_id FROM erp.sales_facts WHERE ${IN_SPAN} ORDER BY 1;
 INSERT INTO erp.customer_keys
 SELECT customer_id, (SELECT count(*) FROM erp.customer_keys) + row_number() OVER (ORDER BY customer_id) FROM (
-  SELECT customer_id FROM erp.month_links WHERE date = $month::DATE AND customer_id IS NOT NULL
+  SELECT customer_id FROM erp.month_links WHERE ${IN_SPAN} AND customer_id IS NOT NULL
   EXCEPT SELECT id FROM erp.customer_keys)`;
 
 function fillSql({ table, step, keys }: Rollup, changed: string): string {
@@ -107,35 +121,32 @@ function fillSql({ table, step, keys }: Rollup, changed: string): string {
   const rows =
     step === 'line'
       ? `SELECT date, ${keys.join()}, ${MEASURES} FROM ${facts} ORDER BY ALL`
-      : `SELECT date_trunc('${step}', date)::DATE, ${keys.join()}, ${SUMMED_MEASURES} FROM ${facts} GROUP BY ALL`;
+      : `SELECT date_trunc('${step}', date)::DATE, ${keys.join()}, ${SUMMED_MEASURES} FROM ${facts} GROUP BY ALL ORDER BY 1`;
   return `DELETE FROM ${table} WHERE ${changed}; INSERT INTO ${table} ${rows}`;
 }
 
-/** One month at a time, which keeps the rollups in date order and a first load's memory small. */
-async function refreshMonth(transaction: Queryable, month: IsoDate, days: readonly IsoDate[] | 'all'): Promise<void> {
-  const params = { month, days: days === 'all' ? [] : days };
+async function refreshSpan(transaction: Queryable, span: Span, days: readonly IsoDate[] | 'all'): Promise<void> {
+  const params = { ...span, days: days === 'all' ? [] : days };
   await transaction.query(NOTE_CUSTOMERS, params);
   for (const rollup of SALES_ROLLUPS) {
     const byDay = rollup.step !== 'month' && days !== 'all';
     await transaction.query(
-      fillSql(rollup, byDay ? `${IN_MONTH} AND list_contains($days::DATE[], date)` : IN_MONTH),
+      fillSql(rollup, byDay ? `${IN_SPAN} AND list_contains($days::DATE[], date)` : IN_SPAN),
       params,
     );
   }
 }
 
+/** Oldest first, which keeps the rollups in date order. */
 async function refreshSales(transaction: Queryable, days: ReplicaChanges['factDays']): Promise<void> {
-  if (days !== 'all') {
-    for (const month of [...new Set(days.map(monthStart))].sort()) {
-      const daysOfMonth = days.filter((day) => monthStart(day) === month);
-      await refreshMonth(transaction, month, daysOfMonth);
-    }
+  if (days === 'all') {
+    for (const span of await transaction.query<Span>(ALL_SPANS)) await refreshSpan(transaction, span, 'all');
     return;
   }
-  const months = await transaction.query<{ month: IsoDate }>(
-    `SELECT date_trunc('month', date)::DATE AS month FROM erp.sales_facts UNION SELECT date FROM erp.month_links ORDER BY 1`,
-  );
-  for (const { month } of months) await refreshMonth(transaction, month, 'all');
+  for (const month of [...new Set(days.map(monthStart))].sort()) {
+    const daysOfMonth = days.filter((day) => monthStart(day) === month);
+    await refreshSpan(transaction, { first: month, last: month }, daysOfMonth);
+  }
 }
 
 /** Runs inside the sync's transaction, after the entities are written. */
