@@ -7,7 +7,7 @@ import type { Entity } from './entities';
 import type { Fault } from './faults';
 import type { EntitySelect } from './mapping';
 import { EntityQueries, type Extent, type MappedColumns, matchColumns } from './queries';
-import type { Dialect, Session } from './sources/types';
+import type { Batch, Dialect, Session } from './sources/types';
 
 const READ_ATTEMPTS = 3;
 /** Matches no bucket, so the next sync reads this one again. */
@@ -73,16 +73,12 @@ async function surveyRecent(survey: Survey, known: Fingerprints, from: number): 
   return { ...pick(older, (bucket) => !moved.includes(bucket)), ...reread, ...recent };
 }
 
-async function writeLines(
-  batches: AsyncIterable<string[]>,
-  file: string,
-  tell: (rows: number) => void,
-): Promise<number> {
+async function writeLines(batches: AsyncIterable<Batch>, file: string, tell: (rows: number) => void): Promise<number> {
   let rows = 0;
-  async function* texts(): AsyncIterable<string> {
+  async function* texts(): AsyncIterable<Batch['text']> {
     for await (const batch of batches) {
-      tell((rows += batch.length));
-      yield `${batch.map((line) => line.replace(/\r\n|[\r\n\0]/g, ' ')).join('\n')}\n`;
+      tell((rows += batch.rows));
+      yield batch.text;
     }
   }
   await pipeline(texts, createWriteStream(file, { highWaterMark: 2 ** 21 }));

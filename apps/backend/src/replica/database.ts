@@ -12,7 +12,7 @@ import { type EntityState, readStates, STATE_TABLES } from './state';
 import type { EntityName, Queryable } from './types';
 
 /** Raise it when the same ERP rows would be stored differently, so that existing replicas are rebuilt. */
-const FORMAT = 2;
+const FORMAT = 3;
 const LONG_LOG_BYTES = 8_000_000;
 const SCHEMA = [ENTITY_TABLES, ROLLUP_TABLES, STATE_TABLES].join(';');
 

@@ -1,7 +1,7 @@
 import { ENTITIES } from '../../src/erp/entities';
 import { readMapping } from '../../src/erp/mapping';
 import { openSource } from '../../src/erp/sources';
-import type { Session, Source } from '../../src/erp/sources/types';
+import { type Session, type Source, toBatch } from '../../src/erp/sources/types';
 import { Sync } from '../../src/erp/sync';
 import { Replica } from '../../src/replica/replica';
 
@@ -16,7 +16,7 @@ function withoutSnapshots(source: Source, meddle: () => unknown): Source {
     rows: (sql) => source.read((moment) => moment.rows(sql)),
     async *lines(sql) {
       await meddle();
-      yield (await session.rows(sql)).map(({ line }) => String(line));
+      yield toBatch((await session.rows(sql)).map(({ line }) => String(line)));
     },
     recover: async () => {},
   };

@@ -2,8 +2,8 @@ import { Socket } from 'node:net';
 
 import { PostgresDialect } from 'kysely';
 import { Pool, type PoolClient, types } from 'pg';
-import Cursor from 'pg-cursor';
 
+import { copyLines } from './postgresCopy';
 import { CONNECT_TIMEOUT_MS, type Engine, LOCK_TIMEOUT_MS } from './server';
 import { type ColumnKind, type Dialect, doubleQuoted, FIELD_SEPARATOR, isCalendarKind, type Operand } from './types';
 
@@ -29,9 +29,20 @@ function text({ sql, kind }: Operand): string {
 
 const line = (texts: string[]): string => `concat(${texts.join(`, '${FIELD_SEPARATOR}', `)})`;
 
-/** Each value seeds the hash of the next. Numbers go as text, since PostgreSQL's own hash of a numeric has no sign. */
-const hash = (values: Operand[]): string =>
-  values.reduce((seed, value) => `hashtextextended(coalesce(${text(value)}::text, '') COLLATE "C", ${seed})`, '1');
+/** Numbers and dates are hashed as they are stored, since spelling them out takes longer than the hash. */
+function seededHash(seed: string, value: Operand): string {
+  const sql = text(value);
+  if (value.kind === 'decimal') {
+    // PostgreSQL's hash of a numeric leaves out the sign, and hands on the seed for 0 and NaN.
+    const sort = `CASE WHEN ${sql} > 0 THEN 0 WHEN ${sql} < 0 THEN 1 WHEN ${sql} = 0 THEN 2 ELSE 3 END`;
+    return `hashint4extended(${sort}, hash_numeric_extended(coalesce(${sql}, 0), ${seed}))`;
+  }
+  if (isCalendarKind(value.kind)) return `timestamp_hash_extended(coalesce(${sql}, '4000-01-01 BC'), ${seed})`;
+  return `hashtextextended(coalesce(${sql}::text, '') COLLATE "C", ${seed})`;
+}
+
+/** Each value seeds the hash of the next. */
+const hash = (values: Operand[]): string => values.reduce(seededHash, '1');
 
 const dialect: Dialect = {
   opaque: /--.*|\/\*[^]*?\*\/|\b[Ee]'(?:[^'\\]|\\[^])*'|'[^']*'|"[^"]*"|\$(\w*)\$[^]*?\$\1\$/g,
@@ -56,6 +67,14 @@ const dialect: Dialect = {
 const REVISION = `SELECT txid_current_snapshot()::text || pg_postmaster_start_time() AS revision
   WHERE NOT EXISTS (SELECT FROM pg_foreign_server) AND NOT EXISTS (SELECT FROM pg_extension WHERE extname = 'dblink')`;
 
+/**
+ * The planner takes hashing and spelling out rows for cheap, and would leave them to one core. A setting that the
+ * administrator has made stays.
+ */
+const SHARE_WORK = `SELECT set_config(name, wanted, true) FROM pg_settings JOIN (VALUES
+  ('parallel_tuple_cost', '0'), ('min_parallel_table_scan_size', '1MB'), ('max_parallel_workers_per_gather', '3')
+  ) w (name, wanted) USING (name) WHERE source = 'default'`;
+
 export const POSTGRES: Engine = {
   dialect,
   options: ['host', 'options'],
@@ -74,13 +93,13 @@ export const POSTGRES: Engine = {
     });
     pool.on('error', onLost).on('connect', (connected) => (client = connected.on('error', onLost)));
     return {
-      driver: new PostgresDialect({ pool, cursor: Cursor }).createDriver(),
+      driver: new PostgresDialect({ pool }).createDriver(),
       async begin(run, timeZone) {
         await run(`BEGIN ISOLATION LEVEL REPEATABLE READ, READ ONLY;
           SET LOCAL TimeZone = '${timeZone}'; SET LOCAL DateStyle = ISO; SET LOCAL extra_float_digits = 3;
           SET LOCAL statement_timeout = ${timeoutMs}; SET LOCAL lock_timeout = ${LOCK_TIMEOUT_MS};
           SET LOCAL idle_in_transaction_session_timeout = ${timeoutMs};
-          SET LOCAL jit = off; SET LOCAL cursor_tuple_fraction = 1; SAVEPOINT clean`);
+          SET LOCAL jit = off; ${SHARE_WORK}; SAVEPOINT clean`);
         const [moment] = await run(REVISION);
         return { isolated: true, revision: moment?.revision?.toString() };
       },
@@ -89,6 +108,7 @@ export const POSTGRES: Engine = {
         const { fields } = await client.query(`SELECT * FROM (\n${body}\n) m LIMIT 0`);
         return fields.map(({ name, dataTypeID }) => ({ name, kind: KINDS[dataTypeID] ?? 'text' }));
       },
+      lines: (sql) => copyLines(client, sql),
       cut: () => socket?.destroy(),
     };
   },

@@ -3,7 +3,16 @@ import { CompiledQuery, type DatabaseConnection, type Driver } from 'kysely';
 import { messageOf } from '../faults';
 
 import type { ServerAddress } from './address';
-import type { Dialect, Session, Source, SourceColumn, Subquery, TextRow } from './types';
+import {
+  type Batch,
+  type Dialect,
+  type Session,
+  type Source,
+  type SourceColumn,
+  type Subquery,
+  type TextRow,
+  toBatch,
+} from './types';
 
 const BATCH_ROWS = 10_000;
 /** The server's own time-out comes first, since it spares the connection and so the other entities. */
@@ -23,6 +32,8 @@ export interface Link {
   begin(run: Run, timeZone: string): Promise<Pick<Session, 'isolated' | 'revision'>>;
   end(run: Run): Promise<unknown>;
   columns(select: Subquery, run: Run): Promise<SourceColumn[]>;
+  /** In place of the driver's own stream. */
+  lines?(sql: string): AsyncIterable<Batch>;
   /** Drops the socket without a goodbye, which a server that hangs would never answer. */
   cut(): void;
 }
@@ -37,15 +48,15 @@ export interface Engine {
   recover: string;
 }
 
-async function* batches(connection: DatabaseConnection, sql: string): AsyncGenerator<string[]> {
+async function* batches(connection: DatabaseConnection, sql: string): AsyncGenerator<Batch> {
   let lines: string[] = [];
   for await (const { rows } of connection.streamQuery<{ line: string }>(CompiledQuery.raw(sql), BATCH_ROWS)) {
     for (const { line } of rows) lines.push(line);
     if (lines.length < BATCH_ROWS) continue;
-    yield lines;
+    yield toBatch(lines);
     lines = [];
   }
-  if (lines.length > 0) yield lines;
+  if (lines.length > 0) yield toBatch(lines);
 }
 
 /** A link that fails every wait, now and later, once it has been lost, timed out or closed. */
@@ -74,7 +85,7 @@ class GuardedLink {
       rows: run,
       hasTable: async (name) => (await run(engine.findTable(name))).length > 0,
       columns: (select) => this.guard(() => link.columns(select, run)),
-      lines: (sql) => this.guardEach(batches(connection, sql)),
+      lines: (sql) => this.guardEach(link.lines?.(sql) ?? batches(connection, sql)),
       recover: async () => void (await run(engine.recover)),
     });
     await this.guard(() => link.end(run));
@@ -89,11 +100,12 @@ class GuardedLink {
     this.link.cut();
   }
 
-  private async *guardEach(stream: AsyncGenerator<string[]>): AsyncGenerator<string[]> {
+  private async *guardEach(lines: AsyncIterable<Batch>): AsyncGenerator<Batch> {
+    const stream = lines[Symbol.asyncIterator]();
     try {
       for (let next; !(next = await this.guard(() => stream.next())).done;) yield next.value;
     } finally {
-      await this.guard(() => stream.return(undefined));
+      await this.guard(async () => stream.return?.());
     }
   }
 

@@ -3,7 +3,7 @@ import { stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
 import { SQLITE_PROGRAM } from './sqliteProgram';
-import { type Dialect, doubleQuoted, FIELD_SEPARATOR, type Session, type Source, type TextRow } from './types';
+import { type Dialect, doubleQuoted, FIELD_SEPARATOR, type Session, type Source, type TextRow, toBatch } from './types';
 
 /** A file's time can be this coarse, so a newer one may yet hide another write. */
 const FILE_CLOCK_MS = 2000;
@@ -79,7 +79,7 @@ function sessionOn(reader: ReaderProcess): Session {
     },
     async *lines(sql) {
       await reader.call('open', sql);
-      for (let batch; (batch = await reader.call<string[]>('fetch')).length > 0;) yield batch;
+      for (let batch; (batch = await reader.call<string[]>('fetch')).length > 0;) yield toBatch(batch);
     },
     recover: async () => void (await rows('SELECT count(*) FROM sqlite_master')),
   };

@@ -51,6 +51,17 @@ export interface Dialect {
 
 export type TextRow = Record<string, string | number | null>;
 
+/** Exported rows, each on a line of its own. */
+export interface Batch {
+  text: string | Buffer;
+  rows: number;
+}
+
+export const toBatch = (lines: string[]): Batch => ({
+  text: `${lines.map((line) => line.replace(/\r\n|[\r\n\0]/g, ' ')).join('\n')}\n`,
+  rows: lines.length,
+});
+
 /** One read-only transaction. */
 export interface Session {
   /** All its queries see the same moment. */
@@ -61,7 +72,7 @@ export interface Session {
   columns(select: Subquery): Promise<SourceColumn[]>;
   rows(sql: string): Promise<TextRow[]>;
   /** Streams the column `line`, in batches. */
-  lines(sql: string): AsyncIterable<string[]>;
+  lines(sql: string): AsyncIterable<Batch>;
   /** Makes the session usable after a failed query. Throws if the connection is lost. */
   recover(): Promise<void>;
 }
