@@ -23,7 +23,8 @@ export const JOBS_TABLE = `CREATE TABLE erp.jobs AS ${JOBS};`;
 
 /** Writes only the rows that differ: a sync changes few of them. */
 export const REFRESH_JOBS = `
-CREATE OR REPLACE TEMP TABLE changed_jobs AS (${JOBS}) EXCEPT FROM erp.jobs;
+CREATE OR REPLACE TEMP TABLE changed_jobs AS
+SELECT due.* FROM (${JOBS}) due LEFT JOIN erp.jobs held ON held.job_id = due.job_id WHERE due IS DISTINCT FROM held;
 DELETE FROM erp.jobs WHERE job_id IN (SELECT job_id FROM changed_jobs) OR job_id NOT IN (SELECT job_id FROM erp.schedule_jobs);
 INSERT INTO erp.jobs FROM changed_jobs ORDER BY scheduled_date;
 DROP TABLE changed_jobs`;

@@ -12,7 +12,7 @@ import { findMissing } from './missing';
 import { PinnedPool } from './pinnedPool';
 import { type EntityState, markRead, oldestRead, rowsIn } from './state';
 import type { EntityName, Queryable, ReplicaReader, Snapshot } from './types';
-import { type Load, writeChanges } from './writer';
+import { type Load, replaceRows, writeChanges } from './writer';
 
 const REQUIRED: readonly EntityName[] = ['branches', 'salespeople', 'users', 'customers', 'sales_facts'];
 const LINGER_MS = 5000;
@@ -84,27 +84,14 @@ export class Replica implements ReplicaReader {
     return Promise.reject(new HttpError(503, 'not_ready', 'The server is still loading figures from the ERP.'));
   }
 
-  async commit({ loads, dropped, heldBack, readAt }: Commit): Promise<void> {
-    const { database, writer } = this;
-    let changed = new Set<EntityName>();
-    await writer.query('BEGIN');
-    try {
-      if (loads.length + dropped.length > 0) {
-        changed = await writeChanges(writer, loads, dropped);
-        await writer.query('UPDATE sync.replica SET version = version + 1');
-      }
-      await markRead(writer, readAt, heldBack);
-      await writer.query('COMMIT');
-    } catch (error) {
-      await writer.query('ROLLBACK').catch(() => undefined);
-      throw error;
-    }
-    if (changed.size > 0) database.version++;
-    for (const name of changed) this.unpublished.add(name);
-    for (const name of dropped) database.states.delete(name);
-    for (const { name, state } of loads) database.states.set(name, state);
-    await this.publish(heldBack);
-    if (changed.size > 0 && (await hasLongLog(this.setup.folder))) await this.compact();
+  async commit(commit: Commit): Promise<void> {
+    const firstFacts = !this.states.has('sales_facts') && commit.loads.find(({ name }) => name === 'sales_facts');
+    if (!firstFacts) return this.transact(commit);
+    // DuckDB sums uncommitted rows on one thread. These can go in ahead: until they have a state, nothing is served,
+    // and the next load replaces them all.
+    await this.transact({ ...commit, loads: commit.loads.filter((load) => load !== firstFacts) });
+    await replaceRows(this.writer, firstFacts);
+    await this.transact({ ...commit, loads: [{ ...firstFacts, isWritten: true }], dropped: [] });
   }
 
   /** Starts again from nothing. */
@@ -130,6 +117,29 @@ export class Replica implements ReplicaReader {
     this.switchTo(undefined);
     await this.retiring;
     closeDatabase(this.database);
+  }
+
+  private async transact({ loads, dropped, heldBack, readAt }: Commit): Promise<void> {
+    const { database, writer } = this;
+    let changed = new Set<EntityName>();
+    await writer.query('BEGIN');
+    try {
+      if (loads.length + dropped.length > 0) {
+        changed = await writeChanges(writer, loads, dropped);
+        await writer.query('UPDATE sync.replica SET version = version + 1');
+      }
+      await markRead(writer, readAt, heldBack);
+      await writer.query('COMMIT');
+    } catch (error) {
+      await writer.query('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
+    if (changed.size > 0) database.version++;
+    for (const name of changed) this.unpublished.add(name);
+    for (const name of dropped) database.states.delete(name);
+    for (const { name, state } of loads) database.states.set(name, state);
+    await this.publish(heldBack);
+    if (changed.size > 0 && (await hasLongLog(this.setup.folder))) await this.compact();
   }
 
   private async publish(heldBack: readonly EntityName[]): Promise<void> {

@@ -1,6 +1,7 @@
 import { type IsoDate, monthStart, OPEN_ORDER_STATUSES } from '@msd/domain';
 
 import { JOBS_TABLE, REFRESH_JOBS } from './jobs';
+import { IN_SPAN, type Span, spansOf } from './spans';
 import type { EntityName, Queryable } from './types';
 
 /** What one sync changed. `factDays` includes days whose facts took a new branch from their customer. */
@@ -92,21 +93,6 @@ LEFT JOIN (
   ) WHERE branch_id IS NOT NULL GROUP BY 1
 ) links ON links.customer_id = c.id`;
 
-/** Whole months, each named by its first day. */
-type Span = { first: IsoDate; last: IsoDate };
-
-/** Enough to keep several threads busy, and few enough to sort in memory. */
-const FACTS_PER_SPAN = 1_000_000;
-
-/** The months that have facts, or had some. */
-const ALL_SPANS = `
-SELECT min(month) AS first, max(month) AS last FROM (
-  SELECT date_trunc('month', date)::DATE AS month, sum(count(*)) OVER (ORDER BY month) // ${FACTS_PER_SPAN} AS span
-  FROM (SELECT date FROM erp.sales_facts UNION ALL SELECT date FROM erp.month_links) GROUP BY month
-) GROUP BY span ORDER BY span`;
-
-const IN_SPAN = 'date >= $first::DATE AND date < ($last::DATE + INTERVAL 1 MONTH)::DATE';
-
 const NOTE_CUSTOMERS = `
 DELETE FROM erp.month_links WHERE ${IN_SPAN};
 INSERT INTO erp.month_links
@@ -140,7 +126,8 @@ async function refreshSpan(transaction: Queryable, span: Span, days: readonly Is
 /** Oldest first, which keeps the rollups in date order. */
 async function refreshSales(transaction: Queryable, days: ReplicaChanges['factDays']): Promise<void> {
   if (days === 'all') {
-    for (const span of await transaction.query<Span>(ALL_SPANS)) await refreshSpan(transaction, span, 'all');
+    const nowOrBefore = '(SELECT date FROM erp.sales_facts UNION ALL SELECT date FROM erp.month_links)';
+    for (const span of await spansOf(transaction, nowOrBefore)) await refreshSpan(transaction, span, 'all');
     return;
   }
   for (const month of [...new Set(days.map(monthStart))].sort()) {

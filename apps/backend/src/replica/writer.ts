@@ -1,6 +1,7 @@
 import type { IsoDate } from '@msd/domain';
 
 import { refreshRollups } from './rollups';
+import { IN_SPAN, spansOf } from './spans';
 import { type EntityState, saveState } from './state';
 import type { EntityName, Queryable } from './types';
 
@@ -13,6 +14,8 @@ export interface Load {
   rows: string;
   buckets: Buckets;
   state: EntityState;
+  /** `replaceRows` has been done. */
+  isWritten?: boolean;
 }
 
 /** Where a row with no branch of its own finds one: `branch` is read from `join`, which follows the row `t`. */
@@ -53,17 +56,18 @@ const insideBuckets = (buckets: Buckets): string =>
 
 export const outsideBuckets = (buckets: Buckets): string => `NOT ${insideBuckets(buckets)}`;
 
-async function replaceRows(transaction: Queryable, { name, columns, rows, buckets }: Load): Promise<void> {
+export async function replaceRows(transaction: Queryable, { name, columns, rows, buckets }: Load): Promise<void> {
   const fallback = FALLBACKS.get(name);
   const values = [...columns, 'sync_bucket'].map((column) =>
     fallback && column === 'branch_id'
       ? `t.branch_id AS mapped_branch_id, coalesce(t.branch_id, ${fallback.branch}) AS branch_id`
       : `t."${column}"`,
   );
-  await transaction.query(`
-    DELETE FROM erp.${name} WHERE ${insideBuckets(buckets)};
-    INSERT INTO erp.${name} BY NAME
-    SELECT ${values.join()} FROM ${rows} t ${fallback?.join ?? ''} ${name === 'sales_facts' ? 'ORDER BY t.date' : ''}`);
+  const insert = `INSERT INTO erp.${name} BY NAME SELECT ${values.join()} FROM ${rows} t ${fallback?.join ?? ''}`;
+  await transaction.query(`DELETE FROM erp.${name} WHERE ${insideBuckets(buckets)}`);
+  if (name !== 'sales_facts') return void (await transaction.query(insert));
+  for (const span of await spansOf(transaction, rows))
+    await transaction.query(`${insert} WHERE ${IN_SPAN} ORDER BY date`, span);
 }
 
 /** The rows whose borrowed branch is out of date, with the right one as `due_branch_id`. */
@@ -93,7 +97,7 @@ export async function writeChanges(
       await noteDays(`erp.sales_facts WHERE ${insideBuckets(load.buckets)}`);
       await noteDays(load.rows);
     }
-    await replaceRows(transaction, load);
+    if (!load.isWritten) await replaceRows(transaction, load);
     await saveState(transaction, load.name, load.state);
   }
 
