@@ -12,7 +12,7 @@ import { findMissing } from './missing';
 import { PinnedPool } from './pinnedPool';
 import { type EntityState, markRead, oldestRead, rowsIn } from './state';
 import type { EntityName, Queryable, ReplicaReader, Snapshot } from './types';
-import { type Load, replaceRows, writeChanges } from './writer';
+import { inTransaction, type Load, replaceRows, writeChanges } from './writer';
 
 const REQUIRED: readonly EntityName[] = ['branches', 'salespeople', 'users', 'customers', 'sales_facts'];
 const LINGER_MS = 5000;
@@ -90,7 +90,7 @@ export class Replica implements ReplicaReader {
     // DuckDB sums uncommitted rows on one thread. These can go in ahead: until they have a state, nothing is served,
     // and the next load replaces them all.
     await this.transact({ ...commit, loads: commit.loads.filter((load) => load !== firstFacts) });
-    await replaceRows(this.writer, firstFacts);
+    await inTransaction(this.writer, () => replaceRows(this.writer, firstFacts));
     await this.transact({ ...commit, loads: [{ ...firstFacts, isWritten: true }], dropped: [] });
   }
 
@@ -122,18 +122,13 @@ export class Replica implements ReplicaReader {
   private async transact({ loads, dropped, heldBack, readAt }: Commit): Promise<void> {
     const { database, writer } = this;
     let changed = new Set<EntityName>();
-    await writer.query('BEGIN');
-    try {
+    await inTransaction(writer, async () => {
       if (loads.length + dropped.length > 0) {
         changed = await writeChanges(writer, loads, dropped);
         await writer.query('UPDATE sync.replica SET version = version + 1');
       }
       await markRead(writer, readAt, heldBack);
-      await writer.query('COMMIT');
-    } catch (error) {
-      await writer.query('ROLLBACK').catch(() => undefined);
-      throw error;
-    }
+    });
     if (changed.size > 0) database.version++;
     for (const name of changed) this.unpublished.add(name);
     for (const name of dropped) database.states.delete(name);

@@ -50,6 +50,17 @@ const FALLBACKS = new Map<EntityName, Fallback>([
   ],
 ]);
 
+export async function inTransaction(writer: Queryable, work: () => Promise<void>): Promise<void> {
+  await writer.query('BEGIN');
+  try {
+    await work();
+    await writer.query('COMMIT');
+  } catch (error) {
+    await writer.query('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
 /** The lower bound lets DuckDB skip the blocks of older days. */
 const insideBuckets = (buckets: Buckets): string =>
   buckets === 'all' ? 'true' : `(sync_bucket >= ${Math.min(...buckets)} AND sync_bucket IN (${buckets.join()}))`;

@@ -16,7 +16,7 @@ async function relayTo(url: string) {
   const target = new URL(url);
   const sockets = new Set<Socket>();
   let allowance = Infinity;
-  let onMidRead = () => {};
+  let onMidRead: (far: Socket) => unknown = () => {};
   const relay = createServer((near) => {
     const far = connect(Number(target.port), target.hostname);
     for (const socket of [near, far]) {
@@ -29,7 +29,7 @@ async function relayTo(url: string) {
       if (isHeld) return;
       if ((allowance -= bytes.length) > 0) return void near.write(bytes);
       [isHeld, allowance] = [true, Infinity];
-      onMidRead();
+      onMidRead(far);
     });
   }).listen(0, '127.0.0.1');
   await once(relay, 'listening');
@@ -38,7 +38,7 @@ async function relayTo(url: string) {
   return {
     url: Object.assign(new URL(url), { port: (relay.address() as AddressInfo).port }).href,
     cut,
-    interrupt: (action: () => unknown) => void ([allowance, onMidRead] = [MID_READ_BYTES, action]),
+    interrupt: (action: typeof onMidRead) => void ([allowance, onMidRead] = [MID_READ_BYTES, action]),
   };
 }
 
@@ -84,7 +84,7 @@ for (const { engine, start, lock } of SERVERS) {
 
     it('gives up on a read that falls silent', async () => {
       const { relay, replica, expectAfterSync } = await behindTheErp('?timeout=5');
-      relay.interrupt(() => {});
+      relay.interrupt((far) => far.pause());
       await expectAfterSync(100, true);
       expect(replica.log.at(-1)).toContain('no answer within 5 s');
       await expectAfterSync(100 + MANY, false);

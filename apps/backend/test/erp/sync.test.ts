@@ -75,6 +75,42 @@ describe.each(ENGINES)('syncing from %s', (engine) => {
     expect(await replica.values(sql)).toEqual(expected);
   });
 
+  it('tells apart NULL, zero, signs, magnitudes and the columns that hold them', async () => {
+    const erp = await createErp(engine, {
+      invoices: [{ invoice_no: 'I', invoice_date: '2000-01-01', open_amount: 1 }],
+    });
+    await erp.run('ALTER TABLE msd_sales_facts ADD cost decimal(18,4)');
+    await erp.run('ALTER TABLE msd_sales_facts ADD weight_lb decimal(18,4)');
+    const replica = await openReplica(erp.url);
+    const follows = async (entity: string, columns: string[], values: unknown[]) => {
+      const settings = columns.map((column, at) => `${column} = ${values[at] === null ? 'NULL' : `'${values[at]}'`}`);
+      await erp.run(`UPDATE msd_${entity} SET ${settings}`);
+      await replica.syncNow('recent');
+      expect(await replica.values(`SELECT [${columns}] FROM erp.${entity}`)).toEqual([values]);
+    };
+    // Each pair is followed by its mirror image.
+    for (const pair of [
+      [null, 0],
+      [null, 1],
+      [0, 1],
+      [-1, 1],
+      [10_000, 1],
+      [10_000, 10_000],
+      [1, 1],
+    ]) {
+      await follows('sales_facts', ['cost', 'weight_lb'], pair);
+      await follows('sales_facts', ['cost', 'weight_lb'], [...pair].reverse());
+    }
+    for (const dates of [
+      ['2000-01-01', '2000-01-01'],
+      ['2000-01-01', '2000-01-02'],
+      ['2000-01-02', '2000-01-01'],
+      ['2000-01-02', null],
+    ]) {
+      await follows('invoices', ['invoice_date', 'due_date'], dates);
+    }
+  });
+
   it('equals the ERP, rollups included, after any edits', async () => {
     const erp = await createErp(engine);
     const replica = await openReplica(erp.url);

@@ -65,9 +65,10 @@ describe.each(ENGINES)('values from %s', (engine) => {
 
   it('keeps text as it is, but for padding and line breaks', async () => {
     const ids = ['007', '1.0', 'a', 'A', '__proto__', 'a/b', `O'Brien "4\\" 100%`, 'Müller 钢', 'NULL', '#1,2'];
-    const rows = [...ids, '\u00a0 x\r\ny\t', ''].map((c) => ({ c }));
+    ids.push('\\N', '\\.', 'C:\\new\\r\\n', 'a\tb\vc\fd\be');
+    const rows = [...ids, '\u00a0 x\r\ny\t', 'x\ry\n\\z', ''].map((c) => ({ c }));
     const { column } = await loadFacts(engine, TEXTS, rows);
-    expect(await column('customer_id')).toEqual([...ids, 'x y', null]);
+    expect(await column('customer_id')).toEqual([...ids, 'x y', 'x y \\z', null]);
     expect(await column('product_group')).toEqual(rows.map(() => null));
   });
 

@@ -29,13 +29,13 @@ function text({ sql, kind }: Operand): string {
 
 const line = (texts: string[]): string => `concat(${texts.join(`, '${FIELD_SEPARATOR}', `)})`;
 
-/** Numbers and dates are hashed as they are stored, since spelling them out takes longer than the hash. */
+/** Decimals and dates are hashed as they are stored, since spelling them out takes longer than the hash. */
 function seededHash(seed: string, value: Operand): string {
   const sql = text(value);
   if (value.kind === 'decimal') {
-    // PostgreSQL's hash of a numeric leaves out the sign, and hands on the seed for 0 and NaN.
-    const sort = `CASE WHEN ${sql} > 0 THEN 0 WHEN ${sql} < 0 THEN 1 WHEN ${sql} = 0 THEN 2 ELSE 3 END`;
-    return `hashint4extended(${sort}, hash_numeric_extended(coalesce(${sql}, 0), ${seed}))`;
+    // PostgreSQL's hash of a numeric has no sign. This also tells NULL from 0.
+    const sign = `coalesce(numeric_cmp(${sql}, 0), 2)`;
+    return `hashint4extended(${sign}, hash_numeric_extended(coalesce(${sql}, 0), ${seed}))`;
   }
   if (isCalendarKind(value.kind)) return `timestamp_hash_extended(coalesce(${sql}, '4000-01-01 BC'), ${seed})`;
   return `hashtextextended(coalesce(${sql}::text, '') COLLATE "C", ${seed})`;
