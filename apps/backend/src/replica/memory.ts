@@ -30,7 +30,7 @@ export class MemoryBudget {
 
   async apply(database: Queryable, isFirstLoad: boolean): Promise<void> {
     const megabytes = Math.ceil(this.wantedMb * (isFirstLoad ? FIRST_LOAD_SHARE : 1));
-    const worthwhile = isFirstLoad ? Infinity : Math.max(1, Math.round(this.rows / ROWS_PER_THREAD));
+    const worthwhile = isFirstLoad ? Infinity : Math.max(2, Math.round(this.rows / ROWS_PER_THREAD));
     const threads = Math.min(availableParallelism(), Math.floor(megabytes / MB_PER_THREAD), worthwhile);
     if (megabytes === this.grantedMb && threads === this.threads) return;
     await database.query(`SET memory_limit = '${megabytes}MB'; SET threads = ${threads}`);

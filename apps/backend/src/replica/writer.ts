@@ -1,5 +1,6 @@
 import type { IsoDate } from '@msd/domain';
 
+import { numberKeysOf } from './numberKeys';
 import { refreshRollups } from './rollups';
 import { IN_SPAN, spansOf } from './spans';
 import { type EntityState, saveState } from './state';
@@ -50,6 +51,13 @@ const FALLBACKS = new Map<EntityName, Fallback>([
   ],
 ]);
 
+/** By what they are looked up by, so that DuckDB can skip most of their blocks. */
+const STORED_ORDER: Partial<Record<EntityName, string>> = {
+  order_lines: 'ORDER BY t.order_no',
+  stock_items: 'ORDER BY t.part_id',
+  stock_lots: 'ORDER BY t.part_id',
+};
+
 export async function inTransaction(writer: Queryable, work: () => Promise<void>): Promise<void> {
   await writer.query('BEGIN');
   try {
@@ -74,9 +82,9 @@ export async function replaceRows(transaction: Queryable, { name, columns, rows,
       ? `t.branch_id AS mapped_branch_id, coalesce(t.branch_id, ${fallback.branch}) AS branch_id`
       : `t."${column}"`,
   );
-  const insert = `INSERT INTO erp.${name} BY NAME SELECT ${values.join()} FROM ${rows} t ${fallback?.join ?? ''}`;
+  const insert = `INSERT INTO erp.${name} BY NAME SELECT ${[...values, ...numberKeysOf(name, 't')].join()} FROM ${rows} t ${fallback?.join ?? ''}`;
   await transaction.query(`DELETE FROM erp.${name} WHERE ${insideBuckets(buckets)}`);
-  if (name !== 'sales_facts') return void (await transaction.query(insert));
+  if (name !== 'sales_facts') return void (await transaction.query(`${insert} ${STORED_ORDER[name] ?? ''}`));
   for (const span of await spansOf(transaction, rows))
     await transaction.query(`${insert} WHERE ${IN_SPAN} ORDER BY date`, span);
 }
