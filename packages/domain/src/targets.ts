@@ -1,5 +1,5 @@
 import { percentOf } from './amounts';
-import { type DateRange, type IsoMonth, monthRange, overlap, workingDays } from './dates';
+import { type DateRange, type IsoMonth, monthOf, monthRange, overlap, workingDays } from './dates';
 
 export interface TargetProgress {
   /** Null if there is none. Zero if the range has no working day. */
@@ -18,6 +18,7 @@ export interface TargetProgress {
 
 /** The share of a month's target that falls in `range`, by working days. */
 export function targetShare(range: DateRange, month: IsoMonth): number {
+  if (monthOf(range.from) < month && month < monthOf(range.to)) return 1;
   const wholeMonth = monthRange(month);
   return workingDays(overlap(range, wholeMonth)) / workingDays(wholeMonth);
 }

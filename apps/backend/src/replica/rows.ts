@@ -1,6 +1,8 @@
 import {
+  type DuckDBDataChunk,
   type DuckDBDateValue,
   type DuckDBDecimalValue,
+  type DuckDBDoubleVector,
   type DuckDBListValue,
   type DuckDBMaterializedResult,
   type DuckDBStructValue,
@@ -57,25 +59,50 @@ function converter(type: DuckDBType): Convert {
   return (value) => (value === null ? null : convert(value));
 }
 
-/** With one converter for each column, and no further trip to the thread pool. */
-export function toColumns(result: DuckDBMaterializedResult): Columns {
-  const chunks = Array.from({ length: result.chunkCount }, (_, index) => result.getChunk(index));
-  const columns = result.columnNames().map((name, column) => {
-    const convert = converter(result.columnType(column));
-    const values = new Array<unknown>(result.rowCount);
-    let filled = 0;
-    for (const chunk of chunks) {
-      const vector = chunk.getColumnVector(column);
-      for (let row = 0, count = vector.itemCount; row < count; row++) values[filled++] = convert(vector.getItem(row));
-    }
-    return [name, values];
-  });
-  return Object.fromEntries(columns);
+type Chunks = DuckDBDataChunk[];
+
+const chunksOf = (result: DuckDBMaterializedResult): Chunks =>
+  Array.from({ length: result.chunkCount }, (_, index) => result.getChunk(index));
+
+function valuesOf(result: DuckDBMaterializedResult, chunks: Chunks, column: number): unknown[] {
+  const convert = converter(result.columnType(column));
+  const values = new Array<unknown>(result.rowCount);
+  let filled = 0;
+  for (const chunk of chunks) {
+    const vector = chunk.getColumnVector(column);
+    for (let row = 0, count = vector.itemCount; row < count; row++) values[filled++] = convert(vector.getItem(row));
+  }
+  return values;
 }
 
+/** In a loop of its own, which V8 runs without making an object of each number. */
+function doublesOf(result: DuckDBMaterializedResult, chunks: Chunks, column: number): Float64Array {
+  const values = new Float64Array(result.rowCount);
+  let filled = 0;
+  for (const chunk of chunks) {
+    const vector = chunk.getColumnVector(column) as DuckDBDoubleVector;
+    for (let row = 0, count = vector.itemCount; row < count; row++) values[filled++] = vector.getItem(row) ?? 0;
+  }
+  return values;
+}
+
+export function toColumns(result: DuckDBMaterializedResult): Columns {
+  const chunks = chunksOf(result);
+  return Object.fromEntries(
+    result.columnNames().map((name, column) => {
+      const read = result.columnTypeId(column) === DuckDBTypeId.DOUBLE ? doublesOf : valuesOf;
+      return [name, read(result, chunks, column)];
+    }),
+  );
+}
+
+/** Column by column, with one converter for each, and with no further trip to the thread pool. */
 export function toRows<Row>(result: DuckDBMaterializedResult): Row[] {
-  const columns = Object.entries(toColumns(result));
-  const rows = (columns[0]?.[1] ?? []).map((): Record<string, unknown> => ({}));
-  for (const [name, values] of columns) rows.forEach((row, at) => (row[name] = values[at]));
+  const chunks = chunksOf(result);
+  const rows = Array.from({ length: result.rowCount }, (): Record<string, unknown> => ({}));
+  result.columnNames().forEach((name, column) => {
+    const values = valuesOf(result, chunks, column);
+    rows.forEach((row, at) => (row[name] = values[at]));
+  });
   return rows as Row[];
 }

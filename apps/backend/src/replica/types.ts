@@ -6,8 +6,8 @@ export type EntityName =
 /** Bound to `$name`. An array binds as `VARCHAR[]`. Names that the SQL does not use are ignored. */
 export type SqlParams = Record<string, string | number | boolean | null | readonly string[]>;
 
-/** A result's values, by the name of their column. */
-export type Columns = Record<string, unknown[]>;
+/** A result's values, by the name of their column. In a DOUBLE column, NULL reads as 0. */
+export type Columns = Record<string, unknown[] | Float64Array>;
 
 export interface Queryable {
   /** Decimals and big integers come back as numbers, dates as `YYYY-MM-DD`, lists as arrays, structs as objects. */
@@ -26,7 +26,7 @@ export interface Snapshot extends Queryable {
   refreshedAt: IsoTime;
   stale: boolean;
   missing: ErpFeature[];
-  /** The same values as `query` gives, without the cost of an object for each row. */
+  /** Spares a long result the cost of an object for each row. */
   queryColumns(sql: string, params?: SqlParams): Promise<Columns>;
   /** Built once for all readers of the same data, and keyed by the identity of `derivation`. */
   derive<Value>(derivation: Derivation<Value>): Promise<Value>;

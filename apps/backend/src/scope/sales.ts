@@ -15,8 +15,8 @@ async function run(snapshot: Snapshot, bounds: Bounds, statement: Statement): Pr
 }
 
 function sumsReader({ missing }: Snapshot, columns: Columns): (at: number) => Sums {
-  const totals = (name: string, isKnown = true): (number | null)[] | undefined =>
-    isKnown ? (columns[`${name} total`] as (number | null)[]) : undefined;
+  const totals = (name: string, isKnown = true): Float64Array | undefined =>
+    isKnown ? (columns[`${name} total`] as Float64Array) : undefined;
   const [hasCost, hasWeight] = [!missing.includes('cost'), !missing.includes('weight')];
   const [sales, costs, weights] = [totals('sales'), totals('cost', hasCost), totals('weight_lb', hasWeight)];
   const uncosted = totals('uncosted_sales', hasCost);
@@ -39,7 +39,7 @@ async function readRows<Field extends SalesField>(
 ): Promise<SalesRow<Field>[]> {
   const [columns, names] = await run(snapshot, bounds, statement);
   const sumsAt = sumsReader(snapshot, columns);
-  const rows = (columns.span ?? []).map((span, at): Record<string, unknown> => ({ span, sums: sumsAt(at) }));
+  const rows = (columns.span as number[]).map((span, at): Record<string, unknown> => ({ span, sums: sumsAt(at) }));
   const namers: Partial<Record<SalesField, (key: unknown) => unknown>> = names;
   for (const field of fields) {
     const [keys = [], name] = [columns[field], namers[field]];

@@ -103,7 +103,7 @@ export async function customer360(reader: ScopedReader, params: SalesFilter & { 
   const [history, topProducts, openWork, due] = await Promise.all([
     loadHistory(reader, account.id, range, year),
     loadTopProducts(reader, account.id, year),
-    loadOpenWork(reader, { id: account.id, name: account.name }),
+    loadOpenWork(reader, { id: account.id }),
     reader.has('invoices') ? loadDue(reader, account.id) : null,
   ]);
   return {
