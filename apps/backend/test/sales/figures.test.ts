@@ -69,6 +69,20 @@ async function checkAnalysis({ read, view, range }) {
   }
 }
 
+async function checkLinePages({ read, view, range }) {
+  const dates = within(view.credited, range)
+    .filter(({ type }) => type === 'invoice')
+    .map(({ date }) => date)
+    .sort();
+  for (const sort of ['date', '-date']) {
+    const { rows } = await read('salesLines', { sort, limit: 500 });
+    expect(rows.map(({ date }) => date)).toEqual(sort === 'date' ? dates : dates.toReversed());
+    for (const offset of [1, Math.floor(dates.length / 2), Math.max(0, dates.length - 2)]) {
+      expect((await read('salesLines', { sort, offset, limit: 3 })).rows).toEqual(rows.slice(offset, offset + 3));
+    }
+  }
+}
+
 function isSlipping(history) {
   const recent = sumsOf(within(history, { from: shift(TODAY, -89), to: TODAY })).sales;
   const before = sumsOf(within(history, { from: shift(TODAY, -179), to: shift(TODAY, -90) })).sales;
@@ -196,7 +210,14 @@ async function checkView(erp, { username, branch, dates }) {
     ).toEqual([]);
     return answer;
   }
-  for (const check of [checkScoreboard, checkAnalysis, checkProfiles, checkReceivables, checkSnapshot]) {
+  for (const check of [
+    checkScoreboard,
+    checkAnalysis,
+    checkLinePages,
+    checkProfiles,
+    checkReceivables,
+    checkSnapshot,
+  ]) {
     await check({ read, statusOf, view, erp, dates, range: rangeOf(dates) });
   }
 }

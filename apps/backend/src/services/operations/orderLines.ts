@@ -29,9 +29,12 @@ export async function withNames(reader: ScopedReader, lines: UnnamedLine[]): Pro
 
 /** Every line of the order that the user may see. */
 export async function loadLinesOf(reader: ScopedReader, orderNo: string): Promise<OrderLine[]> {
-  const lines = await reader.query<UnnamedLine>(
-    `SELECT unnest(${LINE}) FROM user_order_lines WHERE order_no = $orderNo ORDER BY line`,
+  const lines = await reader.query<{ shown: UnnamedLine }>(
+    `SELECT ${LINE} AS shown FROM user_order_lines WHERE order_no = $orderNo ORDER BY line`,
     { orderNo },
   );
-  return withNames(reader, lines);
+  return withNames(
+    reader,
+    lines.map(({ shown }) => shown),
+  );
 }
