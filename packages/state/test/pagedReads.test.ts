@@ -51,6 +51,20 @@ describe('a paged read', () => {
     expect(idsOf((await world.show(device, () => useRead('customers', {}))).now)).toEqual(ranking().slice(0, 100));
   });
 
+  test('hands over as new only the rows that a refresh changed, wherever the others moved', async () => {
+    const customers = addCustomers(700);
+    const screen = await world.show(await world.device('owen'), () => usePagedRead('customers', {}));
+    while (screen.now.hasMore) await perform(() => screen.now.loadMore());
+    const before = screen.now.data!.rows;
+    await perform(() => screen.now.refresh());
+    expect(screen.now.data!.rows).toBe(before);
+
+    customers[650]!.sales = 20_000;
+    await perform(() => screen.now.refresh());
+    expect(idsOf(screen.now)).toEqual(ranking());
+    expect(screen.now.data!.rows.filter((row) => !before.includes(row))).toMatchObject([{ id: 'C650', sales: 20_000 }]);
+  });
+
   test("keeps the previous search's rows on show, flagged, but never another branch's", async () => {
     const device = await world.device('owen');
     const screen = await world.show(

@@ -24,6 +24,8 @@ function statusOf(held: HeldRead | undefined, online: boolean, isSettled: boolea
 /** Runs `task`, and is true for as long as it runs for the current `id`. */
 function useBusy(id: string): [boolean, (task: () => Promise<unknown>) => Promise<void>] {
   const [busyId, setBusyId] = useState<string | null>(null);
+  // Ending here, in the render that brings the new id, spares the screen another when the task settles.
+  if (busyId !== null && busyId !== id) setBusyId(null);
   const track = useCallback(
     async (task: () => Promise<unknown>) => {
       setBusyId(id);

@@ -10,6 +10,7 @@ import type { RootState } from '../rootState';
 import { fetchRead, type ReadEntry, savedEntry } from './fetchRead';
 import { requestOf } from './keys';
 import { fetchMore, fetchRows, firstPageOf, isPage, onlyFirstPage, type PageRange } from './pages';
+import { keepRows, keepUnchanged } from './sharing';
 
 const KEEP_IN_MEMORY_SECONDS = 300;
 
@@ -53,9 +54,11 @@ async function fetchEntry(
   held: ReadEntry | null,
 ): Promise<ReadEntry> {
   const firstPage = firstPageOf(requestOf(key));
-  const fetchPage = (range: PageRange): Promise<ErpStatus & Page<unknown>> =>
-    fetchRead(context, account, key, range) as Promise<ErpStatus & Page<unknown>>;
   const list = held && isPage(held.payload) ? held.payload : null;
+  async function fetchPage(range?: PageRange): Promise<ErpStatus & Page<unknown>> {
+    const page = (await fetchRead(context, account, key, range)) as ErpStatus & Page<unknown>;
+    return list ? keepRows(list.rows, page, (range ?? firstPage).offset - firstPage.offset) : page;
+  }
 
   let payload: ErpStatus;
   if (held && list && fetch === 'more') {
@@ -66,11 +69,9 @@ async function fetchEntry(
     const pages = Math.ceil(list.rows.length / firstPage.limit);
     payload = await fetchRows(fetchPage, firstPage.offset, pages * firstPage.limit);
   } else {
-    const entry = { key, payload: await fetchRead(context, account, key), fetchedAt: serverTime(context) };
-    void account.cache.put(entry);
-    return entry;
+    payload = await fetchPage();
   }
-  const entry = { key, payload, fetchedAt: serverTime(context) };
+  const entry = { key, payload: keepUnchanged(held?.payload, payload), fetchedAt: serverTime(context) };
   void account.cache.put({ ...entry, payload: onlyFirstPage(payload, firstPage) });
   return entry;
 }
@@ -113,6 +114,8 @@ export const readsApi = createApi({
   keepUnusedDataFor: KEEP_IN_MEMORY_SECONDS,
   endpoints: (build) => ({
     read: build.query<HeldRead, ReadArgs>({
+      // It matches rows by their place, and all at once. See sharing.ts.
+      structuralSharing: false,
       serializeQueryArgs: ({ queryArgs }) => memoryKey(queryArgs),
       queryFn: async (args, { extra }): Promise<{ data: HeldRead }> => ({
         data: await load(extra as Context, args, heldRead(extra as Context, args)),
