@@ -159,6 +159,20 @@ test.describe('with 1,000 salespeople', () => {
     expect(drawn).toContain('Seller 60');
   });
 
+  test('Tab goes from row to row, both ways, while the rows are recycled', async ({ page, server }) => {
+    await signIn(page, server, 'owen', 'scoreboard');
+    const opener = (index: number) => page.getByRole('button', { name: `Open Seller ${index}`, exact: true });
+    await opener(2).focus();
+    for (let index = 3; index <= 70; index += 1) {
+      await page.keyboard.press('Tab');
+      await expect(opener(index)).toBeFocused();
+    }
+    for (let index = 69; index >= 2; index -= 1) {
+      await page.keyboard.press('Shift+Tab');
+      await expect(opener(index)).toBeFocused();
+    }
+  });
+
   test('a long Scoreboard loads as it scrolls, draws few rows, and is found as it was left', async ({
     page,
     server,
@@ -171,9 +185,11 @@ test.describe('with 1,000 salespeople', () => {
       await page.mouse.wheel(0, 50_000);
       await expect(last).toBeInViewport({ timeout: 300 });
     }).toPass({ intervals: [0] });
-    const ranks = (await rows.allTextContents()).slice(1, -1).map((text) => parseInt(text));
-    expect(ranks.length).toBeLessThan(80);
-    expect(ranks).toEqual([...ranks].sort((a, b) => a - b));
+    await expect(async () => {
+      const ranks = (await rows.allTextContents()).slice(1, -1).map((text) => parseInt(text));
+      expect(ranks.length).toBeLessThan(80);
+      expect(ranks).toEqual([...ranks].sort((a, b) => a - b));
+    }).toPass({ timeout: 20_000 });
     await expect(page.getByRole('columnheader', { name: 'Margin' })).toBeInViewport();
 
     await last.click();

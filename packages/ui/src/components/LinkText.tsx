@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useColors } from '../theme/themes';
 import { SPACE, TOUCH_TARGET } from '../theme/tokens';
 
 import { Text, type TextVariant } from './Text';
@@ -17,9 +16,8 @@ interface LinkTextProps {
 
 /** A name that opens its record. It takes the room of its text, and a thumb's room for taps. */
 export function LinkText({ children, onPress, variant = 'strong', numberOfLines }: LinkTextProps): ReactElement {
-  const colors = useColors();
   const text = (
-    <Text variant={variant} numberOfLines={numberOfLines} style={onPress && { color: colors.link }}>
+    <Text variant={variant} numberOfLines={numberOfLines} tone={onPress && 'link'}>
       {children}
     </Text>
   );

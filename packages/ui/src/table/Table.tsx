@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { createContext, type ReactElement, use, useMemo, useRef } from 'react';
-import { ActivityIndicator, type ScrollViewProps, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { createContext, type ReactElement, use, useCallback, useLayoutEffect, useRef } from 'react';
+import { ActivityIndicator, type ScrollViewProps, StyleSheet, View } from 'react-native';
 
 import { Card, CARD_PADDING, CardInset } from '../components/Card';
 import { EmptyState } from '../components/states';
@@ -8,10 +8,10 @@ import { useMeasuredWidth } from '../layout/width';
 import { useColors } from '../theme/themes';
 import { SPACE } from '../theme/tokens';
 
-import { CHEVRON_WIDTH, columnWidths } from './columnWidths';
-import { BodyRow, BottomEdge, hasTotals, HeadRow, type Shape, TotalRow } from './rows';
+import { BodyRow, BottomEdge, hasTotals, HeadRow, TotalRow } from './rows';
 import { AroundList, Held, ListScroller, PIN_TOTALS_AFTER, Sideways } from './sideways';
 import type { TableProps } from './types';
+import { type Shape, useShape } from './useShape';
 import type { ListParts } from './viewport';
 
 /** The one table of all screens. Unless it is `plain`, it is the screen's scroller and brings its own padding. */
@@ -21,43 +21,31 @@ export function Table<Row, SortKey extends string = string>(props: TableProps<Ro
   return props.plain ? <PlainTable {...table} /> : <ListTable {...table} />;
 }
 
-function useShape<Row>(
-  { columns, rows, onRowPress, plain }: TableProps<Row>,
-  available: number,
-): Shape<Row> & { width: number } {
-  const { fontScale } = useWindowDimensions();
-  const hasChevrons = onRowPress !== undefined;
-  const reserved = hasChevrons ? CHEVRON_WIDTH : 0;
-  const hasRows = rows.length > 0;
-  // As text, so that a further page that fits the same widths keeps the shape, and redraws no cell.
-  const measured = useMemo(
-    () => columnWidths(columns, rows, { available, fontScale, reserved }).join(),
-    [columns, rows, available, fontScale, reserved],
-  );
-  return useMemo(() => {
-    const widths = measured.split(',').map(Number);
-    const width = hasRows ? widths.reduce((sum, each) => sum + each, reserved) : 0;
-    const isFramed = !plain && width + 2 * (SPACE.lg + 1) <= available;
-    return { columns, widths, width, hasChevrons, isFramed, scrolls: width > available };
-  }, [columns, measured, hasRows, available, hasChevrons, reserved, plain]);
-}
-
-function bodyRow<Row>(table: TableProps<Row>, shape: Shape<Row>, row: Row, index: number): ReactElement {
+/** Gives what draws a row. The rows get one handler for good, so that a render of the screen redraws none of them. */
+function useBodyRow<Row>(table: TableProps<Row>, shape: Shape<Row>): (row: Row, index: number) => ReactElement {
   const { columns, rowKey, rowName, onRowPress, canPress, selectedKey, plain } = table;
-  const key = rowKey(row, index);
-  const firstCell = rowName?.(row) ?? columns[0]?.cell(row);
-  return (
-    <BodyRow
-      // A key would stop the list from recycling its rows.
-      key={plain ? key : undefined}
-      shape={shape}
-      row={row}
-      name={typeof firstCell === 'string' ? firstCell : `row ${index + 1}`}
-      onPress={onRowPress && (canPress?.(row) ?? true) ? () => onRowPress(row) : undefined}
-      isSelected={key === selectedKey}
-      isFirst={index === 0}
-    />
-  );
+  const latest = useRef(onRowPress);
+  useLayoutEffect(() => {
+    latest.current = onRowPress;
+  });
+  const open = useCallback((row: Row) => latest.current?.(row), []);
+
+  return function bodyRow(row, index) {
+    const opens = onRowPress && (canPress?.(row) ?? true);
+    const name = opens && (rowName?.(row) ?? columns[0]?.cell(row));
+    return (
+      <BodyRow
+        // A key would stop the list from recycling its rows.
+        key={plain ? rowKey(row, index) : undefined}
+        shape={shape}
+        row={row}
+        name={typeof name === 'string' ? name : `row ${index + 1}`}
+        onOpen={opens ? open : undefined}
+        isSelected={rowKey(row, index) === selectedKey}
+        isFirst={index === 0}
+      />
+    );
+  };
 }
 
 function PlainTable<Row>(table: TableProps<Row>): ReactElement {
@@ -65,6 +53,7 @@ function PlainTable<Row>(table: TableProps<Row>): ReactElement {
   const inset = use(CardInset);
   const [available, onLayout] = useMeasuredWidth(SPACE.lg + CARD_PADDING - inset);
   const shape = useShape(table, available);
+  const bodyRow = useBodyRow(table, shape);
   return (
     <View onLayout={onLayout} style={{ marginHorizontal: -inset }} testID={testID}>
       {rows.length === 0 ? (
@@ -73,7 +62,7 @@ function PlainTable<Row>(table: TableProps<Row>): ReactElement {
         <Sideways width={shape.width} scrolls={shape.scrolls}>
           <View role="table" aria-label={label}>
             <HeadRow shape={shape} isTop={false} sort={sort} onSort={onSort} />
-            {rows.map((row, index) => bodyRow(table, shape, row, index))}
+            {rows.map(bodyRow)}
             {hasTotals(columns) && <TotalRow shape={shape} isBottom={false} />}
           </View>
         </Sideways>
@@ -101,6 +90,7 @@ function ListTable<Row>(table: TableProps<Row>): ReactElement {
   const list = useRef<FlashListRef<Row>>(null);
   const [available, onLayout] = useMeasuredWidth(0);
   const shape = useShape(table, available);
+  const bodyRow = useBodyRow(table, shape);
   const margin = shape.isFramed ? SPACE.lg : 0;
   const hasRows = rows.length > 0;
   const foot = hasTotals(columns) ? <TotalRow shape={shape} isBottom /> : null;
@@ -137,7 +127,7 @@ function ListTable<Row>(table: TableProps<Row>): ReactElement {
             ref={list}
             data={rows}
             keyExtractor={rowKey}
-            renderItem={({ item, index }) => bodyRow(table, shape, item, index)}
+            renderItem={({ item, index }) => bodyRow(item, index)}
             renderScrollComponent={renderScroller}
             ListEmptyComponent={<Card>{empty ?? <EmptyState />}</Card>}
             ListFooterComponent={hasRows && foot === null ? <BottomEdge shape={shape} /> : null}

@@ -1,70 +1,16 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { currentState, Touchable } from '../components/Touchable';
 import { useColors } from '../theme/themes';
-import { RADIUS, type Tone, TOUCH_TARGET } from '../theme/tokens';
+import { RADIUS, TOUCH_TARGET } from '../theme/tokens';
 
-import { CELL_PADDING, CHEVRON_WIDTH, EDGE_PADDING } from './columnWidths';
-import { Held } from './sideways';
+import { Cell, FilledCell } from './cells';
+import { CHEVRON_WIDTH } from './columnWidths';
 import type { Column, TableProps } from './types';
-
-/** What all rows of a table share. */
-export interface Shape<Row> {
-  columns: readonly Column<Row>[];
-  widths: number[];
-  scrolls: boolean;
-  hasChevrons: boolean;
-  /** The table is a card of its own, so the rows draw its sides and corners. */
-  isFramed: boolean;
-}
-
-interface CellProps<Row> extends ViewProps {
-  shape: Shape<Row>;
-  index: number;
-  background: string;
-}
-
-function Cell<Row>({ shape, index, background, style, ...props }: CellProps<Row>): ReactElement {
-  const { border } = useColors();
-  const { columns, widths, scrolls, hasChevrons } = shape;
-  const box: ViewStyle = {
-    flexBasis: widths[index],
-    flexGrow: columns[index]?.grow ?? (index === 0 ? 3 : 1),
-    flexShrink: scrolls ? 0 : 1,
-    alignItems: columns[index]?.numeric ? 'flex-end' : 'stretch',
-    paddingLeft: index === 0 ? EDGE_PADDING : CELL_PADDING,
-    paddingRight: index === columns.length - 1 && !hasChevrons ? EDGE_PADDING : CELL_PADDING,
-  };
-  if (index > 0 || !scrolls) return <View role="cell" {...props} style={[styles.cell, box, style]} />;
-  const edge = { backgroundColor: background, borderRightWidth: 1, borderColor: border };
-  return <Held role="cell" {...props} style={[styles.cell, box, edge, style]} />;
-}
-
-interface ContentProps<Row> {
-  column: Column<Row>;
-  content: ReactNode;
-  tone?: Tone;
-  isTotal?: boolean;
-}
-
-function Content<Row>({ column, content, tone, isTotal }: ContentProps<Row>): ReactNode {
-  if (typeof content !== 'string' && typeof content !== 'number') return content;
-  return (
-    <Text
-      variant={column.strong || isTotal ? 'strong' : 'body'}
-      tone={tone}
-      numeric={column.numeric}
-      numberOfLines={column.numeric ? undefined : 3}
-      // A phone's screen reader knows no tables, so each figure says what it is.
-      aria-label={Platform.OS !== 'web' && column.numeric ? `${column.title} ${content}` : undefined}
-    >
-      {content}
-    </Text>
-  );
-}
+import type { Shape } from './useShape';
 
 function useRowStyle<Row>({ isFramed }: Shape<Row>, backgroundColor: string): ViewStyle[] {
   return [styles.row, { backgroundColor, borderColor: useColors().border }, isFramed ? styles.sides : {}];
@@ -77,7 +23,8 @@ export function HeadRow<Row>({ shape, isTop, sort, onSort }: HeadProps<Row>): Re
   const style = [useRowStyle(shape, surface), styles.head, isTop && styles.top, shape.isFramed && styles.topCorners];
   return (
     <View role="row" style={style}>
-      {shape.columns.map(({ title, numeric, sortKey }, index) => {
+      {shape.columns.map(({ column: { title, numeric, sortKey }, slot }) => {
+        const padding = Math.min(slot.paddingLeft, slot.paddingRight);
         const order = sort === `-${sortKey}` ? 'descending' : sortKey && sort === sortKey ? 'ascending' : undefined;
         const isNextDown = order ? order === 'ascending' : numeric;
         const label = (
@@ -88,7 +35,7 @@ export function HeadRow<Row>({ shape, isTop, sort, onSort }: HeadProps<Row>): Re
         return (
           <Cell
             key={title}
-            {...{ shape, index, 'aria-sort': order }}
+            {...{ slot, 'aria-sort': order }}
             role="columnheader"
             background={surface}
             style={styles.headCell}
@@ -97,7 +44,11 @@ export function HeadRow<Row>({ shape, isTop, sort, onSort }: HeadProps<Row>): Re
               <Touchable
                 onPress={() => onSort(isNextDown ? `-${sortKey}` : sortKey)}
                 accessibilityHint={order ? `Sorted ${order}. Reverses the order` : 'Sorts by this column'}
-                style={[styles.sorter, numeric && styles.sorterAtEnd]}
+                style={[
+                  styles.sorter,
+                  numeric && styles.sorterAtEnd,
+                  { marginHorizontal: -padding, paddingHorizontal: padding },
+                ]}
               >
                 {label}
                 {order && <Icon name={order === 'ascending' ? 'arrow-up' : 'arrow-down'} size={12} color={text} />}
@@ -117,41 +68,36 @@ interface BodyProps<Row> {
   shape: Shape<Row>;
   row: Row;
   name: string;
-  onPress: (() => void) | undefined;
+  onOpen: ((row: Row) => void) | undefined;
   isSelected: boolean;
   isFirst: boolean;
 }
 
-export function BodyRow<Row>({ shape, row, name, onPress, isSelected, isFirst }: BodyProps<Row>): ReactElement {
+/** One element for all rows, which a recycled row therefore leaves alone. */
+const CHEVRON = <Icon name="chevron-right" />;
+
+function DrawnRow<Row>({ shape, row, name, onOpen, isSelected, isFirst }: BodyProps<Row>): ReactElement {
   const colors = useColors();
   const background = isSelected ? colors.tint : colors.surface;
   const style = [useRowStyle(shape, background), !isFirst && styles.top];
-  // A refresh that changes nothing redraws no cell, as long as the screen keeps its columns.
-  const figures = useMemo(
-    () =>
-      shape.columns.map((column, index) => {
-        const caption = column.caption?.(row);
-        return (
-          <Cell key={column.title} shape={shape} index={index} background={background}>
-            <Content column={column} content={column.cell(row)} tone={column.tone?.(row)} />
-            {caption ? (
-              <Text variant="caption" numeric={column.numeric} numberOfLines={2}>
-                {caption}
-              </Text>
-            ) : null}
-          </Cell>
-        );
-      }),
-    [shape, row, background],
-  );
+  const onPress = onOpen && (() => onOpen(row));
   const cells = (
     <>
-      {figures}
+      {shape.columns.map(({ column, slot }) => (
+        <FilledCell
+          key={column.title}
+          slot={slot}
+          background={background}
+          content={column.cell(row)}
+          caption={column.caption?.(row)}
+          tone={column.tone?.(row)}
+        />
+      ))}
       {shape.hasChevrons && (
         <View role="cell" style={styles.chevron}>
           {onPress && (
             <Touchable aria-label={`Open ${name}`} onPress={onPress} style={styles.opener}>
-              <Icon name="chevron-right" />
+              {CHEVRON}
             </Touchable>
           )}
         </View>
@@ -177,6 +123,8 @@ export function BodyRow<Row>({ shape, row, name, onPress, isSelected, isFirst }:
   );
 }
 
+export const BodyRow = memo(DrawnRow) as typeof DrawnRow;
+
 export const hasTotals = <Row,>(columns: readonly Column<Row>[]): boolean =>
   columns.some(({ total }) => total !== undefined);
 
@@ -192,10 +140,14 @@ export function TotalRow<Row>({ shape, isBottom }: { shape: Shape<Row>; isBottom
   ];
   return (
     <View role="row" style={style}>
-      {shape.columns.map((column, index) => (
-        <Cell key={column.title} shape={shape} index={index} background={background}>
-          <Content column={column} content={column.total ?? (index === 0 ? 'Total' : null)} isTotal />
-        </Cell>
+      {shape.columns.map(({ column, slot }, index) => (
+        <FilledCell
+          key={column.title}
+          slot={slot}
+          background={background}
+          content={column.total ?? (index === 0 ? 'Total' : null)}
+          isTotal
+        />
       ))}
       {shape.hasChevrons && <View role="cell" style={styles.chevron} />}
     </View>
@@ -217,7 +169,6 @@ const styles = StyleSheet.create({
   sides: { borderLeftWidth: 1, borderRightWidth: 1 },
   topCorners: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   bottomCorners: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  cell: { justifyContent: 'center', minWidth: 0, paddingVertical: 5 },
   headCell: { paddingVertical: 0, minHeight: 36 },
   title: { fontWeight: '500', flexShrink: 1 },
   sorter: {
@@ -226,8 +177,6 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     gap: 2,
     minHeight: TOUCH_TARGET,
-    marginHorizontal: -CELL_PADDING,
-    paddingHorizontal: CELL_PADDING,
   },
   sorterAtEnd: { justifyContent: 'flex-end' },
   chevron: { width: CHEVRON_WIDTH },

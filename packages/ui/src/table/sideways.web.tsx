@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 
-import { EVERY_SCROLL_EVENT, inReadingOrder } from './readingOrder';
+import { useReadingOrder } from './readingOrder';
 import type { HeldProps, ListScrollerProps, SidewaysProps } from './viewport';
 
 /** CSS that React Native's types lack. */
@@ -33,19 +33,14 @@ export function AroundList({ children }: SidewaysProps): ReactElement {
 
 export const PIN_TOTALS_AFTER = Infinity;
 
-export function ListScroller({ parts, children, ...props }: ListScrollerProps): ReactElement {
+export function ListScroller({ parts, ...list }: ListScrollerProps): ReactElement {
+  const { children, ...props } = useReadingOrder(list);
   return (
-    <ScrollView
-      {...props}
-      {...EVERY_SCROLL_EVENT}
-      tabIndex={0}
-      style={BOTH_WAYS}
-      contentContainerStyle={{ minWidth: parts.minWidth }}
-    >
+    <ScrollView {...props} tabIndex={0} style={BOTH_WAYS} contentContainerStyle={{ minWidth: parts.minWidth }}>
       {parts.above}
       <View {...parts.table} style={{ marginHorizontal: parts.margin }}>
         <View style={STICKY.top}>{parts.head}</View>
-        {inReadingOrder(children)}
+        {children}
         <View style={STICKY.bottom}>{parts.foot}</View>
       </View>
       {parts.below}

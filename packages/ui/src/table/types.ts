@@ -18,6 +18,8 @@ export interface Column<Row, SortKey extends string = string> {
   strong?: boolean;
   /** The least width, padding included. Give it for cells that are elements. */
   width?: number;
+  /** Text that a later page may bring. With room made at once, the columns don't move in the middle of a scroll. */
+  roomFor?: string;
   /** Its share of the spare width: 3 for the first column and 1 for others, unless given. */
   grow?: number;
   /** Makes the header sort by this key: a numeric column downwards first, any other upwards. */

@@ -67,7 +67,7 @@ function navigationTheme(scheme: Scheme) {
 
 const NAVIGATION_THEMES = { light: navigationTheme('light'), dark: navigationTheme('dark') };
 
-const useScheme = (): Scheme => (useTheme().dark ? 'dark' : 'light');
+export const useScheme = (): Scheme => (useTheme().dark ? 'dark' : 'light');
 
 export const useColors = (): Colors => PALETTES[useScheme()];
 

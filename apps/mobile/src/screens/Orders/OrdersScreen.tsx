@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 
 import { ORDER_STATUSES, type OrdersAnswer } from '@msd/domain';
 import { useFitsListDetail, useFormat } from '@msd/ui';
@@ -29,6 +29,12 @@ export function OrdersScreen(): ReactElement {
   const open = useOpen();
   const fitsBoth = useFitsListDetail();
   const openOrder = fitsBoth ? view.order : undefined;
+  const showOrder = useCallback(
+    (order: string) => (fitsBoth ? setView({ order }) : open.order(order)),
+    [fitsBoth, setView, open],
+  );
+  const rows = read.data?.rows;
+  const orders = useMemo(() => groupIntoOrders(rows ?? []), [rows]);
 
   function summaryOf({ total, rowCount }: OrdersAnswer): string {
     const worth = format.moneyWhole(total.openValue);
@@ -55,17 +61,12 @@ export function OrdersScreen(): ReactElement {
           read={read}
           search={params.q}
           openKey={openOrder}
-          items={groupIntoOrders(answer.rows)}
+          items={orders}
           keyOf={([{ orderNo }]) => orderNo}
           summary={summaryOf(answer)}
         >
           {(lines) => (
-            <OrderCard
-              lines={lines}
-              today={answer.today}
-              isOpen={lines[0].orderNo === openOrder}
-              onOpen={() => (fitsBoth ? setView({ order: lines[0].orderNo }) : open.order(lines[0].orderNo))}
-            />
+            <OrderCard lines={lines} today={answer.today} isOpen={lines[0].orderNo === openOrder} onOpen={showOrder} />
           )}
         </CardList>
       )}

@@ -52,6 +52,6 @@ export function DrillName({ kind, record }: ProfileProps): ReactElement {
 
 const styles = StyleSheet.create({
   cell: { flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   link: { marginVertical: -SPACE.sm, marginRight: -SPACE.sm },
 });

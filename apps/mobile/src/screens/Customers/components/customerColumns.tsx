@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { type CUSTOMER_SORTS, type CustomerFlag, type CustomerRow, SLIPPING_DAYS, type Sums } from '@msd/domain';
 import { type Column, DASH, type Formatter, Text } from '@msd/ui';
 
@@ -6,12 +8,8 @@ import { connectedColumns, lossTone, sumsColumns } from '../../shared/sumsColumn
 
 type CustomerColumn = Column<CustomerRow, (typeof CUSTOMER_SORTS)[number]>;
 
-const NAME: CustomerColumn = {
-  title: 'Customer',
-  sortKey: 'name',
-  width: 200,
-  grow: 8,
-  cell: (row) => (
+function CustomerName({ row }: { row: CustomerRow }): ReactElement {
+  return (
     <>
       <Text variant="strong" numberOfLines={2}>
         {row.name}
@@ -23,7 +21,15 @@ const NAME: CustomerColumn = {
         </Text>
       </Text>
     </>
-  ),
+  );
+}
+
+const NAME: CustomerColumn = {
+  title: 'Customer',
+  sortKey: 'name',
+  width: 200,
+  grow: 8,
+  cell: (row) => <CustomerName row={row} />,
 };
 
 interface ListShape {

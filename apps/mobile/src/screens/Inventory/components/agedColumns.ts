@@ -1,4 +1,4 @@
-import { type AGED_SORTS, type AgedPart, type ReadAnswer, stockAge } from '@msd/domain';
+import { type AGED_SORTS, type AgedPart, type IsoDate, stockAge } from '@msd/domain';
 import type { Column, Formatter } from '@msd/ui';
 
 type AgedColumn = Column<AgedPart, (typeof AGED_SORTS)[number]>;
@@ -6,8 +6,7 @@ type AgedColumn = Column<AgedPart, (typeof AGED_SORTS)[number]>;
 /** On a phone the value comes second, where it shows without scrolling sideways. */
 export function agedColumns(
   format: Formatter,
-  { today, total }: ReadAnswer<'inventory'>,
-  isNarrow: boolean,
+  { today, hasWeights, isNarrow }: { today: IsoDate; hasWeights: boolean; isNarrow: boolean },
 ): AgedColumn[] {
   const part: AgedColumn = {
     title: 'Part',
@@ -38,7 +37,7 @@ export function agedColumns(
       caption: (row) => `${format.count(stockAge(row.oldestDate, today), 'day')} ago`,
     },
     { title: 'Quantity', numeric: true, cell: (row) => format.quantity(row.qty, row.uom) },
-    ...(total.weightLb === null ? [] : [weight]),
+    ...(hasWeights ? [weight] : []),
   ];
   return isNarrow ? [part, value, ...others] : [part, ...others, value];
 }

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import type { IsoDate, OrderLine } from '@msd/domain';
 import { SPACE, Text, useColors, useContentWidth, useFormat } from '@msd/ui';
@@ -47,10 +48,10 @@ interface OrderCardProps {
   lines: OrderLines;
   today: IsoDate;
   isOpen: boolean;
-  onOpen: () => void;
+  onOpen: (orderNo: string) => void;
 }
 
-export function OrderCard({ lines, today, ...opening }: OrderCardProps): ReactElement {
+function DrawnOrder({ lines, today, isOpen, onOpen }: OrderCardProps): ReactElement {
   const [{ orderNo, customerName, customerId }] = lines;
   const po = distinctText(lines.map(({ customerPo }) => customerPo));
   const details = (
@@ -60,13 +61,26 @@ export function OrderCard({ lines, today, ...opening }: OrderCardProps): ReactEl
     </Text>
   );
   return (
-    <RecordCard title={orderLabel(orderNo)} details={details} opens="Order details" {...opening}>
+    <RecordCard
+      title={orderLabel(orderNo)}
+      details={details}
+      opens="Order details"
+      isOpen={isOpen}
+      onOpen={() => onOpen(orderNo)}
+    >
       {lines.map((line, at) => (
         <LineRow key={at} line={line} today={today} />
       ))}
     </RecordCard>
   );
 }
+
+/** Each page regroups the lines, which redraws only the orders whose lines differ. */
+export const OrderCard = memo(
+  DrawnOrder,
+  ({ lines, ...rest }, { lines: nextLines, ...nextRest }) =>
+    shallowEqual(lines, nextLines) && shallowEqual(rest, nextRest),
+);
 
 const styles = StyleSheet.create({
   row: {

@@ -5,26 +5,36 @@ import {
   type Aging,
   AGING_BUCKETS,
   type AgingBucketId,
+  type IsoDate,
   overdueShare,
   type ReadAnswer,
   type RECEIVABLES_SORTS,
   type ReceivablesParams,
   type ReceivablesRow,
 } from '@msd/domain';
-import { type Column, DASH, EmptyState, type Formatter, Table, Text, useContentWidth, useFormat } from '@msd/ui';
+import {
+  type Column,
+  DASH,
+  EmptyState,
+  type Formatter,
+  Table,
+  Text,
+  unbroken,
+  useContentWidth,
+  useFormat,
+} from '@msd/ui';
 
 import { creditWarnings } from '../../shared/credit';
 import type { Paging } from '../../shared/usePaging';
 
-type AgedRow = ReceivablesRow & { aging: Aging };
 type SortKey = (typeof RECEIVABLES_SORTS)[number];
-type AgingColumn = Column<AgedRow, SortKey>;
+type AgingColumn = Column<ReceivablesRow, SortKey>;
 
-const ALL_BUCKETS_WIDTH = 900;
+const ALL_BUCKETS_WIDTH = 800;
 
 /** The amounts leave no room for a link to the profile, which the customer's invoices have. */
-function Debtor({ name, credit }: ReceivablesRow): ReactElement {
-  const warning = credit && creditWarnings(credit).join(' · ');
+function Debtor({ name, credit }: Pick<ReceivablesRow, 'name' | 'credit'>): ReactElement {
+  const warning = credit && creditWarnings(credit).map(unbroken).join(' · ');
   return (
     <>
       <Text variant="strong" numberOfLines={3}>
@@ -46,19 +56,36 @@ const NAME_COLUMNS: Record<NonNullable<ReceivablesParams['by']>, AgingColumn> = 
     sortKey: 'name',
     width: 180,
     grow: 12,
-    cell: (row) => <Debtor {...row} />,
+    cell: ({ name, credit }) => <Debtor name={name} credit={credit} />,
   },
 };
 
-function amountColumns(format: Formatter, total: Aging, bucket: AgingBucketId | undefined): AgingColumn[] {
+type Owed = Pick<ReceivablesRow, 'due'>;
+
+/** A row is aged when it is first needed, and once: a long list is never gone through as a whole. */
+function agingOn(today: IsoDate): (owed: Owed) => Aging {
+  const known = new WeakMap<Owed, Aging>();
+  return (owed) => {
+    const aging = known.get(owed) ?? ageReceivables(owed.due, today);
+    known.set(owed, aging);
+    return aging;
+  };
+}
+
+function amountColumns(
+  format: Formatter,
+  agingOf: (owed: Owed) => Aging,
+  total: Owed,
+  bucket: AgingBucketId | undefined,
+): AgingColumn[] {
   const column = (sortKey: SortKey, title: string, write: (aging: Aging) => string): AgingColumn => ({
     title,
     sortKey,
     numeric: true,
     strong: sortKey === (bucket ?? 'total'),
-    cell: ({ aging }) => write(aging),
-    tone: ({ aging }) => (write(aging) === DASH ? 'neutral' : undefined),
-    total: write(total),
+    cell: (row) => write(agingOf(row)),
+    tone: (row) => (write(agingOf(row)) === DASH ? 'neutral' : undefined),
+    total: write(agingOf(total)),
   });
   return [
     column('total', 'Total', (aging) => format.money(aging.total)),
@@ -81,18 +108,18 @@ export function AgingTable({ answer, paging, by, bucket, onOpen, ...table }: Agi
   // Where the table scrolls, the chosen bucket goes next to the name, so that it is seen at once.
   const leadsWithBucket = useContentWidth() < ALL_BUCKETS_WIDTH;
   const { rows, total, today } = answer;
-  const aged = useMemo(() => rows.map((row) => ({ ...row, aging: ageReceivables(row.due, today) })), [rows, today]);
+  const agingOf = useMemo(() => agingOn(today), [today]);
   const columns = useMemo(() => {
     const leads = ({ sortKey }: AgingColumn): number => Number(leadsWithBucket && sortKey === bucket);
-    const amounts = amountColumns(format, ageReceivables(total.due, today), bucket);
+    const amounts = amountColumns(format, agingOf, total, bucket);
     return [NAME_COLUMNS[by], ...amounts.sort((a, b) => leads(b) - leads(a))];
-  }, [format, total, today, by, bucket, leadsWithBucket]);
+  }, [format, agingOf, total, by, bucket, leadsWithBucket]);
   return (
     <Table
       {...table}
       label={`Receivables by ${by}`}
       columns={columns}
-      rows={aged}
+      rows={rows}
       rowKey={({ id }) => id}
       rowName={({ name }) => name}
       onRowPress={onOpen}

@@ -11,6 +11,7 @@ import {
 } from '@msd/domain';
 import { BarChart, Card, Columns, type Formatter, Grid, useFormat, useIsNarrow } from '@msd/ui';
 
+import { memoSummary } from '../../shared/memoSummary';
 import { ComparedFigure, MarginFigure, SalesFigure } from '../../shared/salesFigures';
 
 function pointOf(
@@ -29,11 +30,11 @@ function pointOf(
   };
 }
 
-export function AnalysisSummary({
+function Summary({
   answer,
   priorName,
 }: {
-  answer: SalesAnalysisAnswer;
+  answer: Omit<SalesAnalysisAnswer, 'rows'>;
   priorName: string;
 }): ReactElement {
   const format = useFormat();
@@ -69,3 +70,5 @@ export function AnalysisSummary({
     </Columns>
   );
 }
+
+export const AnalysisSummary = memoSummary(Summary);

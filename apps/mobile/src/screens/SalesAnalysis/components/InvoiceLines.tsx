@@ -1,13 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 
-import {
-  type Breadcrumb,
-  type ReadAnswer,
-  SALES_LINE_SORTS,
-  type SalesDimension,
-  type SalesLine,
-  type Sums,
-} from '@msd/domain';
+import { type ReadAnswer, SALES_LINE_SORTS, type SalesDimension, type SalesLine } from '@msd/domain';
 import { type Column, EmptyState, type Formatter, Table, Text, useFormat, useIsNarrow } from '@msd/ui';
 
 import { CustomerLink, PartLink, SalespersonLink, sortOf, useViewParams } from '../../../frame';
@@ -19,6 +12,7 @@ import { DrillTrail } from './DrillTrail';
 
 const USUAL_LINE_SORT = '-date';
 
+type Answer = ReadAnswer<'salesLines'>;
 type LineColumn = Column<SalesLine, (typeof SALES_LINE_SORTS)[number]>;
 
 function ProductName({ line: { partId, partName, productGroup } }: { line: SalesLine }): ReactElement {
@@ -30,7 +24,11 @@ function ProductName({ line: { partId, partName, productGroup } }: { line: Sales
 }
 
 /** What the breadcrumbs already say is the same on every line, and is left out. */
-function lineColumns(format: Formatter, total: Sums, narrowedTo: Breadcrumb[], isNarrow: boolean): LineColumn[] {
+function lineColumns(
+  format: Formatter,
+  { total, narrowedTo, range }: Pick<Answer, 'total' | 'narrowedTo' | 'range'>,
+  isNarrow: boolean,
+): LineColumn[] {
   const varies = (wanted: SalesDimension): boolean => narrowedTo.every(({ dimension }) => dimension !== wanted);
   const { sales, profit, margin, weight } = sumsColumns(format, total);
   const columns: (LineColumn | false)[] = [
@@ -39,6 +37,7 @@ function lineColumns(format: Formatter, total: Sums, narrowedTo: Breadcrumb[], i
       sortKey: 'date',
       strong: true,
       grow: 1,
+      roomFor: format.date(range.from),
       cell: ({ date }) => format.date(date),
       caption: ({ documentNo }) => documentNo,
     },
@@ -70,8 +69,19 @@ function lineColumns(format: Formatter, total: Sums, narrowedTo: Breadcrumb[], i
   );
 }
 
+/** Lines have no id. Keyed by their invoice and not their place, they are not redrawn when a new sale moves them down. */
+function lineKeys(lines: readonly SalesLine[]): string[] {
+  const counts = new Map<string, number>();
+  return lines.map(({ documentNo, date }) => {
+    const invoice = documentNo ?? date;
+    const count = counts.get(invoice) ?? 0;
+    counts.set(invoice, count + 1);
+    return `${count} ${invoice}`;
+  });
+}
+
 interface InvoiceLinesProps {
-  answer: ReadAnswer<'salesLines'>;
+  answer: Answer;
   paging: Paging;
 }
 
@@ -81,15 +91,16 @@ export function InvoiceLines({ answer, paging }: InvoiceLinesProps): ReactElemen
   const { total, narrowedTo, range, rows, rowCount } = answer;
   const isNarrow = useIsNarrow();
   const columns = useMemo(
-    () => lineColumns(format, total, narrowedTo, isNarrow),
-    [format, total, narrowedTo, isNarrow],
+    () => lineColumns(format, { total, narrowedTo, range }, isNarrow),
+    [format, total, narrowedTo, range, isNarrow],
   );
+  const keys = useMemo(() => lineKeys(rows), [rows]);
   return (
     <Table
       label="Invoice lines"
       columns={columns}
       rows={rows}
-      rowKey={(_line, index) => String(index)}
+      rowKey={(_line, index) => keys[index] ?? ''}
       sort={sortOf(view.sort, SALES_LINE_SORTS) ?? USUAL_LINE_SORT}
       onSort={(sort) => setView({ sort: sort === USUAL_LINE_SORT ? undefined : sort })}
       above={

@@ -37,6 +37,14 @@ function RankedName({
   );
 }
 
+function OfTarget({ progress, isNarrow }: { progress: TargetProgress; isNarrow: boolean }): ReactElement {
+  return (
+    <View style={[styles.target, !isNarrow && styles.clearOfWeight]}>
+      <TargetBar progress={progress} compact={isNarrow} />
+    </View>
+  );
+}
+
 /** Columns that the ERP can't fill are left out; the cards above say so. */
 function scoreboardColumns(
   format: Formatter,
@@ -54,11 +62,7 @@ function scoreboardColumns(
     cell: (row) => <RankedName row={row} isRanked={isRanked} />,
     total: <RankedName row={{ rank: null, name: 'Total', branchName: null }} isRanked={isRanked} />,
   };
-  const target = (progress: TargetProgress): ReactElement => (
-    <View style={[styles.target, !isNarrow && styles.clearOfWeight]}>
-      <TargetBar progress={progress} compact={isNarrow} />
-    </View>
-  );
+  const target = (progress: TargetProgress): ReactElement => <OfTarget progress={progress} isNarrow={isNarrow} />;
   const hasBars = !isNarrow && [total, ...rows].some((row) => row.target !== null);
   const ofTarget: ScoreboardColumn = {
     title: '% of target',

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ReadAnswer, Sort } from '@msd/domain';
@@ -36,6 +36,8 @@ export function PartLots({ answer, lots, isBesideList }: PartLotsProps): ReactEl
   const { part, rows, rowCount, today, missing } = answer;
   const { partId, read, sort, onSort } = lots;
   const format = useFormat();
+  const width = useContentWidth();
+  const columns = useMemo(() => lotColumns(format, today, width), [format, today, width]);
   const hasLots = !missing.includes('stock_lots');
   const header = (
     <RecordHeader
@@ -57,7 +59,7 @@ export function PartLots({ answer, lots, isBesideList }: PartLotsProps): ReactEl
   return (
     <Table
       label="Lots and tags"
-      columns={lotColumns(format, today, useContentWidth())}
+      columns={columns}
       rows={rows}
       rowKey={(_, at) => `${at}`}
       sort={sort}
