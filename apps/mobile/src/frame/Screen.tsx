@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { ErpStatus, PeriodAnswer } from '@msd/domain';
@@ -23,6 +23,19 @@ interface ScreenProps<Answer extends ErpStatus> extends ReadPaneProps<Answer> {
   /** A pane beside the content, where both fit. */
   aside?: ReactNode;
 }
+
+// What the panes report of their reads redraws the bar and the banners, and neither the filters nor the content.
+const MainPane = memo(ReadPane) as typeof ReadPane;
+const FILTERS = {
+  none: null,
+  branch: <BranchPicker />,
+  period: (
+    <>
+      <BranchPicker />
+      <PeriodPicker />
+    </>
+  ),
+};
 
 /** The frame of every dashboard: top bar, filters, banners, and the states of its read. */
 export function Screen<Answer extends ErpStatus>({
@@ -56,14 +69,7 @@ export function Screen<Answer extends ErpStatus>({
       title={title}
       // The blank keeps the title in place until the answer comes.
       subtitle={read.data ? subtitle(read.data) : '\u00A0'}
-      filters={
-        read.filters !== 'none' && (
-          <>
-            <BranchPicker />
-            {read.filters === 'period' && <PeriodPicker />}
-          </>
-        )
-      }
+      filters={FILTERS[read.filters]}
       action={
         reads.some(({ refreshing }) => refreshing) ? (
           <ActivityIndicator aria-label="Refreshing" color={colors.muted} style={styles.spinner} />
@@ -74,7 +80,7 @@ export function Screen<Answer extends ErpStatus>({
     >
       <ReadBanners reads={reads} />
       <WatchContext value={watch}>
-        <ListDetail list={<ReadPane read={read} {...pane} />} detail={aside} />
+        <ListDetail list={<MainPane read={read} {...pane} />} detail={aside} />
       </WatchContext>
       {reads.some(({ status }) => status === 'slow') && (
         <Toast action={{ label: 'Retry', onPress: refresh }}>Server slow — retry</Toast>

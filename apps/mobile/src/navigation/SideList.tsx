@@ -6,7 +6,7 @@ import {
   type NavigationState,
   type ParamListBase,
 } from '@react-navigation/native';
-import { memo, type ReactElement, useContext, useDeferredValue, useEffect } from 'react';
+import { memo, type ReactElement, type ReactNode, useCallback, useContext, useDeferredValue, useEffect } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -30,22 +30,23 @@ interface ItemProps {
   /** Where its headline figure comes from. */
   home: ReadAnswer<'home'> | undefined;
   isCurrent: boolean;
-  onPress: () => void;
+  onOpen: (section: Section) => void;
 }
 
-/** Not worked out again on each step from screen to screen. */
-const HeadlineFigure = memo(function HeadlineFigure({ route, home }: { route: string; home: ReadAnswer<'home'> }) {
+function HeadlineFigure({ route, home }: { route: string; home: ReadAnswer<'home'> }): ReactNode {
   return shortHeadline(route, home, useFormat());
-});
+}
 
-function Item({ section: { route, title, icon }, home, isCurrent, onPress }: ItemProps): ReactElement {
+/** A step from screen to screen redraws two of them. */
+const Item = memo(function Item({ section, home, isCurrent, onOpen }: ItemProps): ReactElement {
+  const { route, title, icon } = section;
   const colors = useColors();
   const current = isCurrent && { color: colors.onPrimary };
   return (
     <Touchable
       role="link"
       {...currentState(isCurrent)}
-      onPress={onPress}
+      onPress={() => onOpen(section)}
       style={[styles.item, isCurrent && { backgroundColor: colors.primary }]}
     >
       <Icon name={icon} color={isCurrent ? colors.onPrimary : colors.text} />
@@ -61,7 +62,7 @@ function Item({ section: { route, title, icon }, home, isCurrent, onPress }: Ite
       </View>
     </Touchable>
   );
-}
+});
 
 export function SideList({ state, navigation }: DrawerContentComponentProps): ReactElement {
   const colors = useColors();
@@ -81,16 +82,19 @@ export function SideList({ state, navigation }: DrawerContentComponentProps): Re
     if (hasSideList && isOpen) navigation.closeDrawer();
   }, [hasSideList, isOpen, navigation]);
 
-  function open({ route }: Section): void {
-    const go = (): void => {
-      const stack = root.getRootState()?.routes[0]?.state as NavigationState;
-      root.dispatch({ ...openSection(route)(stack), target: stack.key });
-    };
-    if (!isOpen) return go();
-    navigation.closeDrawer();
-    // The open drawer is an entry in a browser's history, which must be gone before the next is added.
-    setTimeout(go);
-  }
+  const open = useCallback(
+    ({ route }: Section): void => {
+      const go = (): void => {
+        const stack = root.getRootState()?.routes[0]?.state as NavigationState;
+        root.dispatch({ ...openSection(route)(stack), target: stack.key });
+      };
+      if (!isOpen) return go();
+      navigation.closeDrawer();
+      // The open drawer is an entry in a browser's history, which must be gone before the next is added.
+      setTimeout(go);
+    },
+    [root, navigation, isOpen],
+  );
 
   const items = (sections: Section[]): ReactElement[] =>
     sections
@@ -101,7 +105,7 @@ export function SideList({ state, navigation }: DrawerContentComponentProps): Re
           section={section}
           home={showsFigures ? home : undefined}
           isCurrent={section === current}
-          onPress={() => open(section)}
+          onOpen={open}
         />
       ));
 
