@@ -133,6 +133,8 @@ export class Replica implements ReplicaReader {
     for (const name of changed) this.unpublished.add(name);
     for (const name of dropped) database.states.delete(name);
     for (const { name, state } of loads) database.states.set(name, state);
+    // Before `publish` lowers the thread count, which is when DuckDB hands back the memory that it has freed.
+    if (!this.generation && changed.has('sales_facts')) await this.compact();
     await this.publish(heldBack);
     if (changed.size > 0 && (await hasLongLog(this.setup.folder))) await this.compact();
   }
