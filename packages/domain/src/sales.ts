@@ -32,6 +32,8 @@ export function marginPercent(sums: Sums): number | null {
   return profit === null || sums.sales <= 0 ? null : percentOf(profit, costedSales(sums));
 }
 
+export const salesChange = (current: Sums, prior: Sums): number => subtractAmounts(current.sales, prior.sales);
+
 export function profitChange(current: Sums, prior: Sums): number | null {
   const [now, before] = [grossProfit(current), grossProfit(prior)];
   return now === null || before === null ? null : subtractAmounts(now, before);

@@ -1,8 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type { ErpFeature, IsoTime } from '@msd/domain';
 
 import type { PinnedPool } from './pinnedPool';
 import { toColumns, toRows } from './rows';
 import type { Derivation, EntityName, Snapshot } from './types';
+
+/** Until a generation is served, figures and access rights are those of the one before. */
+const MOST_WAIT_MS = 1000;
 
 export interface Freshness {
   refreshedAt: IsoTime;
@@ -14,6 +19,8 @@ export class Generation {
   private readonly derived = new Map<Derivation<unknown>, Promise<unknown>>();
   /** Values of the generation before, until their successors are built. */
   private readonly outdated = new Map<Derivation<unknown>, Promise<unknown>>();
+  private workAhead: Promise<unknown> = Promise.resolve();
+  private retired = false;
   private users = 0;
   private onIdle?: () => void;
 
@@ -30,6 +37,9 @@ export class Generation {
       missing: this.missing,
       query: (sql, params) => this.hold(async () => toRows(await this.pool.run(sql, params))),
       queryColumns: (sql, params) => this.hold(async () => toColumns(await this.pool.run(sql, params))),
+      ahead: (early) => {
+        this.workAhead = this.workAhead.then(() => this.retired || this.hold(early)).catch(() => undefined);
+      },
       derive: (derivation) => this.derive(derivation),
     };
     return this.hold(() => work(snapshot));
@@ -44,9 +54,11 @@ export class Generation {
     }
     // One that fails here is tried again by the request that needs it, which reports the error.
     for (const derivation of [...this.outdated.keys()]) await this.derive(derivation).catch(() => undefined);
+    await Promise.race([this.workAhead, sleep(MOST_WAIT_MS, undefined, { ref: false })]);
   }
 
   async retire(): Promise<void> {
+    this.retired = true;
     if (this.users > 0) await new Promise<void>((resolve) => (this.onIdle = resolve));
     this.pool.close();
   }

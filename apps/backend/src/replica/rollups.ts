@@ -12,7 +12,7 @@ export interface ReplicaChanges {
 
 export const MEASURES = 'sales, cost, weight_lb, uncosted_sales, lines, last_sale_date';
 
-export const SUMMED_MEASURES = `sum(sales) AS sales, sum(cost) AS cost, sum(weight_lb) AS weight_lb,
+const SUMMED_MEASURES = `sum(sales) AS sales, sum(cost) AS cost, sum(weight_lb) AS weight_lb,
   sum(uncosted_sales) AS uncosted_sales, sum(lines) AS lines, max(last_sale_date) AS last_sale_date`;
 
 /** Facts in the shape of a rollup's rows. `customer_key` is a small integer, many times faster to scan than an id. */

@@ -28,6 +28,8 @@ export interface Snapshot extends Queryable {
   missing: ErpFeature[];
   /** Spares a long result the cost of an object for each row. */
   queryColumns(sql: string, params?: SqlParams): Promise<Columns>;
+  /** Queues work that only spares later requests a wait. It is dropped if it fails, or a newer snapshot comes first. */
+  ahead(work: () => Promise<unknown>): void;
   /** Built once for all readers of the same data, and keyed by the identity of `derivation`. */
   derive<Value>(derivation: Derivation<Value>): Promise<Value>;
 }

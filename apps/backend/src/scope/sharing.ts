@@ -54,8 +54,8 @@ async function rememberWithin<Value>(
   today: IsoDate,
   memo: ScopedMemo<Value>,
 ): Promise<Value> {
-  const slot = await shared<Slot<Value>>(snapshot, bounds, memo, (current, previous) =>
-    Slot.after(previous, loader(current, bounds, memo)),
+  const slot = await shared<Slot<Value>>(snapshot, bounds, memo, async (current, previous) =>
+    Slot.after(previous, loader(current, bounds, memo), current.ahead),
   );
   return slot.take(today, loader(snapshot, bounds, memo));
 }

@@ -11,8 +11,15 @@ const loader = (value, ms = 0) =>
     return value;
   });
 
+async function after(previous, load) {
+  let loading;
+  const slot = Slot.after(previous, load, (work) => (loading = work()));
+  await loading;
+  return slot;
+}
+
 async function usedSlot(loadMs) {
-  const slot = await Slot.after(undefined, loader('unused'));
+  const slot = await after(undefined, loader('unused'));
   await slot.take(DAY, loader('old', loadMs));
   return slot;
 }
@@ -24,7 +31,7 @@ test('loads once a day', async () => {
 });
 
 test('does not keep a failure', async () => {
-  const slot = await Slot.after(undefined, loader('unused'));
+  const slot = await after(undefined, loader('unused'));
   await expect(slot.take(DAY, () => Promise.reject(new Error('broken')))).rejects.toThrow('broken');
   expect(await slot.take(DAY, loader('mended'))).toBe('mended');
 });
@@ -36,7 +43,7 @@ test.each([
 ])('after a change, a value that is %s is never the old one', async (_, loadMs, idleMs, expected) => {
   const before = await usedSlot(loadMs);
   jest.advanceTimersByTime(idleMs);
-  const slot = await Slot.after(before, loader('ahead'));
+  const slot = await after(before, loader('ahead'));
   expect(await slot.take(DAY, loader('on request'))).toBe(expected);
 });
 
@@ -45,7 +52,7 @@ test('loading ahead does not count as use', async () => {
   const load = loader('ahead', 200);
   for (let minute = 1; minute <= 20; minute++) {
     jest.advanceTimersByTime(60_000);
-    slot = await Slot.after(slot, load);
+    slot = await after(slot, load);
   }
   expect(load).toHaveBeenCalledTimes(4);
 });

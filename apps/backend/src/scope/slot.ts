@@ -1,5 +1,7 @@
 import type { IsoDate } from '@msd/domain';
 
+import type { Snapshot } from '../replica/types';
+
 /** A wait that a user would notice. */
 const SLOW_MS = 40;
 /** A few of the app's polls. */
@@ -13,13 +15,13 @@ export class Slot<Value> {
   private askedAt = -Infinity;
   private tookMs = 0;
 
-  /** A slow value that is in use is loaded at once, so that no request waits for it. Others wait to be asked for. */
-  static async after<Value>(previous: Slot<Value> | undefined, load: Load<Value>): Promise<Slot<Value>> {
+  /** A slow value that is in use is loaded `ahead`, so that no request waits for it. Others wait to be asked for. */
+  static after<Value>(previous: Slot<Value> | undefined, load: Load<Value>, ahead: Snapshot['ahead']): Slot<Value> {
     const slot = new Slot<Value>();
     if (previous?.held && previous.tookMs > SLOW_MS && performance.now() - previous.askedAt < IN_USE_MS) {
+      const { day } = previous.held;
       slot.askedAt = previous.askedAt;
-      // If it fails, the request that needs it tries again and reports the error.
-      await slot.fill(previous.held.day, load).catch(() => undefined);
+      ahead(() => slot.held?.value ?? slot.fill(day, load));
     }
     return slot;
   }
@@ -35,7 +37,7 @@ export class Slot<Value> {
     this.held = { day, value };
     value.then(
       () => (this.tookMs = performance.now() - started),
-      () => delete this.held,
+      () => this.held?.value === value && delete this.held,
     );
     return value;
   }

@@ -1,6 +1,6 @@
 import quickselect from 'quickselect';
 
-import { DEFAULT_PAGE_SIZE, type Named, type Page, type PageParams, type Sort } from '@msd/domain';
+import { DEFAULT_PAGE_SIZE, isCatchAllId, type Named, type Page, type PageParams, type Sort } from '@msd/domain';
 
 import { byName } from './byName';
 
@@ -14,8 +14,10 @@ export interface Criterion<Row> {
   descending?: boolean;
 }
 
-/** Breaks ties, so that pages neither repeat nor skip a row. */
-export const BY_ID: Criterion<{ named: Named }> = { read: ({ named }) => named.id };
+/** Breaks ties, so that pages neither repeat nor skip a row. A catch-all row comes last. */
+export const BY_ID: Criterion<{ named: Named }> = {
+  read: ({ named: { id } }) => (isCatchAllId(id) ? `2 ${id}` : `1 ${id}`),
+};
 
 export function parseSort<Key extends string>(sort: Sort<Key>): { key: Key; descending: boolean } {
   const descending = sort.startsWith('-');

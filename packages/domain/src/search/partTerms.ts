@@ -24,7 +24,6 @@ interface FieldTerms {
 
 const LEAST_TUBE_SIDE = 0.5;
 const MOST_TUBE_SIDE = 24;
-/** No stock is this many inches long, so such a bare number shows that a size is in millimetres. */
 const LEAST_METRIC_SIDE = 1000;
 
 export const near = (term: string): string => `${term}~`;
@@ -109,6 +108,10 @@ function thicknessKey(dimension: Dimension): string {
   return inches.toFixed(4).padStart(10, '0');
 }
 
+/** No stock is that many inches long. A number by itself, or the first of a size, may be a grade such as 1018. */
+const isUnmarkedMetric = (dimensions: Dimension[]): boolean =>
+  dimensions.slice(1).some(({ value, unit }) => unit === null && value >= LEAST_METRIC_SIDE);
+
 /** Gives a function that prepares parts for `searchParts`. It reads each distinct text once, as most are shared. */
 export function partIndexer(): (part: PartText) => SearchablePart {
   const fields = new Map<string, FieldTerms>();
@@ -132,7 +135,7 @@ export function partIndexer(): (part: PartText) => SearchablePart {
       implied.push(...sizes.flatMap((dimensions) => sizeTerms(asSheetInFeet(dimensions) ?? [])));
     }
     for (const term of implied) if (!terms.has(term)) terms.add(near(term));
-    if (sizes.flat().some(({ value, unit }) => unit === null && value >= LEAST_METRIC_SIDE)) terms.add(METRIC_TERM);
+    if (sizes.some(isUnmarkedMetric)) terms.add(METRIC_TERM);
     if (part.grade) terms.add(wholeGrade(numberKey(part.grade)));
 
     const names = [part.form ?? part.description ?? part.partId, part.grade ?? ''].map(foldText);

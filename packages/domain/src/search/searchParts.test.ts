@@ -136,7 +136,17 @@ describe('as the trade types it', () => {
       [['hrpo', 'hr p&o', 'pickled and oiled'], ['Sheet||10 GA|HR P&O'], ['Sheet||10 GA|HR']],
       [['48x96', '4x8'], ['Sheet||16 GA X 4 X 8'], ['Sheet||16 GA X 4 X 10']],
       [['10mm', '10 mm s355'], ['Plate|S355|10 X 2000'], ['Plate|S355|12 X 2000']],
-      [['6mm', '6 mm x 1250'], ['Sheet|304|6 X 1250 X 2500'], ['Bar|1018|6 DIA X 240', 'Beam|A992|W6 X 25']],
+      [
+        ['6mm', '6 mm x 1250'],
+        ['Sheet|304|6 X 1250 X 2500'],
+        [
+          'Bar|1018|6 DIA X 240',
+          'Beam|A992|W6 X 25',
+          '|||BAR 1018 6 DIA|N3',
+          '|||6061 6 X 12 PLATE|N4',
+          'Bar||6 RD 4140',
+        ],
+      ],
       [['1/4 304', '304 1/4 plate'], ['|||PLATE 304 1/4 X 48|N1'], ['|||PLATE 304 1/2 X 48|N2']],
     ]),
   )('%s', expectFinds);

@@ -66,7 +66,7 @@ function lastSaleOf(reader: ScopedReader, rows: SalesRow<'day' | 'isCredit'>[]):
     reader,
     sold.filter(({ day }) => day === date),
   );
-  return { date, sales, weightLb };
+  return { date, sales, weightLb: weightLb || null };
 }
 
 async function loadTopProducts(reader: ScopedReader, id: string, year: DateRange): Promise<TopProduct[]> {

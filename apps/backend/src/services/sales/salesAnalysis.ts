@@ -10,9 +10,9 @@ import {
   profitChange,
   type SalesAnalysisAnswer,
   type SalesAnalysisParams,
+  salesChange,
   shownMarginChange,
   splitRange,
-  subtractAmounts,
 } from '@msd/domain';
 
 import type { SalesSelection, ScopedReader } from '../../scope/types';
@@ -28,7 +28,7 @@ const SORTS: SortValues<ComparedRow, (typeof ANALYSIS_SORTS)[number]> = {
   name: ({ named }) => named.name,
   price: ({ sums }) => pricePerWeight(sums, 'cwt'),
   prior: ({ prior }) => prior.sales,
-  change: ({ sums, prior }) => subtractAmounts(sums.sales, prior.sales),
+  change: ({ sums, prior }) => salesChange(sums, prior),
   profitChange: ({ sums, prior }) => profitChange(sums, prior),
   marginChange: ({ sums, prior }) => shownMarginChange(sums, prior),
 };

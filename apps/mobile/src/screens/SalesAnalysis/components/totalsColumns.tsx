@@ -8,7 +8,7 @@ import {
   percentOf,
   type SalesAnalysisAnswer,
   type SalesDimension,
-  subtractAmounts,
+  salesChange,
 } from '@msd/domain';
 import { type Column, type Formatter, type Tone } from '@msd/ui';
 
@@ -23,7 +23,6 @@ type TotalsColumn = Column<Named & ComparedSums, AnalysisSortKey>;
 export const CHANGE_SORTS = ['prior', 'change', 'profitChange', 'marginChange'] as const;
 export const TOTALS_SORTS = ['profit', 'weight', 'price'] as const;
 
-const salesChange = ({ sales, prior }: ComparedSums): number => subtractAmounts(sales, prior.sales);
 const salesGrowth = ({ sales, prior }: ComparedSums): number | null => percentChange(sales, prior.sales);
 
 function nameColumn(by: SalesDimension): TotalsColumn {
@@ -63,7 +62,7 @@ export function totalsColumns(
   if (showsChange) {
     return [
       nameColumn(by),
-      change('Sales change', 'change', salesChange, format.moneyChange),
+      change('Sales change', 'change', (sums) => salesChange(sums, sums.prior), format.moneyChange),
       sales,
       figure(format.range(priorRange), ({ prior }) => format.money(prior.sales), 'prior'),
       change('Profit change', 'profitChange', (sums) => profitChange(sums, sums.prior), format.moneyChange),
