@@ -50,6 +50,10 @@ const SORT_COLUMNS = { promiseDate: 'promise_date', orderNo: 'order_no', value: 
 const MOST_PRESSING = 'rank, due NULLS LAST, length(order_no) DESC';
 const OPEN_ORDERS = `SELECT order_no, coalesce(min(promise_date), DATE '9999-12-31') AS due FROM open_lines GROUP BY 1`;
 
+/** A search may match most lines, so it holds only the columns that order and count them. */
+const MATCH_COLUMNS = 'order_no, line, status, promise_date, value, open_value, rank';
+const WHOLE_PAGE = 'order_lines JOIN (SELECT order_no, line, rank, due FROM page) USING (order_no, line)';
+
 /** The page and the counts come from one pass, since matching text is most of the work. */
 async function loadPage(
   reader: ScopedReader,
@@ -58,7 +62,9 @@ async function loadPage(
   const { q, status = null, late, sort, limit = DEFAULT_PAGE_SIZE, offset = 0 } = params;
   const search = q ? await orderSearch(reader, q) : null;
   const isAllOpen = !status || OPEN_ORDER_STATUSES.includes(status);
-  const matched = search?.sql ?? `SELECT *, 0 AS rank FROM ${isAllOpen ? 'open_lines' : 'order_lines'}`;
+  const matched = search
+    ? `SELECT ${MATCH_COLUMNS} FROM (${search.sql})`
+    : `SELECT *, 0 AS rank FROM ${isAllOpen ? 'open_lines' : 'order_lines'}`;
   const shown = status ? 'status = $status' : 'true';
   const order = `${sort ? orderSql(sort, SORT_COLUMNS) : MOST_PRESSING}, order_no DESC, line`;
   const [found] = await reader.query<{ lines: UnnamedLine[] | null; tallies: StatusTally[] | null }>(
@@ -66,7 +72,7 @@ async function loadPage(
        FROM matched LEFT JOIN (${OPEN_ORDERS}) USING (order_no) WHERE ${shown} AND ${late ? IS_LATE : 'true'}
        ORDER BY ${order} LIMIT $limit::BIGINT OFFSET $offset::BIGINT
      )
-     SELECT (SELECT list(${LINE} ORDER BY ${order}) FROM page) AS lines,
+     SELECT (SELECT list(${LINE} ORDER BY ${order}) FROM ${search ? WHOLE_PAGE : 'page'}) AS lines,
        ${search ? `(SELECT list(tally) FROM (${tallySql('matched')}) tally)` : 'NULL'} AS tallies`,
     { ...search?.params, status, limit, offset, today: reader.today },
   );
