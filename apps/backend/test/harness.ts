@@ -47,6 +47,17 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 export const temporaryFolder = () => fs.mkdtempSync(path.join(os.tmpdir(), 'msd-test-'));
 
+/** A read's path with its ids filled in, and the parameters that are left for the query. */
+export function locateRead(name: ReadName, params?: object) {
+  const query: Record<string, any> = { ...params };
+  const address = READ_PATHS[name].replace(/:(\w+)/g, (_match, key) => {
+    const value = encodeURIComponent(String(query[key]));
+    delete query[key];
+    return value;
+  });
+  return { address, query };
+}
+
 /** Calls a server over HTTP, with or without a token. */
 export function createCaller(url: string) {
   return async (method: string, address: string, { token, query = {}, body }: RequestOptions = {}): Promise<Reply> => {
@@ -120,12 +131,7 @@ export async function startTestServer({
 
     /** A read by its name, whatever its status. */
     function tryRead<Name extends ReadName>(name: Name, params?: ReadParams<Name>): Promise<Reply> {
-      const query: Record<string, unknown> = { ...params };
-      const address = READ_PATHS[name].replace(/:(\w+)/g, (_match, key) => {
-        const value = encodeURIComponent(String(query[key]));
-        delete query[key];
-        return value;
-      });
+      const { address, query } = locateRead(name, params);
       return call('GET', address, { query });
     }
 

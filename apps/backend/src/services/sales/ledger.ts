@@ -50,7 +50,7 @@ export interface LedgerRow {
 }
 
 /** Some open items, in the groupings that Receivables shows. Each is worked out when first asked for. */
-export class Ledger {
+class Ledger {
   private readonly groupings: Partial<Record<'branch' | 'customer', LedgerRow[]>> = {};
   private readonly dues = new Map<OpenItem[], DueAmount[]>();
   private overLimitPart?: Ledger;
